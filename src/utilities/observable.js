@@ -1,0 +1,16 @@
+// A value that code outside React can change, in the shape useSyncExternalStore reads.
+export function createObservable(initial) {
+    let value = initial;
+    const listeners = new Set();
+    return {
+        get: () => value,
+        set(next) {
+            value = next;
+            listeners.forEach((listener) => listener());
+        },
+        subscribe(listener) {
+            listeners.add(listener);
+            return () => listeners.delete(listener);
+        },
+    };
+}
