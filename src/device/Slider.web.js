@@ -1,0 +1,15 @@
+// The library's web slider ignores the keyboard and tells screen readers no value.
+export default function Slider({ label, min, max, color, value, onChange, testID }) {
+    return (
+        <input
+            type="range"
+            aria-label={label}
+            data-testid={testID}
+            min={min}
+            max={max}
+            value={value}
+            onChange={(event) => onChange(event.target.valueAsNumber)}
+            style={{ height: 48, width: '100%', accentColor: color }}
+        />
+    );
+}

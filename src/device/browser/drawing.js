@@ -1,0 +1,94 @@
+import { AppError } from '../../utilities/errors';
+import { mimeOf } from '../../utilities/formats';
+import { planResize, resizeSteps } from '../../utilities/geometry';
+import { uprightSize, uprightTurn } from '../../utilities/images/orientation';
+
+// Past this a browser may hand back a blank canvas without an error.
+const MAX_CANVAS_SIDE = 32767;
+
+function newCanvas({ width, height }, isOpaque) {
+    const context = new OffscreenCanvas(width, height).getContext('2d', { alpha: !isOpaque });
+    if (!context) throw new AppError('outOfMemory');
+    return context;
+}
+
+const free = (context) => Object.assign(context.canvas, { width: 0, height: 0 });
+
+// Paints the upright image so that its `crop` covers `size`.
+function paintCrop(context, { image, factor = 1, orientation = 1 }, source, crop, size) {
+    const stored = uprightSize(source, orientation);
+    const { degrees, mirrored } = uprightTurn(orientation);
+    context.scale(size.width / crop.width, size.height / crop.height);
+    context.translate(source.width / 2 - crop.x, source.height / 2 - crop.y);
+    if (mirrored) context.scale(-1, 1);
+    context.transform(...quarterTurn(degrees), 0, 0);
+    context.translate(-stored.width / 2, -stored.height / 2);
+    context.scale(factor, factor);
+    context.drawImage(image, 0, 0);
+}
+
+// Whole numbers, where rotate() would leave a rounding error that softens the edges.
+function quarterTurn(degrees) {
+    const [cos, sin] = [Math.cos, Math.sin].map((of) => Math.round(of((degrees * Math.PI) / 180)));
+    return [cos, sin, -sin, cos];
+}
+
+// `decoded` is `{ image, size, factor, orientation }`: `image` is `factor` times smaller than the
+// upright `size`, and still has to be turned by `orientation`.
+function draw(decoded, { header, target, mode, format }) {
+    const { crop, scaled, trim } = planResize(decoded.size, target, mode);
+    const factor = decoded.factor ?? 1;
+    let from = { width: crop.width / factor, height: crop.height / factor };
+    const steps = resizeSteps(from, scaled).filter(
+        (step) => Math.max(step.width, step.height) <= MAX_CANVAS_SIDE,
+    );
+
+    return steps.reduce((previous, step) => {
+        const size = { width: Math.ceil(step.width), height: Math.ceil(step.height) };
+        const isLast = step === steps.at(-1);
+        const context = newCanvas(isLast ? target : size, !header.hasAlpha);
+        if (isLast && format === 'jpg' && header.hasAlpha) {
+            context.fillStyle = 'white';
+            context.fillRect(0, 0, target.width, target.height);
+        }
+        if (isLast) context.translate(-trim.x, -trim.y);
+        // Bilinear is right, and fastest, for a reduction of up to 2×.
+        const ratios = [from.width / size.width, from.height / size.height];
+        context.imageSmoothingQuality = ratios.every((ratio) => ratio >= 1 && ratio <= 2) ? 'low' : 'high';
+
+        if (previous) context.drawImage(previous.canvas, 0, 0, size.width, size.height);
+        else paintCrop(context, decoded, decoded.size, crop, size);
+        if (previous) free(previous);
+        if (context.isContextLost?.()) throw new AppError('outOfMemory');
+        from = size;
+        return context;
+    }, null);
+}
+
+async function render(job, decode) {
+    const decoded = await decode(job).catch((cause) => {
+        throw new AppError('damaged', { cause });
+    });
+    let context;
+    try {
+        context = draw(decoded, job);
+    } finally {
+        decoded.image.close();
+    }
+    const type = mimeOf(job.format);
+    const blob = await context.canvas.convertToBlob({ type, quality: job.quality / 100 });
+    free(context);
+    // A browser that lacks an encoder answers with PNG.
+    if (blob.type !== type) throw new AppError('formatUnavailable');
+    return blob;
+}
+
+// Turns the calling worker into a renderer, and tells the page that it has loaded.
+export function serveRenders(decode) {
+    self.onmessage = ({ data: job }) =>
+        render(job, decode).then(
+            (blob) => self.postMessage({ blob }),
+            (error) => self.postMessage({ failure: error.kind ?? 'encodeFailed' }),
+        );
+    self.postMessage({});
+}

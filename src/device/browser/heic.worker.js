@@ -1,0 +1,25 @@
+// A worker of its own, so that the 2 MB decoder loads only when a HEIC file turns up.
+import libheif from 'libheif-js/wasm-bundle';
+
+import { serveRenders } from './drawing';
+
+// Reused, because each decode frees the one before it.
+const decoder = new libheif.HeifDecoder();
+
+// libheif turns the picture upright, but leaves its colour profile to the caller.
+async function decode({ content, header }) {
+    const pictures = decoder.decode(new Uint8Array(await content.arrayBuffer()));
+    try {
+        const picture = pictures.find((candidate) => candidate.is_primary());
+        const size = { width: picture.get_width(), height: picture.get_height() };
+        const blank = new ImageData(size.width, size.height, {
+            colorSpace: header.isDisplayP3 ? 'display-p3' : 'srgb',
+        });
+        const pixels = await new Promise((resolve) => picture.display(blank, resolve));
+        return { image: await createImageBitmap(pixels), size };
+    } finally {
+        pictures.forEach((picture) => picture.free());
+    }
+}
+
+serveRenders(decode);

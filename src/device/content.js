@@ -1,0 +1,78 @@
+// "Content" is a file's bytes in the platform's own form: a URI here, a Blob in the browser.
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+
+import { AppError } from '../utilities/errors';
+import { encodeName } from '../utilities/fileNames';
+import { CACHE_URI, SCRATCH_URI } from './appFolders';
+import { newId } from './ids';
+
+const SPARE_BYTES = 2 * 1024 * 1024;
+
+// Only for file:// content: a handle on a picked folder's file loses its descriptor to the collector.
+export async function withReader(content, work) {
+    const handle = new File(content).open(FileMode.ReadOnly);
+    try {
+        return await work({
+            size: handle.size,
+            async read(offset, length) {
+                handle.offset = offset;
+                return handle.readBytes(length);
+            },
+        });
+    } finally {
+        handle.close();
+    }
+}
+
+export const readBytes = (content) => new File(content).bytes();
+
+export const readText = (content) => new File(content).text();
+
+// The legacy call hashes on a background thread, while File.md5 blocks the screen.
+export async function fingerprint(content) {
+    const { exists, size, md5 } = await getInfoAsync(content, { md5: true });
+    if (!exists) throw new AppError('fileMissing');
+    return { bytes: size, digest: md5 };
+}
+
+export const discard = (content) => deleteAsync(content, { idempotent: true }).catch(() => {});
+
+// A URI that no file has had before, which also keeps image caches from answering for it.
+export function scratchUri(extension) {
+    new Directory(SCRATCH_URI).create({ idempotent: true, intermediates: true });
+    return `${SCRATCH_URI}${newId()}.${extension}`;
+}
+
+export async function createContent(data, extension) {
+    const content = scratchUri(extension);
+    const file = new File(content);
+    try {
+        file.write(data);
+        // Android writes once and ignores how much was taken.
+        if (typeof data !== 'string' && file.size !== data.length) throw new AppError('noSpace');
+        return content;
+    } catch (error) {
+        await discard(content);
+        throw error;
+    }
+}
+
+// The gallery and the share sheet take a file's name from its path. The caller discards `folder`.
+export async function namedCopy(content, name) {
+    const folder = `${SCRATCH_URI}${newId()}/`;
+    const copy = folder + encodeName(name);
+    try {
+        new Directory(folder).create({ intermediates: true });
+        await new File(content).copy(new File(copy));
+        return { folder, copy };
+    } catch (error) {
+        await discard(folder);
+        throw error;
+    }
+}
+
+export const hasRoomFor = async (bytes) => (Paths.availableDiskSpace ?? Infinity) > bytes + SPARE_BYTES;
+
+export const clearTemporaryFiles = () =>
+    Promise.all([SCRATCH_URI, `${CACHE_URI}ImagePicker/`, `${CACHE_URI}ImageManipulator/`].map(discard));

@@ -1,0 +1,81 @@
+import { Image } from 'expo-image';
+import { Platform } from 'react-native';
+
+import { toAppError } from '../utilities/errors';
+import { decodeFactor, planResize } from '../utilities/geometry';
+import { uprightTurn, withoutExifChunk } from '../utilities/images/orientation';
+import { createContent, discard, readBytes } from './content';
+import { cropTo, decodeShrunk, resizeTo, transform, withImage } from './imageSteps';
+import { onWhite } from './whiteBackground';
+
+const isAndroid = Platform.OS === 'android';
+// For other types the decoders skip pixels instead of averaging them, or decode every frame.
+const SHRINKS_WELL = isAndroid ? ['jpg'] : ['jpg', 'heic'];
+// Android reports a failed decode without its cause. In a whole file this large, it is memory.
+const MEMORY_HUNGRY_PIXELS = 30_000_000;
+
+async function decodeAndTurn(content, header) {
+    const { degrees, mirrored } = uprightTurn(header.orientation);
+    const plain = await createContent(withoutExifChunk(await readBytes(content), header), header.type);
+    return transform(plain, (context) => {
+        if (degrees) context.rotate(degrees);
+        if (mirrored) context.flip('horizontal');
+    }).finally(() => discard(plain));
+}
+
+async function decode(content, header, target) {
+    if (header.exifChunk && header.type !== 'jpg') return decodeAndTurn(content, header);
+    const factor = SHRINKS_WELL.includes(header.type) ? decodeFactor(header, target) : 1;
+    return factor === 1 ? transform(content) : decodeShrunk(content, header, factor);
+}
+
+function decodeFailure({ type, width, height }) {
+    if (type === 'heic' && isAndroid && Platform.Version < 28) return 'heicUnavailable';
+    return width * height > MEMORY_HUNGRY_PIXELS ? 'outOfMemory' : 'damaged';
+}
+
+// Frees the bitmap it started from. A step that would change nothing is skipped, since it would copy.
+const reshape = (image, step, area) =>
+    image.width === area.width && image.height === area.height
+        ? image
+        : withImage(image, () => step(image, area));
+
+async function shape(decoded, { target, mode }) {
+    const { crop, scaled, trim } = planResize(decoded, target, mode);
+    const cropped = await reshape(decoded, cropTo, crop);
+    const resized = await reshape(cropped, resizeTo, scaled);
+    return reshape(resized, cropTo, trim);
+}
+
+// Android truncates compress × 100, which would turn 29, 57 and 58 into one less.
+const encode = (image, { format, quality }) =>
+    image.saveAsync({
+        format: format === 'jpg' ? 'jpeg' : format,
+        compress: Math.min(1, (quality + 0.01) / 100),
+    });
+
+// Returns a temporary file.
+export async function renderImage(job) {
+    const { content, header, target, format } = job;
+    const decoded = await decode(content, header, target).catch((error) => {
+        throw toAppError(error, decodeFailure(header));
+    });
+    try {
+        const shaped = shape(decoded, job);
+        const finished =
+            isAndroid && format === 'jpg' && header.hasAlpha ? withImage(shaped, onWhite) : shaped;
+        return (await withImage(finished, (image) => encode(image, job))).uri;
+    } catch (cause) {
+        if (cause.kind === 'noSpace') throw cause;
+        const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);
+        throw toAppError(new Error(cause.message, { cause }), isMemory ? 'outOfMemory' : 'encodeFailed');
+    }
+}
+
+// expo-image keeps each shrunk decode on disk as a quality-90 JPEG, and would serve it next time.
+export const forgetDecodes = () => Image.clearDiskCache();
+
+export const startRenderer = async () => {};
+
+// expo-image decodes a file at the size of its view, so phones show the file itself.
+export const createPreview = async (content) => ({ uri: content, release() {} });

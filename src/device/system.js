@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export { getStringAsync as readClipboard } from 'expo-clipboard';
+
+export const openSystemSettings = () => Linking.openSettings();
