@@ -1,0 +1,19 @@
+import { hasRoomFor } from '../device/content';
+import { AppError, toAppError } from '../utilities/errors';
+
+const WRITE_FAILURES = [
+    'saveFailed',
+    'encodeFailed',
+    'photosRejected',
+    'renameFailed',
+    'downloadFailed',
+    'shareFailed',
+];
+
+// A full disk can show as a short file or as a message in the phone's language, so free space decides.
+export async function explain(error, fallbackKind, bytesNeeded = 0) {
+    const failure = toAppError(error, fallbackKind);
+    const isDiskFull =
+        WRITE_FAILURES.includes(failure.kind) && !(await hasRoomFor(bytesNeeded).catch(() => true));
+    return isDiskFull ? new AppError('noSpace', { cause: error }) : failure;
+}

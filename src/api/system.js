@@ -1,0 +1,1 @@
+export { openSystemSettings, readClipboard } from '../device/system';
