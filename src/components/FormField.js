@@ -1,0 +1,16 @@
+import { useController } from 'react-hook-form';
+
+import TextField from './TextField';
+
+export default function FormField({ control, name, rules, ...props }) {
+    const { field, fieldState } = useController({ control, name, rules });
+    return (
+        <TextField
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            error={fieldState.error?.message}
+            {...props}
+        />
+    );
+}

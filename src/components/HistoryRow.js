@@ -1,0 +1,90 @@
+import { View } from 'react-native';
+
+import { describeFile, describeTime } from '../utilities/display';
+import { describeLocation, isUnsaved } from '../utilities/locations';
+import { messageFor } from '../utilities/messages';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+import IconButton from './IconButton';
+import OutputCard from './OutputCard';
+
+// `isSelected` is undefined unless rows are being selected. `day` heads the first row of each day.
+export default function HistoryRow({
+    entry,
+    day,
+    problem,
+    isSelected,
+    loadPreview,
+    onPress,
+    onLongPress,
+    onMenu,
+    onRetry,
+    onReconnect,
+}) {
+    const isSelecting = isSelected !== undefined;
+    const shownProblem = problem ?? (isUnsaved(entry) && entry.saveError);
+    const repair =
+        (problem === 'folderUnavailable' && {
+            label: 'Reconnect',
+            icon: 'folder-open',
+            onPress: onReconnect,
+        }) ||
+        (!problem && isUnsaved(entry) && { label: 'Retry', icon: 'refresh', onPress: onRetry });
+
+    return (
+        <>
+            {day && (
+                <AppText role="heading" strong className="mx-4 mt-4">
+                    {day}
+                </AppText>
+            )}
+            <OutputCard
+                testID="history-row"
+                name={entry.fileName}
+                thumbnail={problem ? { icon: 'broken-image' } : { subject: entry, loadPreview }}
+                details={[
+                    describeFile(entry),
+                    `${describeTime(entry.createdAt)} · ${describeLocation(entry)}`,
+                ]}
+                problem={shownProblem && messageFor({ kind: shownProblem })}
+                isSelected={isSelected}
+                press={{
+                    role: isSelecting ? 'checkbox' : 'button',
+                    'aria-checked': isSelected,
+                    testID: 'history-open',
+                    onPress,
+                    onLongPress,
+                }}
+                trailing={
+                    isSelecting ? (
+                        <View className="w-12 items-center">
+                            <Icon
+                                name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
+                                color={isSelected ? 'berry' : 'muted'}
+                            />
+                        </View>
+                    ) : (
+                        <IconButton
+                            icon="more-vert"
+                            label={`Actions for ${entry.fileName}`}
+                            testID="history-menu"
+                            onPress={onMenu}
+                        />
+                    )
+                }
+                actions={
+                    repair &&
+                    !isSelecting && (
+                        <Button
+                            look="link"
+                            className="flex-1"
+                            aria-label={`${repair.label} ${entry.fileName}`}
+                            {...repair}
+                        />
+                    )
+                }
+            />
+        </>
+    );
+}

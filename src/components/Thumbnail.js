@@ -1,0 +1,32 @@
+import { Image } from 'expo-image';
+import { PixelRatio, StyleSheet, View } from 'react-native';
+
+import Icon from './Icon';
+import usePreview from './usePreview';
+
+// A square picture of `subject`, a queue item or a History entry. With none it shows only `icon`.
+export default function Thumbnail({ subject, loadPreview, side, radius = side / 2, icon = 'image' }) {
+    const uri = usePreview(subject ? `${subject.id} ${subject.fileUri}` : null, (isWanted) =>
+        loadPreview(subject, PixelRatio.getPixelSizeForLayoutSize(side), isWanted),
+    );
+    return (
+        <View
+            aria-hidden
+            className="items-center justify-center overflow-hidden bg-field"
+            style={{ width: side, height: side, borderRadius: radius }}
+        >
+            {uri ? (
+                // Uncached: a name can come to mean another file, and nothing should linger on disk.
+                <Image
+                    source={{ uri }}
+                    cachePolicy="none"
+                    autoplay={false}
+                    alt=""
+                    style={StyleSheet.absoluteFill}
+                />
+            ) : (
+                <Icon name={icon} color="muted" />
+            )}
+        </View>
+    );
+}

@@ -1,0 +1,83 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useKeepAwake } from 'expo-keep-awake';
+import { useEffect, useRef } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { findEntry } from '../api/history';
+import AppText from '../components/AppText';
+import ProgressRow from '../components/ProgressRow';
+import StripedDialog from '../components/StripedDialog';
+import { useQueue } from '../state/QueueContext';
+import { useRun } from '../state/RunContext';
+
+export default function Progress({ navigation }) {
+    const { items } = useQueue();
+    const { phase, cancel } = useRun();
+    const list = useRef(null);
+    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+    // Android's back button acts as Cancel.
+    usePreventRemove(phase !== 'finished', cancel);
+    useEffect(() => {
+        if (phase === 'finished') navigation.replace('Results');
+    }, [phase, navigation]);
+
+    const reached = items.filter((item) => item.status !== 'queued');
+    const position = Math.max(1, reached.length);
+    const finishedCount = reached.filter((item) => item.status !== 'processing').length;
+    const count = `${position} of ${items.length}`;
+
+    return (
+        <StripedDialog
+            title="Resizing"
+            cancel={{
+                label: phase === 'stopping' ? 'Stopping…' : 'Cancel',
+                disabled: phase === 'stopping',
+                onPress: cancel,
+            }}
+            list={
+                <ScrollView
+                    ref={list}
+                    className="mt-2 h-36 grow-0 px-4"
+                    onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
+                >
+                    {reached.map(({ id, name, status, error, entryId }) => (
+                        <ProgressRow
+                            key={id}
+                            name={name}
+                            status={status}
+                            problem={error?.kind ?? (entryId && findEntry(entryId)?.saveError)}
+                        />
+                    ))}
+                </ScrollView>
+            }
+        >
+            <AppText strong testID="progress-count" className="text-center">
+                {count}
+            </AppText>
+            <View
+                role="progressbar"
+                aria-label="Progress"
+                aria-valuemin={0}
+                aria-valuemax={items.length}
+                aria-valuenow={finishedCount}
+                aria-valuetext={count}
+                className="h-3 overflow-hidden rounded-full bg-divider"
+            >
+                <View
+                    className="h-full bg-raspberry"
+                    style={{ width: `${(100 * finishedCount) / items.length}%` }}
+                />
+            </View>
+            <AppText
+                size="small"
+                tone="muted"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                className="text-center"
+            >
+                {items[position - 1]?.name}
+            </AppText>
+        </StripedDialog>
+    );
+}

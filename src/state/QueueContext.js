@@ -1,0 +1,49 @@
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+
+import { discardSources, importFiles, takeInterruptedPick } from '../api/importing';
+import { MAX_QUEUE_LENGTH } from '../utilities/limits';
+import { createObservable } from '../utilities/observable';
+import { createLane } from '../utilities/scheduling';
+import { showError } from './toast';
+import useObservable from './useObservable';
+
+const QueueContext = createContext(null);
+
+// Kept outside React state so that overlapping additions each see the true length.
+function createQueue() {
+    const store = createObservable([]);
+    const inOrder = createLane();
+    const freeSlots = () => MAX_QUEUE_LENGTH - store.get().length;
+    return {
+        store,
+        freeSlots,
+        // Resolves to the files that were refused.
+        add: (files) =>
+            inOrder(async () => {
+                const { items, refusals, isOverLimit } = await importFiles(files, freeSlots());
+                if (items.length > 0) store.set([...store.get(), ...items]);
+                if (isOverLimit) showError({ kind: 'queueFull' });
+                return refusals;
+            }),
+        update: (id, changes) =>
+            store.set(store.get().map((item) => (item.id === id ? { ...item, ...changes } : item))),
+        removeWhere(isGone) {
+            discardSources(store.get().filter(isGone));
+            store.set(store.get().filter((item) => !isGone(item)));
+        },
+    };
+}
+
+export function QueueProvider({ children }) {
+    const [queue] = useState(createQueue);
+    const items = useObservable(queue.store);
+
+    useEffect(() => {
+        takeInterruptedPick().then(queue.add, () => showError({ kind: 'pickFailed' }));
+    }, [queue]);
+
+    const value = useMemo(() => ({ ...queue, items }), [queue, items]);
+    return <QueueContext value={value}>{children}</QueueContext>;
+}
+
+export const useQueue = () => useContext(QueueContext);
