@@ -1,0 +1,39 @@
+const JOURNEYS = '<rootDir>/tests/journeys/*.test.js';
+
+const phoneProject = (os) => ({
+    displayName: os,
+    preset: `jest-expo/${os}`,
+    testMatch: [JOURNEYS, '<rootDir>/tests/phones/*.test.js', `<rootDir>/tests/phones/${os}/*.test.js`],
+    setupFiles: ['<rootDir>/tests/simulator/setup.js'],
+    moduleNameMapper: { '/support/device$': '<rootDir>/tests/simulator/device.js' },
+    globals: { PLATFORM: os },
+});
+
+const nodeProject = (displayName, rest) => ({
+    displayName,
+    testEnvironment: 'node',
+    // Nothing but imports is rewritten, so that functions handed to the browser run there as written.
+    transform: {
+        '\\.js$': [
+            'babel-jest',
+            { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+        ],
+    },
+    ...rest,
+});
+
+// The journeys run on all three platforms, through the `device` that each project maps in.
+module.exports = {
+    testTimeout: 240_000,
+    workerIdleMemoryLimit: '1500MB',
+    projects: [
+        nodeProject('unit', { testMatch: ['<rootDir>/tests/unit/*.test.js'] }),
+        phoneProject('android'),
+        phoneProject('ios'),
+        nodeProject('browser', {
+            testMatch: [JOURNEYS, '<rootDir>/tests/browser/*.test.js'],
+            moduleNameMapper: { '/support/device$': '<rootDir>/tests/browser/device.js' },
+            globals: { PLATFORM: 'browser' },
+        }),
+    ],
+};

@@ -1,0 +1,112 @@
+// A simulated phone with the whole app on it, driven through its screens.
+// tests/browser/device.js offers the same methods for Chromium.
+import { until } from '../support/until';
+import { folderOn } from './folders';
+import { startProcess } from './launch';
+import { Phone } from './phone';
+
+export const VARIANTS =
+    PLATFORM === 'android'
+        ? [28, 29, 34].map((apiLevel) => [`API ${apiLevel}`, { apiLevel }])
+        : [['iOS', {}]];
+
+const textOf = (node) =>
+    typeof node === 'string' ? node : node.children.map(textOf).join(node.type === 'Text' ? '' : '\n');
+
+export async function createDevice(options) {
+    const phone = new Phone({ os: PLATFORM, ...options });
+    let library = null;
+    let view = null;
+    let sheet = null;
+    let backHandlers = [];
+
+    const byId = (id) => view.queryAllByTestId(id);
+    const found = (what, query, index = 0) =>
+        until(
+            () => query()[index],
+            () => `No ${what} in:\n${device.screenText()}`,
+        );
+    const menuIndex = (label) => sheet?.options.options.indexOf(label) ?? -1;
+
+    async function act(node, event, ...args) {
+        library.fireEvent(node, event, ...args);
+        // The app goes on updating by itself between taps.
+        global.IS_REACT_ACT_ENVIRONMENT = false;
+    }
+
+    const device = {
+        phone,
+        async launch() {
+            view?.unmount();
+            startProcess(phone);
+            const { ActionSheetIOS, BackHandler } = require('react-native');
+            ActionSheetIOS.showActionSheetWithOptions = (sheetOptions, choose) =>
+                (sheet = { options: sheetOptions, choose });
+            backHandlers = [];
+            BackHandler.addEventListener = (name, handler) => {
+                backHandlers.unshift(handler);
+                return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
+            };
+            library = require('@testing-library/react-native/pure');
+            view = library.render(require('react').createElement(require('../../App').default));
+            global.IS_REACT_ACT_ENVIRONMENT = false;
+            await found('first screen', () => byId('tab-resize'));
+        },
+        dispose() {
+            view?.unmount();
+            if (phone.app) phone.app.isAlive = false;
+            jest.useRealTimers();
+            phone.disk.dispose();
+        },
+
+        // The screen
+        screenText: () => view.queryAllByText(/./).map(textOf).join('\n'),
+        texts: (id) => byId(id).map(textOf),
+        valueOf: (id) => byId(id)[0].props.value,
+        isDisabled: (id) => Boolean(byId(id)[0].props.accessibilityState?.disabled),
+        tap: async (id, index) => act(await found(id, () => byId(id), index), 'press'),
+        async doubleTap(id) {
+            const node = await found(id, () => byId(id));
+            await Promise.all([act(node, 'press'), act(node, 'press')]);
+        },
+        tapLabel: async (label) => act(await found(label, () => view.queryAllByLabelText(label)), 'press'),
+        type: async (id, text) => act(await found(id, () => byId(id)), 'changeText', text),
+        toggle: async (id) =>
+            act(byId(id)[0], 'valueChange', !(byId(id)[0].props.value ?? byId(id)[0].props.on)),
+        slide: (id, value) => act(byId(id)[0], 'valueChange', value),
+        pressBack: () => backHandlers.some((handler) => handler()),
+        async isMenuItemDisabled(label) {
+            if (!phone.isAndroid) return sheet.options.disabledButtonIndices.includes(menuIndex(label));
+            const item = await found(label, () => view.queryAllByLabelText(label));
+            return Boolean(item.props.accessibilityState?.disabled);
+        },
+        async chooseFromMenu(label) {
+            if (!phone.isAndroid) return sheet.choose(menuIndex(label));
+            // The menu ignores taps until it has slid in.
+            const item = await found(label, () => view.queryAllByLabelText(label));
+            const isOpen = () => view.queryAllByLabelText(label).includes(item);
+            await until(() => !isOpen() || void act(item, 'press'));
+        },
+
+        // The world around the app
+        async pickPhotos(photos) {
+            phone.answers.photos = photos;
+            await device.tap('add-gallery');
+        },
+        folder: (location) => folderOn(phone, location),
+        cancelFolderPicker: (isCancelled = true) => (phone.answers.folder = isCancelled ? null : undefined),
+        prompts: () => phone.prompts,
+        shared: () => phone.shared,
+        setOnline: (isOnline) => (phone.isOnline = isOnline),
+        setClipboard: (text) => (phone.clipboard = text),
+        storage: () => Object.fromEntries(phone.database),
+        store: (key, text) => phone.database.set(key, text),
+        takeOverClock: () =>
+            jest.useFakeTimers({
+                advanceTimers: true,
+                doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
+            }),
+        skipTime: (milliseconds) => jest.advanceTimersByTime(milliseconds),
+    };
+    return device;
+}

@@ -1,0 +1,67 @@
+// Reads images with sharp, which shares no code with the app.
+const zlib = require('node:zlib');
+const sharp = require('sharp');
+
+let heifDecoder;
+
+function pngChunk(type, data) {
+    const body = Buffer.concat([Buffer.from(type), data]);
+    const chunk = Buffer.alloc(body.length + 8);
+    chunk.writeUInt32BE(data.length);
+    body.copy(chunk, 4);
+    chunk.writeUInt32BE(zlib.crc32(body), body.length + 4);
+    return chunk;
+}
+
+const AFTER_PNG_HEADER = 33;
+const withPngChunk = (png, type, data, at = AFTER_PNG_HEADER) =>
+    Buffer.concat([png.subarray(0, at), pngChunk(type, data), png.subarray(at)]);
+
+// sharp has no HEVC decoder, so libheif makes the pixels and sharp applies the file's profile.
+async function heicAsPng(bytes) {
+    heifDecoder ??= new (require('libheif-js/wasm-bundle').HeifDecoder)();
+    const picture = heifDecoder.decode(new Uint8Array(bytes)).find((candidate) => candidate.is_primary());
+    const [width, height] = [picture.get_width(), picture.get_height()];
+    const { data } = await new Promise((resolve) =>
+        picture.display({ data: new Uint8Array(width * height * 4) }, resolve),
+    );
+    picture.free();
+    const { icc, hasAlpha } = await sharp(bytes).metadata();
+    const pixels = sharp(Buffer.from(data), { raw: { width, height, channels: 4 } });
+    const png = await (hasAlpha ? pixels : pixels.removeAlpha()).png({ compressionLevel: 0 }).toBuffer();
+    return icc
+        ? withPngChunk(png, 'iCCP', Buffer.concat([Buffer.from('icc\0\0'), zlib.deflateSync(icc)]))
+        : png;
+}
+
+const isHeic = (bytes) => bytes.toString('latin1', 4, 8) === 'ftyp' && bytes.subarray(0, 64).includes('hei');
+
+const openImage = async (bytes, options) =>
+    sharp(isHeic(bytes) ? await heicAsPng(bytes) : bytes, { limitInputPixels: false, ...options });
+
+// A saved file as it really is. `at` takes fractions of the width and height, and gives RGBA.
+async function look(bytes) {
+    const { format, exif, xmp } = await sharp(bytes).metadata();
+    const { data, info } = await sharp(bytes)
+        .toColourspace('srgb')
+        .ensureAlpha()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
+    const { width, height } = info;
+    const at = (x, y) => {
+        const start = (Math.round(y * (height - 1)) * width + Math.round(x * (width - 1))) * 4;
+        return [...data.subarray(start, start + 4)];
+    };
+    return { format, width, height, data, at, hasMetadata: Boolean(exif || xmp) };
+}
+
+function meanDifference(one, other, channels = [0, 1, 2]) {
+    let sum = 0;
+    for (const channel of channels) {
+        for (let at = channel; at < one.length; at += 4)
+            sum += one[at] > other[at] ? one[at] - other[at] : other[at] - one[at];
+    }
+    return sum / ((one.length / 4) * channels.length);
+}
+
+module.exports = { look, meanDifference, openImage, withPngChunk };
