@@ -10,6 +10,7 @@ const isImageType = (contentType) => /^\s*image\//i.test(contentType ?? '');
 async function download(url, cancelSignal) {
     const controller = new AbortController();
     let stoppedFor = null;
+    let request = null;
     const stop = (kind) => {
         stoppedFor ??= kind;
         controller.abort();
@@ -25,8 +26,10 @@ async function download(url, cancelSignal) {
             withCredentials: false,
             signal: controller.signal,
             // axios ignores maxContentLength on phones and in browsers.
-            onDownloadProgress({ loaded, total = 0 }) {
-                if (Math.max(loaded, total) > MAX_SOURCE_BYTES) stop('tooLarge');
+            onDownloadProgress({ loaded, total = 0, event }) {
+                request ??= event?.target;
+                if (Math.max(loaded, total) <= MAX_SOURCE_BYTES) return;
+                stop(isImageType(request.getResponseHeader('content-type')) ? 'tooLarge' : 'notImageLink');
             },
         });
     } catch (cause) {

@@ -29,7 +29,7 @@ export default function OutputCard({
                 >
                     <Thumbnail side={56} {...thumbnail} />
                     <View className="flex-1">
-                        <AppText strong numberOfLines={2} ellipsizeMode="middle">
+                        <AppText strong numberOfLines={2}>
                             {name}
                         </AppText>
                         {details.map((detail) => (

@@ -14,7 +14,7 @@ export default function TextField({ label, icon, suffix, error, className = '', 
                     {label}
                 </AppText>
             )}
-            <View className="flex-row items-center gap-2 rounded-[5px] bg-field px-2.5">
+            <View className="flex-row items-center gap-2 rounded-[5px] bg-field px-2.5 web:focus-within:outline web:focus-within:outline-2 web:focus-within:outline-raspberry">
                 {icon && <Icon name={icon} color="muted" />}
                 <TextInput
                     aria-label={label}
@@ -22,7 +22,7 @@ export default function TextField({ label, icon, suffix, error, className = '', 
                     autoCapitalize="none"
                     autoCorrect={false}
                     placeholderTextColor={colors.muted}
-                    className="min-h-12 min-w-0 flex-1 font-body text-[16px] text-black"
+                    className="min-h-12 min-w-0 flex-1 font-body text-[16px] text-black web:outline-none"
                     {...props}
                 />
                 {suffix && <AppText tone="muted">{suffix}</AppText>}

@@ -51,7 +51,7 @@ export default function Preview({ navigation, route }) {
                 <ZoomablePhoto uri={uri} width={entry.width} height={entry.height} label={entry.fileName} />
             )}
             <View testID="preview-details" className="px-4 py-2">
-                <AppText strong numberOfLines={3} ellipsizeMode="middle">
+                <AppText strong numberOfLines={3}>
                     {entry.fileName}
                 </AppText>
                 <AppText size="small" tone="muted">

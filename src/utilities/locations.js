@@ -15,8 +15,8 @@ export const LOCATION_NAMES = {
 // The chosen location and the real folder, or the folder alone when its path starts with the location.
 export function describeLocation({ location, folderName }) {
     const name = LOCATION_NAMES[location] ?? location;
-    if (!folderName) return name;
-    return folderName === name || folderName.startsWith(`${name} › `)
+    if (!folderName || folderName.toLowerCase() === name.toLowerCase()) return name;
+    return folderName.startsWith(`${name} › `)
         ? folderName
         : `${name} (${folderName})`;
 }
