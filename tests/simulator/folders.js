@@ -1,4 +1,6 @@
 // A location as the user sees it in a file manager or in Photos.
+import fs from 'node:fs';
+
 import { ICLOUD, PRIMARY } from './disk';
 import { addMediaRow } from './mediaStore';
 
@@ -13,6 +15,8 @@ export function folderPath(phone, location) {
     return paths[location] ?? location;
 }
 
+const fillerNames = (count) => Array.from({ length: count }, (_, index) => `filler${index}.jpg`);
+
 function photosApp({ photos }) {
     const idOf = (name) => [...photos.keys()].find((id) => photos.get(id).name === name);
     return {
@@ -23,6 +27,7 @@ function photosApp({ photos }) {
         remove: (name) => photos.delete(idOf(name)),
         destroy: () => photos.clear(),
         create() {},
+        fill: (count) => fillerNames(count).forEach((name) => photos.set(name, { name })),
     };
 }
 
@@ -40,12 +45,21 @@ export function folderOn(phone, location) {
                 .sort(),
         read: (name) => disk.read(pathOf(name)),
         write(name, bytes) {
+            const isNew = !disk.stat(pathOf(name));
             disk.plant(pathOf(name), bytes);
-            if (location === 'pictures') addMediaRow(phone, pathOf(name), false);
+            if (location === 'pictures' && isNew) addMediaRow(phone, pathOf(name), false);
         },
         remove: (name) => disk.remove(pathOf(name)),
         destroy: () => disk.remove(folderPath(phone, location)),
         create: () => disk.makeFolder(folderPath(phone, location)),
+        // Straight to the disk, since a lookup for each would take minutes.
+        fill(count) {
+            const hostFolder = disk.hostPath(folderPath(phone, location));
+            for (const name of fillerNames(count)) {
+                fs.writeFileSync(`${hostFolder}/${name}`, '');
+                phone.mediaRows.set(`filler/${name}/0`, { id: `filler/${name}/0`, path: pathOf(name), isOwn: true });
+            }
+        },
     };
 }
 

@@ -4,6 +4,15 @@ const sharp = require('sharp');
 
 let heifDecoder;
 
+// Expo's TextDecoder, which the phone tests install, refuses an encoding that libheif asks for on load.
+function loadHeifDecoder() {
+    const installed = global.TextDecoder;
+    global.TextDecoder = require('node:util').TextDecoder;
+    const { HeifDecoder } = require('libheif-js/wasm-bundle');
+    global.TextDecoder = installed;
+    return new HeifDecoder();
+}
+
 function pngChunk(type, data) {
     const body = Buffer.concat([Buffer.from(type), data]);
     const chunk = Buffer.alloc(body.length + 8);
@@ -19,7 +28,7 @@ const withPngChunk = (png, type, data, at = AFTER_PNG_HEADER) =>
 
 // sharp has no HEVC decoder, so libheif makes the pixels and sharp applies the file's profile.
 async function heicAsPng(bytes) {
-    heifDecoder ??= new (require('libheif-js/wasm-bundle').HeifDecoder)();
+    heifDecoder ??= loadHeifDecoder();
     const picture = heifDecoder.decode(new Uint8Array(bytes)).find((candidate) => candidate.is_primary());
     const [width, height] = [picture.get_width(), picture.get_height()];
     const { data } = await new Promise((resolve) =>

@@ -39,6 +39,11 @@ export async function startImageServer() {
             '/empty.jpg': () => reply(200, 'image/jpeg').end(),
             '/shouting.jpg': () => reply(200, 'IMAGE/JPEG; q=1').end(bytes),
             '/stall': () => {},
+            '/held.jpg': () => {
+                const answer = () => Object.assign(record, { wasAnswered: true }) && reply(200, 'image/jpeg').end(bytes);
+                const timer = setTimeout(answer, 25_000);
+                response.on('close', () => clearTimeout(timer));
+            },
             '/drip': () => {
                 reply(200, 'image/jpeg');
                 const timer = setInterval(

@@ -1,0 +1,93 @@
+import fc from 'fast-check';
+
+import { describeBytes, describeDay, describeSaving } from '../../src/utilities/display';
+import { freeName, MAX_NAME_BYTES, nameKey, outputName, renamedFile } from '../../src/utilities/fileNames';
+import { parseDimension } from '../../src/utilities/limits';
+import { nameFromLink, parseLink } from '../../src/utilities/links';
+import { describeLocation } from '../../src/utilities/locations';
+
+const SIZE = { width: 80, height: 60 };
+
+test.each([
+    ['IMG_0001.HEIC', 'IMG_0001'],
+    ['my.trip.2026.jpeg', 'my.trip.2026'],
+    ['Screenshot 10.15.32', 'Screenshot 10.15.32'],
+    ['a/b\\c:d*e?"<>|.png', 'abcde'],
+    ['.hidden.png', 'hidden'],
+    ['cafe\u0301\u200e.jpg', 'café'],
+    ['???.jpg', 'image'],
+    ['.jpg', 'image'],
+    ['', 'image'],
+])('%j is named after %j', (source, base) => {
+    expect(outputName(source, SIZE, 'jpg')).toBe(`${base}_80x60.jpg`);
+});
+
+test('any source name gives a legal file name, also after a clash', () => {
+    const codeUnits = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
+    const names = fc.string({ unit: fc.oneof(codeUnits, fc.constantFrom('.', ' ', '/', '🎉')), maxLength: 300, size: 'max' });
+    fc.assert(
+        fc.property(names, (source) => {
+            const name = outputName(source, SIZE, 'webp');
+            const next = freeName(name, new Set([nameKey(name)]));
+            expect(next).toMatch(/^[^./\\:*?"<>|][^/\\:*?"<>|]*_80x60_1\.webp$/);
+            expect(next.isWellFormed()).toBe(true);
+            expect(Buffer.byteLength(next)).toBeLessThanOrEqual(MAX_NAME_BYTES);
+        }),
+        { seed: 1, numRuns: 1000 },
+    );
+});
+
+test('clashes count from 1, whatever the letter case', () => {
+    expect(freeName('A.jpg', new Set(['a.jpg', 'a_1.jpg', 'a_3.jpg']))).toBe('A_2.jpg');
+});
+
+test.each([
+    ['banner', 'banner.jpg'],
+    [' banner.JPEG ', 'banner.jpg'],
+    ['banner.png', 'banner.png.jpg'],
+    ['x'.repeat(100), `${'x'.repeat(100)}.jpg`],
+])('typing %j in Rename gives %j', (typed, fileName) => {
+    expect(renamedFile(typed, 'jpg')).toBe(fileName);
+});
+
+test.each([
+    ['.jpg', 'nameEmpty'],
+    ['x'.repeat(101), 'nameTooLong'],
+    ['写'.repeat(100), 'nameTooHeavy'],
+    ['..', 'nameHidden'],
+    ...[...'/\\:*?"<>|'].map((mark) => [`a${mark}b`, 'nameForbidden']),
+])('typing %j in Rename is %s', (typed, kind) => {
+    expect(() => renamedFile(typed, 'jpg')).toThrow(kind);
+});
+
+test('a dimension is a whole number from 1 to 10000, in the digits of any keypad', () => {
+    expect(['1', ' 800 ', '0800', '１０８０', '١٠٨٠', '۱۰۸۰', '10000'].map(parseDimension)).toEqual([1, 800, 800, 1080, 1080, 1080, 10000]);
+    expect(['', '0', '10001', '-1', '1e3', '0x10', '8.5', '1,080', '80px'].map(parseDimension)).toEqual(Array(9).fill(null));
+});
+
+test('only http and https links are taken', () => {
+    expect(parseLink(' HTTPS://Example.com/a b.png\n')).toBe('https://example.com/a%20b.png');
+    for (const typed of ['example.com/a.png', 'file:///a.png', 'javascript:1', 'http://', 'http://a b/']) {
+        expect(() => parseLink(typed)).toThrow('invalidUrl');
+    }
+    expect(nameFromLink('https://example.com/%E5%86%99+a&b.png?x=1')).toBe('写+a&b.png');
+});
+
+test('sizes and savings read plainly', () => {
+    expect([1023, 1024, 1048570, 52428800].map(describeBytes)).toEqual(['1023 B', '1 KB', '1.0 MB', '50.0 MB']);
+    expect(describeSaving(1000, 250)).toBe('1000 B → 250 B, 75% smaller');
+    expect(describeSaving(100, 135)).toBe('100 B → 135 B, +35% larger');
+    expect(describeSaving(10240000, 1)).toMatch(/99% smaller$/);
+});
+
+test('days turn at local midnight', () => {
+    const now = new Date(2027, 2, 1, 0, 5);
+    expect(describeDay(new Date(2027, 2, 1, 0, 0), now)).toBe('Today');
+    expect(describeDay(new Date(2027, 1, 28, 23, 59), now)).toBe('Yesterday');
+    expect(describeDay(new Date(2027, 1, 27, 23, 59), now)).toMatch(/27.*2027/);
+});
+
+test('a location names its real folder', () => {
+    expect(describeLocation({ location: 'pictures', folderName: 'Pictures › Image Resizer' })).toBe('Pictures › Image Resizer');
+    expect(describeLocation({ location: 'documents', folderName: 'Work' })).toBe('Documents (Work)');
+});
