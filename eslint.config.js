@@ -53,6 +53,6 @@ module.exports = defineConfig([
     },
     {
         files: ['*.config.js', 'scripts/**', 'tests/**', 'bench/**'],
-        languageOptions: { globals: { ...globals.node, ...globals.jest } },
+        languageOptions: { globals: { ...globals.node, ...globals.jest, PLATFORM: 'readonly' } },
     },
 ]);

@@ -16,9 +16,7 @@ export const LOCATION_NAMES = {
 export function describeLocation({ location, folderName }) {
     const name = LOCATION_NAMES[location] ?? location;
     if (!folderName || folderName.toLowerCase() === name.toLowerCase()) return name;
-    return folderName.startsWith(`${name} › `)
-        ? folderName
-        : `${name} (${folderName})`;
+    return folderName.startsWith(`${name} › `) ? folderName : `${name} (${folderName})`;
 }
 
 export const isUnsaved = (entry) => entry.location === UNSAVED;

@@ -8,7 +8,9 @@ import { install } from '../support/user';
 test('the app asks for nothing beyond its own files and the link that the user typed', async () => {
     const server = await startImageServer();
     const requests = [];
-    const app = await install({}, ({ context }) => context.on('request', (request) => requests.push(request)));
+    const app = await install({}, ({ context }) =>
+        context.on('request', (request) => requests.push(request)),
+    );
     await app.setOnline(true);
     const heicLoads = () => requests.filter((request) => request.url().includes('/heic-')).length;
     await app.importLink(`${server.origin}/beach.jpg`);
@@ -24,7 +26,9 @@ test('the app asks for nothing beyond its own files and the link that the user t
     const sent = requests.filter((request) => !request.url().startsWith('blob:'));
     expect(heicLoads()).toBe(1);
     expect(sent.filter((request) => request.method() !== 'GET')).toEqual([]);
-    expect(sent.map((request) => request.url()).filter((url) => !url.startsWith(app.origin))).toEqual([`${server.origin}/beach.jpg`]);
+    expect(sent.map((request) => request.url()).filter((url) => !url.startsWith(app.origin))).toEqual([
+        `${server.origin}/beach.jpg`,
+    ]);
 });
 
 test('HEIC with its decoder out of reach says so, and Retry works once it loads', async () => {
@@ -74,7 +78,8 @@ test('a folder whose permission lapsed shows as unavailable, and reconnects', as
 test('a full disk says so and leaves no partial file', async () => {
     const app = await install();
     await app.page.evaluate(() => {
-        window.FileSystemWritableFileStream.prototype.write = () => Promise.reject(new DOMException('', 'QuotaExceededError'));
+        window.FileSystemWritableFileStream.prototype.write = () =>
+            Promise.reject(new DOMException('', 'QuotaExceededError'));
     });
     await app.addPhotos([await photo('one.jpg')]);
     await app.resize();
@@ -85,7 +90,8 @@ test('a full disk says so and leaves no partial file', async () => {
 test('a tab closed in the middle of a write leaves the output kept, and no empty file', async () => {
     const app = await install();
     await app.page.evaluate(() => {
-        window.FileSystemWritableFileStream.prototype.write = () => new Promise(() => (window.isStuck = true));
+        window.FileSystemWritableFileStream.prototype.write = () =>
+            new Promise(() => (window.isStuck = true));
     });
     await app.addPhotos([await photo('one.jpg')]);
     await app.tap('resize-start');
@@ -100,7 +106,9 @@ test('a tab closed in the middle of a write leaves the output kept, and no empty
 });
 
 test('a browser with no folder picker downloads, keeps a copy, and says so', async () => {
-    const app = await install({}, ({ context }) => context.addInitScript(() => (window.showDirectoryPicker = undefined)));
+    const app = await install({}, ({ context }) =>
+        context.addInitScript(() => (window.showDirectoryPicker = undefined)),
+    );
     await app.tap('location-change');
     await app.see("This browser can't open folders, so files are downloaded");
     await app.tap('location-documents');
@@ -128,7 +136,10 @@ test('a second tab takes over, so that History has one writer', async () => {
 test('thumbnails are small copies, made only for the tiles near the view', async () => {
     const app = await install();
     await app.addPhotos(await photos(40, 2000, 1500));
-    const widths = () => app.page.locator('[data-testid=queue-item] img').evaluateAll((images) => images.map((image) => image.naturalWidth));
+    const widths = () =>
+        app.page
+            .locator('[data-testid=queue-item] img')
+            .evaluateAll((images) => images.map((image) => image.naturalWidth));
     await app.eventually(async () => (await widths()).filter(Boolean).length === 8);
     expect(Math.max(...(await widths()))).toBeLessThan(200);
 });
@@ -137,19 +148,32 @@ test('at 320 points every control has a name and a 48-point target, and nothing 
     const app = await install({ width: 320, height: 568 });
     const faults = [];
     async function inspect() {
-        const controls = app.page.locator(':is([role=button], [role=tab], [role=radio], button, input:not([role=switch])):not([aria-hidden=true] *)');
+        const controls = app.page.locator(
+            ':is([role=button], [role=tab], [role=radio], button, input:not([role=switch])):not([aria-hidden=true] *)',
+        );
         faults.push(
             ...(await controls.evaluateAll((nodes) =>
                 nodes.flatMap((node) => {
                     const { width, height, left, right } = node.getBoundingClientRect();
                     const name = node.ariaLabel || node.textContent;
-                    return name && width >= 48 && height >= 48 && left >= 0 && right <= 320 ? [] : `${name}: ${width}×${height} at ${left}`;
+                    return name && width >= 48 && height >= 48 && left >= 0 && right <= 320
+                        ? []
+                        : `${name}: ${width}×${height} at ${left}`;
                 }),
             )),
         );
     }
     await app.addPhotos([await photo(`${'long_name_'.repeat(20)}.jpg`)]);
-    for (const step of ['size-open', 'size-custom', 'sheet-close', 'location-change', 'sheet-close', 'add-url', 'dialog-cancel', 'resize-start']) {
+    for (const step of [
+        'size-open',
+        'size-custom',
+        'sheet-close',
+        'location-change',
+        'sheet-close',
+        'add-url',
+        'dialog-cancel',
+        'resize-start',
+    ]) {
         await inspect();
         await app.tap(step);
     }

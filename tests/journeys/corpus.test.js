@@ -8,7 +8,9 @@ import { look, meanDifference, openImage } from '../support/decoding';
 import { install } from '../support/user';
 
 const folder = process.env.IMAGE_CORPUS;
-const names = folder ? fs.readdirSync(folder).filter((name) => /\.(jpe?g|png|webp|gif|hei[cf])$/i.test(name)) : [];
+const names = folder
+    ? fs.readdirSync(folder).filter((name) => /\.(jpe?g|png|webp|gif|hei[cf])$/i.test(name))
+    : [];
 const manifestPath = path.join(folder ?? '', 'manifest.json');
 const manifest = folder && fs.existsSync(manifestPath) ? JSON.parse(fs.readFileSync(manifestPath)) : [];
 const BOX = 300;
@@ -17,7 +19,11 @@ const COMPARED = { width: 24, height: 24, fit: 'fill' };
 
 // Decoded in full first: sharp's shortcut for JPEG and WEBP would shift the picture by a few pixels.
 async function small(image, background) {
-    const { data, info } = await image.flatten({ background }).toColourspace('srgb').raw().toBuffer({ resolveWithObject: true });
+    const { data, info } = await image
+        .flatten({ background })
+        .toColourspace('srgb')
+        .raw()
+        .toBuffer({ resolveWithObject: true });
     const { width, height, channels } = info;
     return sharp(data, { raw: { width, height, channels } }).resize(COMPARED).ensureAlpha().raw().toBuffer();
 }
@@ -27,14 +33,24 @@ async function describeSource(name) {
     const image = await openImage(bytes, { autoOrient: true });
     const { autoOrient, space } = await image.metadata();
     const scale = BOX / Math.max(autoOrient.width, autoOrient.height);
-    // Chromium follows a PNG's gamma chunk and sharp does not; and CMYK has no single right conversion.
-    const tolerance = PLATFORM === 'browser' && bytes.includes('gAMA') ? 45 : space === 'cmyk' ? 12 : 4;
+    const tolerance = Math.max(
+        4,
+        // A tiny source is enlarged, so its filter still shows.
+        scale > 4 ? 6 : 0,
+        // CMYK has no single right conversion.
+        space === 'cmyk' ? 12 : 0,
+        // Chromium follows a PNG's gamma chunk, and sharp does not.
+        PLATFORM === 'browser' && bytes.includes('gAMA') ? 45 : 0,
+    );
     return {
         name,
         bytes,
         tolerance,
         upright: autoOrient,
-        expected: { width: Math.round(autoOrient.width * scale), height: Math.round(autoOrient.height * scale) },
+        expected: {
+            width: Math.round(autoOrient.width * scale),
+            height: Math.round(autoOrient.height * scale),
+        },
         onWhite: await small(image.clone(), 'white'),
         onBlack: await small(image.clone(), 'black'),
     };
@@ -66,13 +82,18 @@ async function describeSource(name) {
         for (const [index, source] of sources.entries()) {
             const listed = manifest.find((item) => item.file === source.name);
             const { width, height } = listed ?? source.upright;
-            const bytes = await app.folder('pictures').read(history.find((entry) => entry.sourceName === source.name).fileName);
+            const bytes = await app
+                .folder('pictures')
+                .read(history.find((entry) => entry.sourceName === source.name).fileName);
             const output = await look(bytes);
             const image = await openImage(bytes);
             const isTransparent = output.data.some((value, at) => at % 4 === 3 && value < 250);
             const differences = [
                 meanDifference(await small(image.clone(), 'white'), source.onWhite),
-                meanDifference(await small(image.clone(), 'black'), format === 'jpg' ? source.onWhite : source.onBlack),
+                meanDifference(
+                    await small(image.clone(), 'black'),
+                    format === 'jpg' ? source.onWhite : source.onBlack,
+                ),
             ];
             const checks = {
                 'size in the queue': tiles[index].includes(`${width}×${height}`),
@@ -82,7 +103,9 @@ async function describeSource(name) {
                 transparency: !listed || isTransparent === (listed.alpha && format !== 'jpg'),
                 [`pixels (${differences.map(Math.round)})`]: Math.max(...differences) <= source.tolerance,
             };
-            faults.push(...Object.keys(checks).flatMap((check) => (checks[check] ? [] : `${source.name}: ${check}`)));
+            faults.push(
+                ...Object.keys(checks).flatMap((check) => (checks[check] ? [] : `${source.name}: ${check}`)),
+            );
         }
         expect(sources.length).toBeGreaterThan(0);
         expect(faults).toEqual([]);

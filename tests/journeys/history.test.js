@@ -19,7 +19,9 @@ async function select(app, rows) {
 
 test('rows are grouped by local day, newest first', async () => {
     const daysAgo = (days) => new Date(new Date().setDate(new Date().getDate() - days)).toISOString();
-    const stored = [0, 0, 1, 40].map((days, index) => storedEntry(index, { fileName: `f${index}.jpg`, createdAt: daysAgo(days) }));
+    const stored = [0, 0, 1, 40].map((days, index) =>
+        storedEntry(index, { fileName: `f${index}.jpg`, createdAt: daysAgo(days) }),
+    );
     const app = await install({}, (device) => device.store('history', JSON.stringify(stored)));
     await app.openHistory(4);
     await app.see(/Today\nf[01]\.jpg[^]*f[01]\.jpg[^]*Yesterday\nf2\.jpg[^]*\d{4}\nf3\.jpg/);
@@ -113,7 +115,10 @@ test('Share all on Results can stop between sheets', async () => {
     await app.tap('dialog-cancel');
     await app.tapLabel('Share photo3_1080x1350.jpg');
     await app.eventually(async () => (await app.shared()).length === 2);
-    expect((await app.shared()).map(({ name }) => name)).toEqual(['photo1_1080x1350.jpg', 'photo3_1080x1350.jpg']);
+    expect((await app.shared()).map(({ name }) => name)).toEqual([
+        'photo1_1080x1350.jpg',
+        'photo3_1080x1350.jpg',
+    ]);
 });
 
 describe('stored data that cannot be used', () => {
@@ -133,7 +138,9 @@ describe('stored data that cannot be used', () => {
         await app.launch();
         await app.openHistory(rowCount);
         await app.see('new_1080x1350.jpg');
-        const aside = Object.entries(await app.storage()).filter(([name]) => name.startsWith(`${key}.unreadable.`));
+        const aside = Object.entries(await app.storage()).filter(([name]) =>
+            name.startsWith(`${key}.unreadable.`),
+        );
         expect(aside.map(([, value]) => value)).toEqual([text]);
     });
 });

@@ -4,7 +4,19 @@ import { photo, photos } from '../support/pictures';
 import { expectQuarters, install } from '../support/user';
 
 const LOCATIONS = ['pictures', 'documents', 'custom'];
-const AWKWARD = ['two words', 'a[1]', '100% %41', '#1', "it's", 'a+b & c,d', '🎉 party', '夏の写真', 'café', 'x'.repeat(246), '写'.repeat(80)];
+const AWKWARD = [
+    'two words',
+    'a[1]',
+    '100% %41',
+    '#1',
+    "it's",
+    'a+b & c,d',
+    '🎉 party',
+    '夏の写真',
+    'café',
+    'x'.repeat(246),
+    '写'.repeat(80),
+];
 
 describe.each(VARIANTS)('%s', (variant, options) => {
     describe.each(LOCATIONS)('%s', (location) => {
@@ -29,7 +41,10 @@ describe.each(VARIANTS)('%s', (variant, options) => {
                 await app.tapLabel('Reconnect photo2_40x30.jpg');
                 await app.seeNo('Folder unavailable');
             }
-            for (const [typed, expected] of [['banner.jpg', 'banner.jpg'], ['Banner', 'Banner.jpg']]) {
+            for (const [typed, expected] of [
+                ['banner.jpg', 'banner.jpg'],
+                ['Banner', 'Banner.jpg'],
+            ]) {
                 await app.rename(0, typed);
                 await app.dialogClosed();
                 await app.see(expected);
@@ -76,7 +91,9 @@ describe.each(VARIANTS)('%s', (variant, options) => {
             await app.rename(0, "50% [off] #1 + it's 🎉");
             await app.dialogClosed();
             await app.fromMenu(0, 'Share');
-            expect((await app.eventually(async () => (await app.shared())[0])).name).toBe("50% [off] #1 + it's 🎉.jpg");
+            expect((await app.eventually(async () => (await app.shared())[0])).name).toBe(
+                "50% [off] #1 + it's 🎉.jpg",
+            );
             await app.remove(0);
             expect(await folder.names()).toHaveLength(AWKWARD.length - 1);
             expect(await app.screenText()).not.toContain('File moved or deleted');
@@ -133,7 +150,10 @@ describe.each(VARIANTS)('%s', (variant, options) => {
         await app.seeNo('images went to Pictures instead');
         await app.openHistory(2);
         await app.see('Folder unavailable');
-        expect((await app.history()).map((entry) => [entry.location, entry.fileExists])).toEqual([['pictures', true], ['custom', true]]);
+        expect((await app.history()).map((entry) => [entry.location, entry.fileExists])).toEqual([
+            ['pictures', true],
+            ['custom', true],
+        ]);
 
         await app.folder('custom').write('first_1080x1350.jpg', bytes);
         await app.tap('tab-resize');
@@ -154,7 +174,9 @@ test('"Change" lasts until the app closes, unless it is made the default', async
     await app.chooseLocation('documents');
     await app.tapLabel('Make default');
     await app.seeNo('Make default');
-    await app.eventually(async () => (await app.storage()).settings?.includes('"defaultLocation":"documents"'));
+    await app.eventually(async () =>
+        (await app.storage()).settings?.includes('"defaultLocation":"documents"'),
+    );
     await app.launch();
     await app.see(/Save to\nDocuments/);
 });
@@ -199,7 +221,8 @@ test('Save and Save all copy to another location, and never twice', async () => 
     await app.tapLabel('Save all');
     await app.tap('location-documents');
     await app.see('1 copied to Documents');
-    for (const name of names) expect(await app.folder('documents').read(name)).toEqual(await app.folder('pictures').read(name));
+    for (const name of names)
+        expect(await app.folder('documents').read(name)).toEqual(await app.folder('pictures').read(name));
     expect(await app.folder('documents').names()).toEqual(names);
     expect(await app.folder('pictures').names()).toEqual(names);
     expect(await app.history()).toHaveLength(4);

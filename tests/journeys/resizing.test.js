@@ -3,7 +3,8 @@ import { install } from '../support/user';
 
 test('the first run offers Instagram Post, JPG 85, the lock and Pictures', async () => {
     const app = await install();
-    for (const text of ['Instagram Post', '1080×1350', '85', 'Crops to fill', 'Pictures']) await app.see(text);
+    for (const text of ['Instagram Post', '1080×1350', '85', 'Crops to fill', 'Pictures'])
+        await app.see(text);
     await app.chooseSize(300, 200);
     await app.see('Fits the whole image inside');
     await app.toggle('keep-aspect');

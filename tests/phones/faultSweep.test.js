@@ -11,7 +11,11 @@ afterAll(() => process.stdout.write(`Fault sweep on ${PLATFORM}: ${caseCount} ca
 
 const faultsFor = (calls, firstIndex) =>
     calls.flatMap(({ name, writes }, index) =>
-        ['fail', 'kill', ...(writes ? ['short', 'kill mid-write'] : [])].map((kind) => ({ at: firstIndex + index, kind, name })),
+        ['fail', 'kill', ...(writes ? ['short', 'kill mid-write'] : [])].map((kind) => ({
+            at: firstIndex + index,
+            kind,
+            name,
+        })),
     );
 
 // A phone with one earlier output and one foreign file in the location.
@@ -41,11 +45,15 @@ function expectNothingStray({ phone, folder }, entries) {
     expect(entries.filter((entry) => !entry.fileExists || entry.strays)).toEqual([]);
     expect(temporary).toEqual([]);
     expect(staged).toHaveLength(entries.length - saved.length);
-    const namesOnDisk = folder.isAddOnly ? photoCopies.map((path) => path.split('/').pop()) : folder.names().filter((name) => name !== THEIRS.name);
+    const namesOnDisk = folder.isAddOnly
+        ? photoCopies.map((path) => path.split('/').pop())
+        : folder.names().filter((name) => name !== THEIRS.name);
     expect(namesOnDisk).toEqual(saved.map((entry) => entry.fileName).sort());
     // Every saved picture is in Android's gallery, which lists nothing that is gone.
     if (phone.isAndroid && saved[0].location === 'pictures') {
-        expect([...phone.mediaRows.values()].map(({ path }) => path.split('/').pop()).sort()).toEqual(folder.names());
+        expect([...phone.mediaRows.values()].map(({ path }) => path.split('/').pop()).sort()).toEqual(
+            folder.names(),
+        );
     }
 }
 
@@ -60,8 +68,16 @@ async function sweep(options, location, begin, verify) {
             const outcome = await operation().catch((error) => ({ error }));
             const calls = scene.phone.calls.slice(firstIndex);
             const wasKilled = !scene.phone.app.isAlive;
-            const stagedBeforeRestart = appFiles(scene.phone).staged.map((path) => scene.phone.disk.read(path));
-            await verify({ ...scene, outcome, wasKilled, stagedBeforeRestart, api: await restart(scene.phone, location) });
+            const stagedBeforeRestart = appFiles(scene.phone).staged.map((path) =>
+                scene.phone.disk.read(path),
+            );
+            await verify({
+                ...scene,
+                outcome,
+                wasKilled,
+                stagedBeforeRestart,
+                api: await restart(scene.phone, location),
+            });
             return faultsFor(calls, firstIndex);
         } catch (error) {
             throw new Error(`With ${JSON.stringify(fault)}: ${error.message}`);
@@ -88,7 +104,9 @@ describe.each(VARIANTS)('%s', (variant, options) => {
                 // The first play has no fault.
                 whole ??= folder.read('new_40x30.jpg');
                 const outputs = () => api.entries.get().filter((entry) => entry.width === 40);
-                const wasFinished = wasKilled ? scene.stagedBeforeRestart.some((bytes) => bytes.equals(whole)) : outcome.status === 'done';
+                const wasFinished = wasKilled
+                    ? scene.stagedBeforeRestart.some((bytes) => bytes.equals(whole))
+                    : outcome.status === 'done';
                 if (wasFinished) expect(outputs()).toHaveLength(1);
                 else expect(outputs().length).toBeLessThanOrEqual(wasKilled ? 1 : 0);
                 if (!wasKilled && !wasFinished) expect(outcome.error.kind).toBeDefined();
@@ -107,17 +125,26 @@ describe.each(VARIANTS)('%s', (variant, options) => {
             });
         }, 900_000);
 
-        test.each(['banner', 'EARLIER_20x30'])('a rename to %s leaves exactly one whole file', async (newName) => {
-            const begin = ({ api }) => () => api.renameEntry(api.entries.get()[0].id, newName).then(() => ({}));
-            await sweep(options, location, begin, (scene) => {
-                const { api, folder, phone, outcome, wasKilled } = scene;
-                const [entry, ...others] = api.entries.get();
-                expect(others).toEqual([]);
-                expectNothingStray(scene, [entry]);
-                if (!wasKilled && !outcome.error) expect(entry.fileName).toBe(`${newName}.jpg`);
-                const bytes = folder.isAddOnly ? phone.disk.read(appFiles(phone).photoCopies[0]) : folder.read(entry.fileName);
-                expect(bytes).toEqual(scene.earlier);
-            });
-        }, 900_000);
+        test.each(['banner', 'EARLIER_20x30'])(
+            'a rename to %s leaves exactly one whole file',
+            async (newName) => {
+                const begin =
+                    ({ api }) =>
+                    () =>
+                        api.renameEntry(api.entries.get()[0].id, newName).then(() => ({}));
+                await sweep(options, location, begin, (scene) => {
+                    const { api, folder, phone, outcome, wasKilled } = scene;
+                    const [entry, ...others] = api.entries.get();
+                    expect(others).toEqual([]);
+                    expectNothingStray(scene, [entry]);
+                    if (!wasKilled && !outcome.error) expect(entry.fileName).toBe(`${newName}.jpg`);
+                    const bytes = folder.isAddOnly
+                        ? phone.disk.read(appFiles(phone).photoCopies[0])
+                        : folder.read(entry.fileName);
+                    expect(bytes).toEqual(scene.earlier);
+                });
+            },
+            900_000,
+        );
     });
 });

@@ -29,7 +29,9 @@ test('a refused gallery permission shows its banner once asked, and adding still
 test('refused outputs are kept, and saved by Retry on Results or, after a restart, in History', async () => {
     const app = await withRefusedOutputs();
     await app.see('2 kept in the app until saved');
-    expect(app.texts('result-failed')).toEqual(Array(2).fill(expect.stringMatching(/Save failed: permission denied[^]*Retry/)));
+    expect(app.texts('result-failed')).toEqual(
+        Array(2).fill(expect.stringMatching(/Save failed: permission denied[^]*Retry/)),
+    );
     await app.see('Open settings');
     expect(app.folder('pictures').names()).toEqual([]);
 
@@ -51,7 +53,11 @@ test('refused outputs are kept, and saved by Retry on Results or, after a restar
 test('a double tap on Save all saves each output once', async () => {
     const app = await withRefusedOutputs();
     app.phone.permissions[PERMISSION] = 'granted';
-    await Promise.all([app.tapLabel('Save all'), app.tapLabel('Save all'), app.tapLabel('Retry photo1_1080x1350.jpg')]);
+    await Promise.all([
+        app.tapLabel('Save all'),
+        app.tapLabel('Save all'),
+        app.tapLabel('Retry photo1_1080x1350.jpg'),
+    ]);
     await app.see('2 saved to Pictures');
     expect(app.folder('pictures').names()).toEqual(['photo1_1080x1350.jpg', 'photo2_1080x1350.jpg']);
 });
@@ -76,27 +82,32 @@ test('an unsaved output can be renamed and shared, and deleting it comes with a 
 });
 
 describe.each(VARIANTS)('%s', (variant, options) => {
-    test.each(['pictures', 'documents', 'custom'])('a disk that fills at any point of a save to %s says so, and leaves nothing partial', async (location) => {
-        const app = await install(options);
-        const source = await file('busy.png', noise(200, 150).png());
-        await app.chooseLocation(location);
-        await app.stretchTo(200, 150);
-        await app.resizeAndFinish([source]);
-        const { bytes } = (await app.history())[0];
+    test.each(['pictures', 'documents', 'custom'])(
+        'a disk that fills at any point of a save to %s says so, and leaves nothing partial',
+        async (location) => {
+            const app = await install(options);
+            const source = await file('busy.png', noise(200, 150).png());
+            await app.chooseLocation(location);
+            await app.stretchTo(200, 150);
+            await app.resizeAndFinish([source]);
+            const { bytes } = (await app.history())[0];
 
-        // Room for part of the rendered file, then of the staged copy, then of the saved one.
-        for (const share of [0.5, 1.5, 2.5]) {
-            await app.addPhotos([source]);
-            app.phone.disk.freeBytes = Math.round(bytes * share);
-            await app.resize();
-            expect(app.texts('result-failed')).toEqual([expect.stringContaining('Not enough storage')]);
-            expect(app.folder(location).names()).toEqual(['busy_200x150.jpg']);
-            await app.done();
-        }
-        expect(app.phone.pendingMediaRows).toBe(0);
-        await app.eventually(() => appFiles(app.phone).temporary.length === 0);
-        expect(appFiles(app.phone).staged.map((path) => app.phone.disk.read(path).length)).toEqual([bytes]);
-    });
+            // Room for part of the rendered file, then of the staged copy, then of the saved one.
+            for (const share of [0.5, 1.5, 2.5]) {
+                await app.addPhotos([source]);
+                app.phone.disk.freeBytes = Math.round(bytes * share);
+                await app.resize();
+                expect(app.texts('result-failed')).toEqual([expect.stringContaining('Not enough storage')]);
+                expect(app.folder(location).names()).toEqual(['busy_200x150.jpg']);
+                await app.done();
+            }
+            expect(app.phone.pendingMediaRows).toBe(0);
+            await app.eventually(() => appFiles(app.phone).temporary.length === 0);
+            expect(appFiles(app.phone).staged.map((path) => app.phone.disk.read(path).length)).toEqual([
+                bytes,
+            ]);
+        },
+    );
 });
 
 test('a folder that vanishes during a run sends the rest to Pictures', async () => {
@@ -112,7 +123,9 @@ test('a folder that vanishes during a run sends the rest to Pictures', async () 
     };
     await app.resize();
     await app.see('images went to Pictures instead');
-    expect([...rescued, ...app.folder('pictures').names()]).toEqual([1, 2, 3].map((number) => `photo${number}_1080x1350.jpg`));
+    expect([...rescued, ...app.folder('pictures').names()]).toEqual(
+        [1, 2, 3].map((number) => `photo${number}_1080x1350.jpg`),
+    );
 });
 
 test.each([

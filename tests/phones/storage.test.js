@@ -13,7 +13,8 @@ function newPhone() {
     return phones.at(-1);
 }
 
-const longNamed = (index) => storedEntry(index, { fileName: `${'写'.repeat(70)}${index}.jpg`, sourceName: '写'.repeat(80) });
+const longNamed = (index) =>
+    storedEntry(index, { fileName: `${'写'.repeat(70)}${index}.jpg`, sourceName: '写'.repeat(80) });
 const idsIn = (api) => api.entries.get().map((entry) => entry.id);
 
 async function addEntries(api, count, first = 0) {
@@ -62,7 +63,8 @@ test.each([
         return callCount;
     }
     const callCount = await play();
-    for (let at = 0; at < callCount; at++) for (const kind of ['fail', 'short', 'kill', 'kill mid-write']) await play(at, kind);
+    for (let at = 0; at < callCount; at++)
+        for (const kind of ['fail', 'short', 'kill', 'kill mid-write']) await play(at, kind);
 });
 
 test('History that cannot be read is left alone, and rejoins the new entries when it can', async () => {

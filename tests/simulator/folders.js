@@ -57,7 +57,11 @@ export function folderOn(phone, location) {
             const hostFolder = disk.hostPath(folderPath(phone, location));
             for (const name of fillerNames(count)) {
                 fs.writeFileSync(`${hostFolder}/${name}`, '');
-                phone.mediaRows.set(`filler/${name}/0`, { id: `filler/${name}/0`, path: pathOf(name), isOwn: true });
+                phone.mediaRows.set(`filler/${name}/0`, {
+                    id: `filler/${name}/0`,
+                    path: pathOf(name),
+                    isOwn: true,
+                });
             }
         },
     };

@@ -40,7 +40,8 @@ export async function startImageServer() {
             '/shouting.jpg': () => reply(200, 'IMAGE/JPEG; q=1').end(bytes),
             '/stall': () => {},
             '/held.jpg': () => {
-                const answer = () => Object.assign(record, { wasAnswered: true }) && reply(200, 'image/jpeg').end(bytes);
+                const answer = () =>
+                    Object.assign(record, { wasAnswered: true }) && reply(200, 'image/jpeg').end(bytes);
                 const timer = setTimeout(answer, 25_000);
                 response.on('close', () => clearTimeout(timer));
             },

@@ -18,7 +18,10 @@ const BEST = { jpeg: { quality: 98, chromaSubsampling: '4:4:4' }, png: {}, webp:
 export async function stored(orientation, format, picture = upright()) {
     const mirrored = await picture.flop([2, 4, 5, 7].includes(orientation)).png().toBuffer();
     const turned = sharp(mirrored).rotate([0, 0, 180, 180, 270, 270, 90, 90][orientation - 1]);
-    return file(`turn${orientation}-${format}.${format}`, turned.withMetadata({ orientation }).toFormat(format, BEST[format]));
+    return file(
+        `turn${orientation}-${format}.${format}`,
+        turned.withMetadata({ orientation }).toFormat(format, BEST[format]),
+    );
 }
 
 async function withExifAtEnd() {
@@ -30,7 +33,10 @@ async function withExifAtEnd() {
 
 async function animation(format) {
     const frames = await Promise.all([upright(), upright().negate()].map((frame) => frame.png().toBuffer()));
-    return file(`animated-${format}.${format}`, sharp(frames, { join: { animated: true } }).toFormat(format, BEST[format]));
+    return file(
+        `animated-${format}.${format}`,
+        sharp(frames, { join: { animated: true } }).toFormat(format, BEST[format]),
+    );
 }
 
 async function followedBy(name, trailer) {
@@ -40,14 +46,21 @@ async function followedBy(name, trailer) {
 // A profile with Adobe RGB's primaries and gamma, made by editing sharp's P3 profile.
 async function adobeRgb() {
     const { icc } = await sharp(await upright().withIccProfile('p3').png().toBuffer()).metadata();
-    const primaries = { rXYZ: [0.6097, 0.3111, 0.0195], gXYZ: [0.2053, 0.6257, 0.0609], bXYZ: [0.1492, 0.0632, 0.7446] };
+    const primaries = {
+        rXYZ: [0.6097, 0.3111, 0.0195],
+        gXYZ: [0.2053, 0.6257, 0.0609],
+        bXYZ: [0.1492, 0.0632, 0.7446],
+    };
     for (const [tag, values] of Object.entries(primaries)) {
         const start = icc.readUInt32BE(icc.indexOf(tag) + 4) + 8;
         values.forEach((value, index) => icc.writeInt32BE(Math.round(value * 65536), start + index * 4));
     }
     const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'resizer-profile-'));
     fs.writeFileSync(path.join(folder, 'wide.icc'), icc);
-    const picture = await file('adobe.jpg', upright().withIccProfile(path.join(folder, 'wide.icc')).jpeg(BEST.jpeg));
+    const picture = await file(
+        'adobe.jpg',
+        upright().withIccProfile(path.join(folder, 'wide.icc')).jpeg(BEST.jpeg),
+    );
     fs.rmSync(folder, { recursive: true });
     return picture;
 }
@@ -57,8 +70,19 @@ export const opaqueKinds = async () =>
         file('progressive.jpg', upright().jpeg({ ...BEST.jpeg, progressive: true })),
         file('p3.jpg', upright().withIccProfile('p3').jpeg(BEST.jpeg)),
         adobeRgb(),
-        file('gps.jpg', upright().withExif({ IFD0: { Make: 'Camera' }, IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' } }).jpeg(BEST.jpeg)),
-        followedBy('motion.jpg', Buffer.concat([Buffer.from('ftypmp42'), await noise(80, 80).raw().toBuffer()])),
+        file(
+            'gps.jpg',
+            upright()
+                .withExif({
+                    IFD0: { Make: 'Camera' },
+                    IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 0/1' },
+                })
+                .jpeg(BEST.jpeg),
+        ),
+        followedBy(
+            'motion.jpg',
+            Buffer.concat([Buffer.from('ftypmp42'), await noise(80, 80).raw().toBuffer()]),
+        ),
         followedBy('gain-map.jpg', await noise(48, 32).greyscale().jpeg().toBuffer()),
         file('palette.png', upright().png({ palette: true })),
         file('deep.png', upright().toColourspace('rgb16').png()),
@@ -83,19 +107,27 @@ export const transparentKinds = () =>
         fixture('cut-out.heic'),
     ]);
 
-const greys = () => draw(UPRIGHT.width, UPRIGHT.height, (x) => Array(3).fill(x * 2 < UPRIGHT.width ? 60 : 190));
+const greys = () =>
+    draw(UPRIGHT.width, UPRIGHT.height, (x) => Array(3).fill(x * 2 < UPRIGHT.width ? 60 : 190));
 
 export const greyKinds = () =>
-    Promise.all([file('grey.jpg', greys().toColourspace('b-w').jpeg()), file('grey-png.png', greys().toColourspace('b-w').png())]);
+    Promise.all([
+        file('grey.jpg', greys().toColourspace('b-w').jpeg()),
+        file('grey-png.png', greys().toColourspace('b-w').png()),
+    ]);
 
-export const cmyk = () => file('cmyk.jpg', upright().withIccProfile('cmyk').toColourspace('cmyk').jpeg(BEST.jpeg));
+export const cmyk = () =>
+    file('cmyk.jpg', upright().withIccProfile('cmyk').toColourspace('cmyk').jpeg(BEST.jpeg));
 
 export const unsupportedKinds = () =>
     Promise.all([
         { name: 'empty.jpg', bytes: Buffer.alloc(0) },
         { name: 'notes.png', bytes: Buffer.from('just some text') },
         { name: 'invoice.pdf', bytes: Buffer.from('%PDF-1.7\n%%EOF') },
-        { name: 'logo.svg', bytes: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>') },
+        {
+            name: 'logo.svg',
+            bytes: Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+        },
         file('scan.tiff', upright().tiff()),
         file('new.avif', upright().avif({ effort: 0 })),
     ]);
@@ -115,7 +147,10 @@ export async function damagedKinds() {
         cutOff(fixture('quarters-p3.heic'), 0.95),
         { name: 'header-only.jpg', bytes: jpeg.subarray(0, 40) },
         { name: 'zeroed.jpg', bytes: Buffer.from(jpeg).fill(0, jpeg.length >> 1) },
-        { name: 'garbage.jpg', bytes: Buffer.concat([jpeg.subarray(0, 2000), await busy().raw().toBuffer(), jpeg.subarray(-2)]) },
+        {
+            name: 'garbage.jpg',
+            bytes: Buffer.concat([jpeg.subarray(0, 2000), await busy().raw().toBuffer(), jpeg.subarray(-2)]),
+        },
     ];
 }
 
@@ -125,5 +160,8 @@ export async function claiming(name, width, height) {
     const header = Buffer.from(png.subarray(16, 29));
     header.writeUInt32BE(width, 0);
     header.writeUInt32BE(height, 4);
-    return { name, bytes: withPngChunk(Buffer.concat([png.subarray(0, 8), png.subarray(33)]), 'IHDR', header, 8) };
+    return {
+        name,
+        bytes: withPngChunk(Buffer.concat([png.subarray(0, 8), png.subarray(33)]), 'IHDR', header, 8),
+    };
 }

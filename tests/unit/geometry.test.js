@@ -1,6 +1,12 @@
 import fc from 'fast-check';
 
-import { decodeFactor, linkedHeight, outputSize, planResize, resizeSteps } from '../../src/utilities/geometry';
+import {
+    decodeFactor,
+    linkedHeight,
+    outputSize,
+    planResize,
+    resizeSteps,
+} from '../../src/utilities/geometry';
 import { PRESETS } from '../../src/utilities/presets';
 
 const RUNS = { seed: 20270106, numRuns: 20000 };
@@ -13,12 +19,23 @@ const [sources, targets] = [sizeUpTo(70000), sizeUpTo(10000)];
 const holds = (...args) => fc.assert(fc.property(...args), RUNS);
 
 const isInside = ({ x, y, width, height }, outer) =>
-    [x, y, width, height].every(Number.isInteger) && x >= 0 && y >= 0 && width >= 1 && height >= 1 && x + width <= outer.width && y + height <= outer.height;
+    [x, y, width, height].every(Number.isInteger) &&
+    x >= 0 &&
+    y >= 0 &&
+    width >= 1 &&
+    height >= 1 &&
+    x + width <= outer.width &&
+    y + height <= outer.height;
 
 test('any plan crops inside the source and ends at exactly the target', () =>
     holds(sources, targets, fc.constantFrom('fill', 'fit', 'stretch'), (source, target, mode) => {
         const { crop, scaled, trim } = planResize(source, target, mode);
-        return isInside(crop, source) && isInside(trim, scaled) && trim.width === target.width && trim.height === target.height;
+        return (
+            isInside(crop, source) &&
+            isInside(trim, scaled) &&
+            trim.width === target.width &&
+            trim.height === target.height
+        );
     }));
 
 test('a preset crop is centred, and distorts by no more than a pixel', () =>
@@ -26,7 +43,9 @@ test('a preset crop is centred, and distorts by no more than a pixel', () =>
         const { crop, scaled } = planResize(source, preset, 'fill');
         const scale = Math.max(preset.width / source.width, preset.height / source.height);
         return ['width', 'height'].every(
-            (side, axis) => Math.abs(crop[side] * scale - scaled[side]) <= 1 && Math.abs(source[side] - crop[side] - 2 * [crop.x, crop.y][axis]) <= 1,
+            (side, axis) =>
+                Math.abs(crop[side] * scale - scaled[side]) <= 1 &&
+                Math.abs(source[side] - crop[side] - 2 * [crop.x, crop.y][axis]) <= 1,
         );
     }));
 
@@ -35,7 +54,12 @@ test('a fitted output stays in its box, touches it, and keeps its ratio', () =>
         const { width, height } = outputSize(source, box, 'fit');
         const scale = Math.min(box.width / source.width, box.height / source.height);
         const isNear = (length, exact) => length === 1 || Math.abs(length - exact) <= 0.5;
-        return isInside({ x: 0, y: 0, width, height }, box) && (width === box.width || height === box.height) && isNear(width, source.width * scale) && isNear(height, source.height * scale);
+        return (
+            isInside({ x: 0, y: 0, width, height }, box) &&
+            (width === box.width || height === box.height) &&
+            isNear(width, source.width * scale) &&
+            isNear(height, source.height * scale)
+        );
     }));
 
 test('linked fields give the two numbers shown', () =>
@@ -48,14 +72,21 @@ test('linked fields give the two numbers shown', () =>
 test('no step reduces by more than half, and the last is the target', () =>
     holds(sources, targets, (source, target) => {
         const sizes = [source, ...resizeSteps(source, target)];
-        const isGentle = sizes.slice(1).every((size, index) => size.width * 2 >= sizes[index].width && size.height * 2 >= sizes[index].height);
+        const isGentle = sizes
+            .slice(1)
+            .every(
+                (size, index) =>
+                    size.width * 2 >= sizes[index].width && size.height * 2 >= sizes[index].height,
+            );
         return isGentle && sizes.at(-1).width === target.width && sizes.at(-1).height === target.height;
     }));
 
 test('a shrunk decode still covers the target', () =>
     holds(sources, targets, (source, target) => {
         const factor = decodeFactor(source, target);
-        return factor === 1 || (source.width / factor >= target.width && source.height / factor >= target.height);
+        return (
+            factor === 1 || (source.width / factor >= target.width && source.height / factor >= target.height)
+        );
     }));
 
 test.each([
@@ -67,5 +98,8 @@ test.each([
 });
 
 test('in a batch the formula stands, even where linked fields would differ', () => {
-    expect(outputSize({ width: 4080, height: 3072 }, { width: 500, height: 376 }, 'fit')).toEqual({ width: 499, height: 376 });
+    expect(outputSize({ width: 4080, height: 3072 }, { width: 500, height: 376 }, 'fit')).toEqual({
+        width: 499,
+        height: 376,
+    });
 });

@@ -10,7 +10,8 @@ const read = (file) => fs.readFileSync(path.resolve(copy, file), 'utf8');
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
 beforeAll(() => {
-    for (const name of ['app.json', 'package.json', 'assets']) fs.cpSync(path.join(PROJECT, name), path.join(copy, name), { recursive: true });
+    for (const name of ['app.json', 'package.json', 'assets'])
+        fs.cpSync(path.join(PROJECT, name), path.join(copy, name), { recursive: true });
     fs.symlinkSync(path.join(PROJECT, 'node_modules'), path.join(copy, 'node_modules'), 'junction');
     execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'prebuild', '--no-install'], {
         cwd: copy,
@@ -21,7 +22,10 @@ beforeAll(() => {
 afterAll(() => fs.rmSync(copy, { recursive: true }));
 
 const permissionsIn = (manifest) =>
-    (manifest.match(/<uses-permission[^>]*>/g) ?? []).map((tag) => ({ name: tag.match(/\.(\w+)"/)[1], isRemoved: tag.includes('"remove"') }));
+    (manifest.match(/<uses-permission[^>]*>/g) ?? []).map((tag) => ({
+        name: tag.match(/\.(\w+)"/)[1],
+        isRemoved: tag.includes('"remove"'),
+    }));
 
 test("Android ends up with only the network and the old storage permissions, counting the libraries' own", () => {
     const libraries = Object.keys(require('../../package.json').dependencies)
@@ -30,23 +34,38 @@ test("Android ends up with only the network and the old storage permissions, cou
     const all = [MANIFEST, ...libraries].flatMap((file) => permissionsIn(read(file)));
     const removed = all.filter(({ isRemoved }) => isRemoved).map(({ name }) => name);
     const merged = new Set(all.map(({ name }) => name).filter((name) => !removed.includes(name)));
-    expect([...merged].sort()).toEqual(['ACCESS_NETWORK_STATE', 'INTERNET', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE']);
+    expect([...merged].sort()).toEqual([
+        'ACCESS_NETWORK_STATE',
+        'INTERNET',
+        'READ_EXTERNAL_STORAGE',
+        'WRITE_EXTERNAL_STORAGE',
+    ]);
 });
 
 test('Android backup is off, and Android 10 and plain http work', () => {
-    for (const setting of ['allowBackup="false"', 'requestLegacyExternalStorage="true"', 'usesCleartextTraffic="true"']) {
+    for (const setting of [
+        'allowBackup="false"',
+        'requestLegacyExternalStorage="true"',
+        'usesCleartextTraffic="true"',
+    ]) {
         expect(read(MANIFEST)).toContain(`android:${setting}`);
     }
 });
 
 test('iOS explains its two Photos permissions, asks for no other, and shows Documents in Files', () => {
     const plist = read('ios/OfflineImageResizer/Info.plist');
-    const purposes = [...plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)</g)].map((match) => match.slice(1));
+    const purposes = [...plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)</g)].map((match) =>
+        match.slice(1),
+    );
     expect(Object.fromEntries(purposes)).toEqual({
         NSPhotoLibraryAddUsageDescription: 'Adds your resized images to Photos.',
         NSPhotoLibraryUsageDescription: expect.stringContaining('pick photos to resize'),
     });
-    for (const key of ['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace', 'NSAllowsArbitraryLoads']) {
+    for (const key of [
+        'UIFileSharingEnabled',
+        'LSSupportsOpeningDocumentsInPlace',
+        'NSAllowsArbitraryLoads',
+    ]) {
         expect(plist).toMatch(new RegExp(`<key>${key}</key>\\s*<true/>`));
     }
 });

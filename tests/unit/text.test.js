@@ -24,7 +24,11 @@ test.each([
 
 test('any source name gives a legal file name, also after a clash', () => {
     const codeUnits = fc.integer({ min: 0, max: 0xffff }).map((code) => String.fromCharCode(code));
-    const names = fc.string({ unit: fc.oneof(codeUnits, fc.constantFrom('.', ' ', '/', '🎉')), maxLength: 300, size: 'max' });
+    const names = fc.string({
+        unit: fc.oneof(codeUnits, fc.constantFrom('.', ' ', '/', '🎉')),
+        maxLength: 300,
+        size: 'max',
+    });
     fc.assert(
         fc.property(names, (source) => {
             const name = outputName(source, SIZE, 'webp');
@@ -61,8 +65,12 @@ test.each([
 });
 
 test('a dimension is a whole number from 1 to 10000, in the digits of any keypad', () => {
-    expect(['1', ' 800 ', '0800', '１０８０', '١٠٨٠', '۱۰۸۰', '10000'].map(parseDimension)).toEqual([1, 800, 800, 1080, 1080, 1080, 10000]);
-    expect(['', '0', '10001', '-1', '1e3', '0x10', '8.5', '1,080', '80px'].map(parseDimension)).toEqual(Array(9).fill(null));
+    expect(['1', ' 800 ', '0800', '１０８０', '١٠٨٠', '۱۰۸۰', '10000'].map(parseDimension)).toEqual([
+        1, 800, 800, 1080, 1080, 1080, 10000,
+    ]);
+    expect(['', '0', '10001', '-1', '1e3', '0x10', '8.5', '1,080', '80px'].map(parseDimension)).toEqual(
+        Array(9).fill(null),
+    );
 });
 
 test('only http and https links are taken', () => {
@@ -74,7 +82,12 @@ test('only http and https links are taken', () => {
 });
 
 test('sizes and savings read plainly', () => {
-    expect([1023, 1024, 1048570, 52428800].map(describeBytes)).toEqual(['1023 B', '1 KB', '1.0 MB', '50.0 MB']);
+    expect([1023, 1024, 1048570, 52428800].map(describeBytes)).toEqual([
+        '1023 B',
+        '1 KB',
+        '1.0 MB',
+        '50.0 MB',
+    ]);
     expect(describeSaving(1000, 250)).toBe('1000 B → 250 B, 75% smaller');
     expect(describeSaving(100, 135)).toBe('100 B → 135 B, +35% larger');
     expect(describeSaving(10240000, 1)).toMatch(/99% smaller$/);
@@ -88,6 +101,8 @@ test('days turn at local midnight', () => {
 });
 
 test('a location names its real folder', () => {
-    expect(describeLocation({ location: 'pictures', folderName: 'Pictures › Image Resizer' })).toBe('Pictures › Image Resizer');
+    expect(describeLocation({ location: 'pictures', folderName: 'Pictures › Image Resizer' })).toBe(
+        'Pictures › Image Resizer',
+    );
     expect(describeLocation({ location: 'documents', folderName: 'Work' })).toBe('Documents (Work)');
 });

@@ -7,21 +7,26 @@ import { expectQuarters, install } from '../../support/user';
 
 const storeSettings = (settings) => (device) => device.store('settings', JSON.stringify(settings));
 
-test.each([30, 32, 34])('API %i saves, renames and deletes in Pictures with no prompt of its own', async (apiLevel) => {
-    const app = await install({ apiLevel });
-    app.phone.answers.permission = 'denied';
-    await app.addPhotos(await photos(2));
-    app.phone.prompts = [];
-    await app.resize();
-    await app.see('2 saved to Pictures › Image Resizer');
-    await app.done();
-    await app.openHistory(2);
-    await app.rename(0, 'banner');
-    await app.dialogClosed();
-    await app.remove(1);
-    expect(app.prompts()).toEqual([]);
-    expect([...app.phone.mediaRows.values()].map((row) => row.path)).toEqual([`${PRIMARY}/Pictures/Image Resizer/banner.jpg`]);
-});
+test.each([30, 32, 34])(
+    'API %i saves, renames and deletes in Pictures with no prompt of its own',
+    async (apiLevel) => {
+        const app = await install({ apiLevel });
+        app.phone.answers.permission = 'denied';
+        await app.addPhotos(await photos(2));
+        app.phone.prompts = [];
+        await app.resize();
+        await app.see('2 saved to Pictures › Image Resizer');
+        await app.done();
+        await app.openHistory(2);
+        await app.rename(0, 'banner');
+        await app.dialogClosed();
+        await app.remove(1);
+        expect(app.prompts()).toEqual([]);
+        expect([...app.phone.mediaRows.values()].map((row) => row.path)).toEqual([
+            `${PRIMARY}/Pictures/Image Resizer/banner.jpg`,
+        ]);
+    },
+);
 
 test.each([28, 34])('API %i ignores another folder named like the album', async (apiLevel) => {
     const decoy = `${PRIMARY}/DCIM/Image Resizer/other.jpg`;
@@ -97,25 +102,28 @@ test('a stored folder with no grant falls back, keeps the setting, and can be ch
     expect(app.folder('custom').names()).toEqual(['two_1080x1350.jpg']);
 });
 
-test.each([CARD, `${CARD}/Posts`])('a card folder (%s) works again once the card is put back', async (path) => {
-    const app = await install();
-    app.phone.answers.folder = path;
-    await app.setDefaultLocation('custom');
-    await app.see('Custom folder (SD card');
-    await app.resizeAndFinish([await photo('one.jpg')]);
+test.each([CARD, `${CARD}/Posts`])(
+    'a card folder (%s) works again once the card is put back',
+    async (path) => {
+        const app = await install();
+        app.phone.answers.folder = path;
+        await app.setDefaultLocation('custom');
+        await app.see('Custom folder (SD card');
+        await app.resizeAndFinish([await photo('one.jpg')]);
 
-    app.phone.disk.move(CARD, '/pocket');
-    await app.resizeAndFinish([await photo('two.jpg')]);
-    await app.openHistory(2);
-    await app.see('Folder unavailable');
+        app.phone.disk.move(CARD, '/pocket');
+        await app.resizeAndFinish([await photo('two.jpg')]);
+        await app.openHistory(2);
+        await app.see('Folder unavailable');
 
-    app.phone.disk.move('/pocket', CARD);
-    await app.launch();
-    await app.resizeAndFinish([await photo('three.jpg')]);
-    expect(app.folder(path).names()).toEqual(['one_1080x1350.jpg', 'three_1080x1350.jpg']);
-    expect(app.folder('pictures').names()).toEqual(['two_1080x1350.jpg']);
-    expect((await app.history()).every((entry) => entry.fileExists)).toBe(true);
-});
+        app.phone.disk.move('/pocket', CARD);
+        await app.launch();
+        await app.resizeAndFinish([await photo('three.jpg')]);
+        expect(app.folder(path).names()).toEqual(['one_1080x1350.jpg', 'three_1080x1350.jpg']);
+        expect(app.folder('pictures').names()).toEqual(['two_1080x1350.jpg']);
+        expect((await app.history()).every((entry) => entry.fileExists)).toBe(true);
+    },
+);
 
 test("a cloud provider's folder is refused, with how to pick another", async () => {
     const app = await install();
@@ -157,8 +165,15 @@ test('Android 7 turns PNG upright too, and says why it cannot open HEIC', async 
 test('opaque pictures skip the flattening', async () => {
     const app = await install();
     await app.stretchTo(400, 400);
-    await app.resizeAndFinish([await photo('photo.jpg'), await file('screenshot.png', quarters(800, 800).ensureAlpha().png())]);
-    expect(app.phone.encodes.map(({ format, width }) => `${format} ${width}`)).toEqual(['jpeg 400', 'png 100', 'jpeg 400']);
+    await app.resizeAndFinish([
+        await photo('photo.jpg'),
+        await file('screenshot.png', quarters(800, 800).ensureAlpha().png()),
+    ]);
+    expect(app.phone.encodes.map(({ format, width }) => `${format} ${width}`)).toEqual([
+        'jpeg 400',
+        'png 100',
+        'jpeg 400',
+    ]);
 });
 
 test('the back button ends multi-select', async () => {

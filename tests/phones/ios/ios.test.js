@@ -20,7 +20,9 @@ test('everything is still found after an update moves the container', async () =
         await app.fromMenu(row, 'Share');
         await app.eventually(() => app.shared().length === row);
     }
-    expect(app.shared().map(({ name }) => name)).toEqual(['custom', 'documents', 'photos'].map((base) => `${base}_1080x1350.jpg`));
+    expect(app.shared().map(({ name }) => name)).toEqual(
+        ['custom', 'documents', 'photos'].map((base) => `${base}_1080x1350.jpg`),
+    );
     expect(JSON.stringify(app.storage())).not.toContain('Containers');
 });
 
