@@ -99,4 +99,5 @@ export async function reconnectFolder({ location, folderUri }) {
     if ((await place.status()) !== 'ready') throw new AppError('folderUnavailable');
 }
 
-export const isPicturesBlocked = async () => (await writeStatus(fixedFolderUri('pictures'))) === 'blocked';
+export const isPicturesBlocked = async () =>
+    (await writeStatus(fixedFolderUri('pictures')).catch(() => null)) === 'blocked';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { describeBytes, describeDay, describeSaving } from '../../src/utilities/display';
 import { freeName, MAX_NAME_BYTES, nameKey, outputName, renamedFile } from '../../src/utilities/fileNames';

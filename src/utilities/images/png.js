@@ -52,5 +52,8 @@ async function readHeader(scanner) {
 export default {
     matches: (start) => tagAt(start, 0, 8) === '\x89PNG\r\n\x1a\n',
     readHeader,
-    assertWhole: (scanner) => walkChunks(scanner, 'IEND'),
+    assertWhole: (scanner) =>
+        walkChunks(scanner, 'IEND', ({ end }) => {
+            if (end > scanner.size) throw damaged();
+        }),
 };
