@@ -54,5 +54,7 @@ module.exports = defineConfig([
     {
         files: ['*.config.js', 'scripts/**', 'tests/**', 'bench/**'],
         languageOptions: { globals: { ...globals.node, ...globals.jest, PLATFORM: 'readonly' } },
+        // Jest maps this module to each platform's device.
+        rules: { 'import/no-unresolved': ['error', { ignore: ['/support/device$'] }] },
     },
 ]);
