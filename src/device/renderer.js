@@ -40,11 +40,24 @@ const reshape = (image, step, area) =>
         ? image
         : withImage(image, () => step(image, area));
 
-async function shape(decoded, { target, mode }) {
+const areaOf = ({ width, height }) => width * height;
+
+async function shape(decoded, { header, target, mode, format }) {
     const { crop, scaled, trim } = planResize(decoded, target, mode);
-    const cropped = await reshape(decoded, cropTo, crop);
-    const resized = await reshape(cropped, resizeTo, scaled);
-    return reshape(resized, cropTo, trim);
+    const steps = [
+        (image) => reshape(image, cropTo, crop),
+        (image) => reshape(image, resizeTo, scaled),
+        (image) => reshape(image, cropTo, trim),
+    ];
+    if (isAndroid && format === 'jpg' && header.hasAlpha) {
+        // Flattening costs by the pixel, so it goes wherever there are fewest.
+        steps.splice(areaOf(crop) < areaOf(target) ? 1 : steps.length, 0, (image) =>
+            withImage(image, onWhite),
+        );
+    }
+    let image = decoded;
+    for (const step of steps) image = await step(image);
+    return image;
 }
 
 // Android truncates compress × 100, which would turn 29, 57 and 58 into one less.
@@ -56,15 +69,12 @@ const encode = (image, { format, quality }) =>
 
 // Returns a temporary file.
 export async function renderImage(job) {
-    const { content, header, target, format } = job;
+    const { content, header, target } = job;
     const decoded = await decode(content, header, target).catch((error) => {
         throw toAppError(error, decodeFailure(header));
     });
     try {
-        const shaped = shape(decoded, job);
-        const finished =
-            isAndroid && format === 'jpg' && header.hasAlpha ? withImage(shaped, onWhite) : shaped;
-        return (await withImage(finished, (image) => encode(image, job))).uri;
+        return (await withImage(shape(decoded, job), (image) => encode(image, job))).uri;
     } catch (cause) {
         if (cause.kind === 'noSpace') throw cause;
         const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);

@@ -11,7 +11,7 @@ import {
     transparentKinds,
     unsupportedKinds,
 } from '../support/kinds';
-import { BLUE, cutOut, draw, file, noise, photo, quarters, YELLOW } from '../support/pictures';
+import { BLUE, cutOut, draw, file, noise, photo, QUARTERS, quarters, YELLOW } from '../support/pictures';
 import { expectColour, expectQuarters, install } from '../support/user';
 
 const FORMATS = { jpg: 'jpeg', png: 'png', webp: 'webp' };
@@ -68,6 +68,23 @@ test('a preset crops the middle of the upright picture, whatever its orientation
     forEach(outputs, (image) => expectQuarters(image, 24));
 });
 
+test('odd-sized camera JPEGs fill a preset to the corners, at a slight and at a steep reduction', async () => {
+    const sizes = [
+        [1701, 1651],
+        [1651, 2203],
+        [2501, 2403],
+        [4403, 4501],
+    ];
+    const sources = await Promise.all(sizes.map(([width, height]) => photo(`${width}.jpg`, width, height)));
+    const { outputs } = await convert(sources, 'instagram-square', 'png');
+    forEach(outputs, (image) => {
+        expectQuarters(image);
+        QUARTERS.forEach((colour, index) =>
+            expectColour(image.at(0.495 + (index % 2) / 100, 0.495 + (index >> 1) / 100), colour, 12),
+        );
+    });
+});
+
 describe.each(Object.entries(FORMATS))('to %s', (format, decodedFormat) => {
     test('each opaque kind keeps its colours and loses its metadata', async () => {
         const { queue, outputs } = await convert(await opaqueKinds(), [90, 60], format);
@@ -121,6 +138,16 @@ test('grey and CMYK keep their tones', async () => {
         expectColour(image.at(0, 0), [60, 60, 60]);
         expectColour(image.at(1, 1), [190, 190, 190]);
     });
+});
+
+test('a small logo enlarged to JPG is on white too', async () => {
+    const { outputs } = await convert(
+        [await file('logo.png', cutOut(30, 30).png())],
+        'instagram-square',
+        'jpg',
+    );
+    expectColour(outputs[0].at(0, 0), [255, 255, 255], 2);
+    expectColour(outputs[0].at(0.5, 1), YELLOW);
 });
 
 test('one clear pixel in an opaque picture still turns white', async () => {

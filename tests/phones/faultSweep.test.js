@@ -26,7 +26,7 @@ async function prepare(options, location) {
     const folder = folderOn(phone, location);
     folder.write(THEIRS.name, THEIRS.bytes);
     await api.resize([await photo('earlier.jpg')], { width: 20 });
-    return { phone, api, folder, earlier: folder.read('earlier_20x30.jpg') };
+    return { phone, api, location, folder, earlier: folder.read('earlier_20x30.jpg') };
 }
 
 // Starts again, and opens History as a user would, confirming the folder where iOS needs that.
@@ -38,23 +38,32 @@ async function restart(phone, location) {
     return api;
 }
 
-function expectNothingStray({ phone, folder }, entries) {
+// A folder that fails its check counts as lost, so an output may also be in Pictures.
+const foldersInUse = ({ phone, location }) =>
+    [...new Set([location, 'pictures'])].map((name) => ({ ...folderOn(phone, name), location: name }));
+
+const fileNameOf = (path) => path.split('/').pop();
+
+function expectNothingStray(scene, entries) {
+    const { phone } = scene;
     const { temporary, staged, photoCopies } = appFiles(phone);
-    const saved = entries.filter((entry) => entry.location !== 'app');
-    expect(folder.read(THEIRS.name)).toEqual(THEIRS.bytes);
+    const namesIn = (location) =>
+        entries
+            .filter((entry) => entry.location === location)
+            .map((entry) => entry.fileName)
+            .sort();
+    expect(scene.folder.read(THEIRS.name)).toEqual(THEIRS.bytes);
     expect(entries.filter((entry) => !entry.fileExists || entry.strays)).toEqual([]);
     expect(temporary).toEqual([]);
-    expect(staged).toHaveLength(entries.length - saved.length);
-    const namesOnDisk = folder.isAddOnly
-        ? photoCopies.map((path) => path.split('/').pop())
-        : folder.names().filter((name) => name !== THEIRS.name);
-    expect(namesOnDisk).toEqual(saved.map((entry) => entry.fileName).sort());
-    // Every saved picture is in Android's gallery, which lists nothing that is gone.
-    if (phone.isAndroid && saved[0].location === 'pictures') {
-        expect([...phone.mediaRows.values()].map(({ path }) => path.split('/').pop()).sort()).toEqual(
-            folder.names(),
-        );
+    expect(staged.map(fileNameOf).sort()).toEqual(namesIn('app'));
+    for (const folder of foldersInUse(scene)) {
+        const names = folder.isAddOnly ? photoCopies.map(fileNameOf) : folder.names();
+        expect(names.filter((name) => name !== THEIRS.name)).toEqual(namesIn(folder.location));
     }
+    if (!phone.isAndroid) return;
+    // Every saved picture is in Android's gallery, which lists nothing that is gone.
+    const inGallery = [...phone.mediaRows.values()].map(({ path }) => fileNameOf(path)).sort();
+    expect(inGallery).toEqual(folderOn(phone, 'pictures').names());
 }
 
 // `begin(scene)` returns the operation to run; `verify` gets the scene after the restart.
@@ -116,11 +125,15 @@ describe.each(VARIANTS)('%s', (variant, options) => {
                 await api.retrySaves(outputs().map((entry) => entry.id));
                 expectNothingStray(scene, api.entries.get());
                 expect(appFiles(phone).staged).toEqual([]);
-                const copies = folder.names().filter((name) => name.startsWith('new'));
+                const copies = foldersInUse(scene).flatMap(({ names, read }) =>
+                    names()
+                        .filter((name) => name.startsWith('new'))
+                        .map(read),
+                );
                 // Photos cannot say whether an interrupted add went through.
                 const allowedCounts = folder.isAddOnly && outputs().length > 0 ? [1, 2] : [outputs().length];
                 expect(allowedCounts).toContain(copies.length);
-                copies.forEach((name) => expect(folder.read(name)).toEqual(whole));
+                copies.forEach((bytes) => expect(bytes).toEqual(whole));
                 expect(folder.read('earlier_20x30.jpg')).toEqual(scene.earlier);
             });
         }, 900_000);

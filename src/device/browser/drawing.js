@@ -24,7 +24,31 @@ function paintCrop(context, { image, factor = 1, orientation = 1 }, source, crop
     context.transform(...quarterTurn(degrees), 0, 0);
     context.translate(-stored.width / 2, -stored.height / 2);
     context.scale(factor, factor);
-    context.drawImage(image, 0, 0);
+    if (image instanceof ImageBitmap) context.drawImage(image, 0, 0);
+    else paintFrame(context, image);
+}
+
+// A decoded frame has its colours converted when drawn, so only the part on the canvas is handed over.
+function paintFrame(context, frame) {
+    const toFrame = context.getTransform().inverse();
+    const corners = [
+        { x: 0, y: 0 },
+        { x: context.canvas.width, y: context.canvas.height },
+    ].map((point) => toFrame.transformPoint(point));
+    // From an even pixel, as colour is stored for pairs, and with a margin for the filter.
+    function span(axis, available) {
+        const [low, high] = corners.map((corner) => corner[axis]).sort((a, b) => a - b);
+        const start = Math.max(0, Math.floor(low / 2) * 2 - 2);
+        return [start, Math.min(available, Math.ceil(high / 2) * 2 + 2) - start];
+    }
+    const [[x, width], [y, height]] = [span('x', frame.displayWidth), span('y', frame.displayHeight)];
+    const part = new VideoFrame(frame, {
+        visibleRect: { x, y, width, height },
+        displayWidth: width,
+        displayHeight: height,
+    });
+    context.drawImage(part, x, y);
+    part.close();
 }
 
 // Whole numbers, where rotate() would leave a rounding error that softens the edges.

@@ -2,8 +2,12 @@ import { decodeFactor } from '../../utilities/geometry';
 import { uprightSize, withoutExifChunk } from '../../utilities/images/orientation';
 import { serveRenders } from './drawing';
 
-// Decodes a JPEG at a half, quarter or eighth where the browser can.
-async function decodeShrunk(data, stored, wantedFactor) {
+// A full-size frame is quicker than a bitmap, but has coarser colour detail, which a reduction hides.
+// With a colour profile it is slower.
+const MIN_FRAME_REDUCTION = 1.4;
+
+// Decodes a JPEG to a frame, at a half, quarter or eighth of its size if asked.
+async function decodeFrame(data, stored, wantedFactor) {
     const decoder = new ImageDecoder({
         data,
         transfer: [data.buffer],
@@ -24,9 +28,11 @@ async function decode({ content, header, target }) {
     const data = header.exifChunk ? withoutExifChunk(bytes, header) : bytes;
     const orientation = header.exifChunk ? header.orientation : 1;
     const factor = decodeFactor(header, target);
-    if (header.type === 'jpg' && factor > 1 && self.ImageDecoder) {
+    const reduction = Math.min(header.width / target.width, header.height / target.height);
+    const isFrameBetter = factor > 1 || (reduction >= MIN_FRAME_REDUCTION && !header.hasProfile);
+    if (header.type === 'jpg' && isFrameBetter && self.ImageDecoder) {
         return {
-            ...(await decodeShrunk(data, uprightSize(header, orientation), factor)),
+            ...(await decodeFrame(data, uprightSize(header, orientation), factor)),
             size: header,
             orientation,
         };
