@@ -1,5 +1,5 @@
-import { discard, withReader } from '../device/content';
-import { forgetDecodes, renderImage } from '../device/renderer';
+import { discard } from '../device/content';
+import { forgetDecodes, loadSource, renderImage } from '../device/renderer';
 import { AppError, toAppError } from '../utilities/errors';
 import { outputName } from '../utilities/fileNames';
 import { fitMode, outputSize } from '../utilities/geometry';
@@ -9,20 +9,20 @@ import { explain } from './failures';
 import { inspectWhole } from './inspecting';
 import { saveOutput } from './saving';
 
-// The source is checked for a missing end while the decoder works on it, and that verdict comes first.
-async function render(item, options) {
-    const { content, header } = item;
-    if (!header.width) throw new AppError('damaged');
+// Settles to `{ source }` or `{ error }`, since it may finish long before anything awaits it.
+const readAhead = (item) =>
+    item &&
+    loadSource(item.content, (file) => assertWhole(file, item.header)).then(
+        (source) => ({ source }),
+        (error) => ({ error: toAppError(error, 'unreadable') }),
+    );
+
+async function render({ header }, { source, error }, options) {
+    if (error) throw error;
+    const { format, quality, fieldsAreLinked } = options;
     const mode = fitMode(options);
-    const target = outputSize(header, options, mode, options.fieldsAreLinked);
-    const [rendering, check] = await Promise.allSettled([
-        renderImage({ content, header, target, mode, format: options.format, quality: options.quality }),
-        withReader(content, (file) => assertWhole(file, header)),
-    ]);
-    if (check.reason && rendering.value) await discard(rendering.value);
-    if (check.reason) throw toAppError(check.reason, 'unreadable');
-    if (rendering.reason) throw rendering.reason;
-    return { content: rendering.value, target };
+    const target = outputSize(header, options, mode, fieldsAreLinked);
+    return { content: await renderImage({ source, header, target, mode, format, quality }), target };
 }
 
 // Android's encoder reports success for a short file, so the output has to prove itself.
@@ -53,18 +53,21 @@ async function keep(item, { content, target }, { format, quality, presetId }, de
     }
 }
 
-// Resizes one image at a time; only the writing of the previous output overlaps with it.
+// One image is decoded and resized at a time. Meanwhile the next file is read and the last is written.
 export async function runBatch(items, options, destination, { onChange, isCancelled }) {
     const fail = async (item, error) =>
         onChange(item.id, { status: 'failed', error: await explain(error, 'encodeFailed') });
     const clearDecodes = () => forgetDecodes().catch(() => {});
+    let reading = readAhead(items[0]);
     let writing = null;
 
     await clearDecodes();
-    for (const item of items) {
+    for (const [index, item] of items.entries()) {
         if (isCancelled()) break;
         onChange(item.id, { status: 'processing', error: null });
-        const rendered = await render(item, options).catch((error) => fail(item, error).then(() => null));
+        const rendering = render(item, await reading, options);
+        reading = readAhead(items[index + 1]);
+        const rendered = await rendering.catch((error) => fail(item, error).then(() => null));
         await writing;
         if (!rendered) continue;
         writing = keep(item, rendered, options, destination).then(
@@ -72,6 +75,6 @@ export async function runBatch(items, options, destination, { onChange, isCancel
             (error) => fail(item, error),
         );
     }
-    await writing;
+    await Promise.all([reading, writing]);
     await clearDecodes();
 }

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { toAppError } from '../utilities/errors';
 import { decodeFactor, planResize } from '../utilities/geometry';
 import { uprightTurn, withoutExifChunk } from '../utilities/images/orientation';
-import { createContent, discard, readBytes } from './content';
+import { createContent, discard, readBytes, withReader } from './content';
 import { cropTo, decodeShrunk, resizeTo, transform, withImage } from './imageSteps';
 import { onWhite } from './whiteBackground';
 
@@ -67,10 +67,13 @@ const encode = (image, { format, quality }) =>
         compress: Math.min(1, (quality + 0.01) / 100),
     });
 
+// Lets `check` read the file, then gives it in the form that renderImage takes.
+export const loadSource = (content, check) => withReader(content, check).then(() => content);
+
 // Returns a temporary file.
 export async function renderImage(job) {
-    const { content, header, target } = job;
-    const decoded = await decode(content, header, target).catch((error) => {
+    const { source, header, target } = job;
+    const decoded = await decode(source, header, target).catch((error) => {
         throw toAppError(error, decodeFailure(header));
     });
     try {

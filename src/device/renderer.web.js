@@ -1,7 +1,7 @@
 import { AppError } from '../utilities/errors';
 import { readHeader } from '../utilities/images/inspect';
 import { createLane } from '../utilities/scheduling';
-import { withReader } from './content';
+import { readBytes, withReader } from './content';
 
 // The bundler recognises a worker only in exactly this form.
 const WORKER_FACTORIES = {
@@ -36,11 +36,18 @@ async function withWorker(kind, work) {
 
 async function renderInWorker(job) {
     const reply = await withWorker(job.header.type === 'heic' ? 'heic' : 'standard', (worker) => {
-        worker.postMessage(job);
+        worker.postMessage(job, [job.source.buffer]);
         return nextReply(worker, 'outOfMemory');
     });
     if (reply.failure) throw new AppError(reply.failure);
     return reply.blob;
+}
+
+// Lets `check` read the file, then gives it in the form that renderImage takes.
+export async function loadSource(content, check) {
+    const bytes = await readBytes(content);
+    await check({ size: bytes.length, read: (offset, length) => bytes.subarray(offset, offset + length) });
+    return bytes;
 }
 
 export const renderImage = (job) => oneAtATime(() => renderInWorker(job));
@@ -56,7 +63,7 @@ async function thumbnailOf(content, shortSide) {
     const side = Math.min(shortSide, header.width, header.height);
     const target = { width: side, height: side };
     return renderInWorker({
-        content,
+        source: await readBytes(content),
         header,
         target,
         mode: 'fill',

@@ -7,7 +7,7 @@ import CustomSizeForm from '../components/CustomSizeForm';
 import Icon from '../components/Icon';
 import Sheet from '../components/Sheet';
 import TextField from '../components/TextField';
-import { useQueue } from '../state/QueueContext';
+import { useQueueItems } from '../state/QueueContext';
 import { useResizeOptions } from '../state/ResizeOptionsContext';
 import { describeSize } from '../utilities/display';
 import { fitMode, hasRatioOf, linkedHeight, outputSize } from '../utilities/geometry';
@@ -17,7 +17,7 @@ import { searchPresets } from '../utilities/presets';
 const SHAPE_BOX = { width: 30, height: 30 };
 
 export default function PresetPicker({ navigation }) {
-    const { items } = useQueue();
+    const items = useQueueItems();
     const { options, size, setSize } = useResizeOptions();
     const [query, setQuery] = useState('');
     const [isCustom, setIsCustom] = useState(false);

@@ -7,11 +7,11 @@ import { findEntry } from '../api/history';
 import AppText from '../components/AppText';
 import ProgressRow from '../components/ProgressRow';
 import StripedDialog from '../components/StripedDialog';
-import { useQueue } from '../state/QueueContext';
+import { useQueueItems } from '../state/QueueContext';
 import { useRun } from '../state/RunContext';
 
 export default function Progress({ navigation }) {
-    const { items } = useQueue();
+    const items = useQueueItems();
     const { phase, cancel } = useRun();
     const list = useRef(null);
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });

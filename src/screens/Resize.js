@@ -15,7 +15,7 @@ import Page from '../components/Page';
 import QueueGrid from '../components/QueueGrid';
 import SettingRow from '../components/SettingRow';
 import SwitchRow from '../components/SwitchRow';
-import { useQueue } from '../state/QueueContext';
+import { useQueue, useQueueItems } from '../state/QueueContext';
 import { useResizeOptions } from '../state/ResizeOptionsContext';
 import { useRun } from '../state/RunContext';
 import useAction from '../state/useAction';
@@ -32,7 +32,8 @@ import { findPreset } from '../utilities/presets';
 export default function Resize({ navigation }) {
     const width = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH);
     const isFocused = useIsFocused();
-    const { items, removeWhere } = useQueue();
+    const items = useQueueItems();
+    const { removeWhere } = useQueue();
     const { options, isValid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
     const run = useRun();
     const gallery = useGalleryImport();

@@ -9,7 +9,7 @@ import Button from '../components/Button';
 import Page from '../components/Page';
 import ResultRow from '../components/ResultRow';
 import RunSummary from '../components/RunSummary';
-import { useQueue } from '../state/QueueContext';
+import { useQueueItems } from '../state/QueueContext';
 import { useRun } from '../state/RunContext';
 import useAction from '../state/useAction';
 import useEntryActions from '../state/useEntryActions';
@@ -18,7 +18,7 @@ import useSaveNotices from '../state/useSaveNotices';
 import { isUnsaved } from '../utilities/locations';
 
 export default function Results({ navigation }) {
-    const { items } = useQueue();
+    const items = useQueueItems();
     const run = useRun();
     const history = useHistory();
     const actions = useEntryActions();

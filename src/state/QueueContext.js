@@ -1,4 +1,5 @@
-import { createContext, useContext, useEffect, useMemo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useState } from 'react';
 
 import { discardSources, importFiles, takeInterruptedPick } from '../api/importing';
 import { MAX_QUEUE_LENGTH } from '../utilities/limits';
@@ -36,14 +37,15 @@ function createQueue() {
 
 export function QueueProvider({ children }) {
     const [queue] = useState(createQueue);
-    const items = useObservable(queue.store);
 
     useEffect(() => {
         takeInterruptedPick().then(queue.add, () => showError({ kind: 'pickFailed' }));
     }, [queue]);
 
-    const value = useMemo(() => ({ ...queue, items }), [queue, items]);
-    return <QueueContext value={value}>{children}</QueueContext>;
+    return <QueueContext value={queue}>{children}</QueueContext>;
 }
 
 export const useQueue = () => useContext(QueueContext);
+
+// A screen in the background need not redraw for every step of a run.
+export const useQueueItems = () => useObservable(useQueue().store, useIsFocused());

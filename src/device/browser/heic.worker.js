@@ -7,8 +7,8 @@ import { serveRenders } from './drawing';
 const decoder = new libheif.HeifDecoder();
 
 // libheif turns the picture upright, but leaves its colour profile to the caller.
-async function decode({ content, header }) {
-    const pictures = decoder.decode(new Uint8Array(await content.arrayBuffer()));
+async function decode({ source, header }) {
+    const pictures = decoder.decode(source);
     try {
         const picture = pictures.find((candidate) => candidate.is_primary());
         const size = { width: picture.get_width(), height: picture.get_height() };

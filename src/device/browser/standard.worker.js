@@ -23,9 +23,8 @@ async function decodeFrame(data, stored, wantedFactor) {
     }
 }
 
-async function decode({ content, header, target }) {
-    const bytes = new Uint8Array(await content.arrayBuffer());
-    const data = header.exifChunk ? withoutExifChunk(bytes, header) : bytes;
+async function decode({ source, header, target }) {
+    const data = header.exifChunk ? withoutExifChunk(source, header) : source;
     const orientation = header.exifChunk ? header.orientation : 1;
     const factor = decodeFactor(header, target);
     const reduction = Math.min(header.width / target.width, header.height / target.height);
