@@ -21,5 +21,9 @@
     <body>
         <noscript>Offline Image Resizer needs JavaScript.</noscript>
         <div id="root"></div>
+        <script>
+            // Browsers offer folders, locks and hashing only to secure pages.
+            if (!isSecureContext) document.body.prepend('Offline Image Resizer needs HTTPS or localhost.');
+        </script>
     </body>
 </html>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { describeFile, describeTime } from '../utilities/display';
@@ -10,27 +11,17 @@ import IconButton from './IconButton';
 import OutputCard from './OutputCard';
 
 // `isSelected` is undefined unless rows are being selected. `day` heads the first row of each day.
-export default function HistoryRow({
-    entry,
-    day,
-    problem,
-    isSelected,
-    loadPreview,
-    onPress,
-    onLongPress,
-    onMenu,
-    onRetry,
-    onReconnect,
-}) {
+function HistoryRow({ entry, day, problem, isSelected, loadPreview, onAction }) {
+    const on = (action) => () => onAction(action, entry);
     const isSelecting = isSelected !== undefined;
     const shownProblem = problem ?? (isUnsaved(entry) && entry.saveError);
     const repair =
         (problem === 'folderUnavailable' && {
             label: 'Reconnect',
             icon: 'folder-open',
-            onPress: onReconnect,
+            onPress: on('reconnect'),
         }) ||
-        (!problem && isUnsaved(entry) && { label: 'Retry', icon: 'refresh', onPress: onRetry });
+        (!problem && isUnsaved(entry) && { label: 'Retry', icon: 'refresh', onPress: on('retry') });
 
     return (
         <>
@@ -53,8 +44,8 @@ export default function HistoryRow({
                     role: isSelecting ? 'checkbox' : 'button',
                     'aria-checked': isSelected,
                     testID: 'history-open',
-                    onPress,
-                    onLongPress,
+                    onPress: on(isSelecting ? 'select' : 'open'),
+                    onLongPress: on('select'),
                 }}
                 trailing={
                     isSelecting ? (
@@ -69,7 +60,7 @@ export default function HistoryRow({
                             icon="more-vert"
                             label={`Actions for ${entry.fileName}`}
                             testID="history-menu"
-                            onPress={onMenu}
+                            onPress={on('menu')}
                         />
                     )
                 }
@@ -88,3 +79,5 @@ export default function HistoryRow({
         </>
     );
 }
+
+export default memo(HistoryRow);

@@ -6,8 +6,8 @@ import AppText from './AppText';
 import Icon from './Icon';
 
 const MARKS = {
-    queued: ['radio-button-unchecked', 'muted', 'waiting'],
     processing: ['autorenew', 'charcoal', 'resizing'],
+    saving: ['save-alt', 'charcoal', 'saving'],
     done: ['check-circle', 'success', 'saved'],
     failed: ['error', 'berry', 'failed'],
 };

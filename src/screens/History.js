@@ -16,6 +16,7 @@ import useHistory from '../state/useHistory';
 import useOnReturn from '../state/useOnReturn';
 import useSaveNotices from '../state/useSaveNotices';
 import useSelection from '../state/useSelection';
+import useStableCallback from '../state/useStableCallback';
 import { colors, fonts } from '../styles/tokens';
 import { describeDay, isSameDay } from '../utilities/display';
 
@@ -54,6 +55,15 @@ export default function History({ navigation }) {
         );
     }
 
+    const rowActions = {
+        open: ({ id }) => navigation.navigate('Preview', { id }),
+        select: ({ id }) => selection.toggle(id),
+        retry: ({ id }) => actions.retrySave([id]),
+        reconnect: actions.reconnect,
+        menu: openMenu,
+    };
+    const onRowAction = useStableCallback((action, entry) => rowActions[action](entry));
+
     const renderRow = ({ item: entry, index }) => (
         <HistoryRow
             entry={entry}
@@ -64,20 +74,11 @@ export default function History({ navigation }) {
             problem={problemOf(entry)}
             isSelected={selection.has(entry.id)}
             loadPreview={previewOfEntry}
-            onPress={() =>
-                selection.isActive
-                    ? selection.toggle(entry.id)
-                    : navigation.navigate('Preview', { id: entry.id })
-            }
-            onLongPress={() => selection.toggle(entry.id)}
-            onMenu={() => openMenu(entry)}
-            onRetry={() => actions.retrySave([entry.id])}
-            onReconnect={() => actions.reconnect(entry)}
+            onAction={onRowAction}
         />
     );
 
     const selectedIds = selection.selected.map((entry) => entry.id);
-    const shareableIds = selection.selected.filter((entry) => !problemOf(entry)).map((entry) => entry.id);
     return (
         <Page
             title={selection.isActive ? `${selectedIds.length} selected` : 'History'}
@@ -115,8 +116,8 @@ export default function History({ navigation }) {
                         icon="share"
                         testID="selection-share"
                         className="flex-1"
-                        disabled={shareableIds.length === 0}
-                        onPress={() => actions.share(shareableIds)}
+                        disabled={selection.selected.every(problemOf)}
+                        onPress={() => actions.share(selectedIds)}
                     />
                     <Button
                         label="Delete"

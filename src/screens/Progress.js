@@ -41,11 +41,11 @@ export default function Progress({ navigation }) {
                     className="mt-2 h-36 grow-0 px-4"
                     onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
                 >
-                    {reached.map(({ id, name, status, error, entryId }) => (
+                    {reached.map(({ id, name, status, error, entryId }, index) => (
                         <ProgressRow
                             key={id}
                             name={name}
-                            status={status}
+                            status={status === 'processing' && index < position - 1 ? 'saving' : status}
                             problem={error?.kind ?? (entryId && findEntry(entryId)?.saveError)}
                         />
                     ))}
