@@ -29,7 +29,8 @@ async function download(url, cancelSignal) {
             onDownloadProgress({ loaded, total = 0, event }) {
                 request ??= event?.target;
                 if (Math.max(loaded, total) <= MAX_SOURCE_BYTES) return;
-                stop(isImageType(request.getResponseHeader('content-type')) ? 'tooLarge' : 'notImageLink');
+                const isOtherType = request && !isImageType(request.getResponseHeader('content-type'));
+                stop(isOtherType ? 'notImageLink' : 'tooLarge');
             },
         });
     } catch (cause) {

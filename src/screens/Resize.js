@@ -104,7 +104,7 @@ export default function Resize({ navigation }) {
                             look="pill"
                             icon="aspect-ratio"
                             testID="size-open"
-                            className="max-w-[70%] px-4"
+                            className="max-w-[60%] px-4"
                             onPress={() => navigation.navigate('PresetPicker')}
                         />
                     </SettingRow>

@@ -5,7 +5,7 @@ import { createScanner, damaged } from './bytes';
 import { walkChunks } from './png';
 
 // Deflate expands up to 1032 times, so small bites keep every step short.
-const BITE_BYTES = 2048;
+const BITE_BYTES = 512;
 const WINDOW_BYTES = 256 * 1024;
 
 // Phones run this without a JIT, so rows are held as 32-bit words and four bytes are added at once.
