@@ -25,6 +25,8 @@ const nodeProject = (displayName, rest) => ({
 // The journeys run on all three platforms, through the `device` that each project maps in.
 module.exports = {
     testTimeout: 240_000,
+    // Jest would use a single worker on two cores.
+    maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
     workerIdleMemoryLimit: '1500MB',
     projects: [
         nodeProject('unit', { testMatch: ['<rootDir>/tests/unit/*.test.js'] }),

@@ -9,7 +9,7 @@ import { findOwnFile, hasSameBytes, homeIn, placeAt, stagingFor } from './places
 export const straysOf = (entry) => entry.strays ?? [];
 
 // The `strays` field with `remove` taken out and `add` put in; an empty one is not stored.
-export function changedStrays(id, { add, remove }) {
+function changedStrays(id, { add, remove }) {
     const strays = [...straysOf(findEntry(id)).filter((stray) => stray !== remove), ...(add ? [add] : [])];
     return { strays: strays.length > 0 ? strays : undefined };
 }

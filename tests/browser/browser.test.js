@@ -75,6 +75,27 @@ test('a folder whose permission lapsed shows as unavailable, and reconnects', as
     expect(await app.prompts()).toEqual([]);
 });
 
+test('a run lists its folder no more often for twenty files than for two', async () => {
+    const app = await install();
+    await app.resizeAndFinish([await photo('first.jpg')]);
+    await app.page.evaluate(() => {
+        const { prototype } = window.FileSystemDirectoryHandle;
+        for (const [name, list] of ['keys', 'values'].map((method) => [method, prototype[method]])) {
+            prototype[name] = function () {
+                window.listings += 1;
+                return list.call(this);
+            };
+        }
+    });
+    const counts = [];
+    for (const length of [2, 20]) {
+        await app.page.evaluate('window.listings = 0');
+        await app.resizeAndFinish(await photos(length));
+        counts.push(await app.page.evaluate('window.listings'));
+    }
+    expect(counts[1]).toBeLessThanOrEqual(counts[0]);
+});
+
 test('a full disk says so and leaves no partial file', async () => {
     const app = await install();
     await app.page.evaluate(() => {

@@ -39,6 +39,25 @@ export async function pickBrowserFolder(location, currentUri) {
     return folderUri;
 }
 
+const knownFiles = new WeakMap();
+
+// A deleted folder keeps its permission, and shows only when it is listed. Listing reads the whole
+// folder, so a file seen in it before is tried first.
+async function stillExists(handle) {
+    const known = knownFiles.get(handle);
+    if (known && (await handle.getFileHandle(known).catch(() => null))) return true;
+    try {
+        for await (const { kind, name } of handle.values()) {
+            if (kind !== 'file') continue;
+            knownFiles.set(handle, name);
+            break;
+        }
+        return true;
+    } catch (error) {
+        return unless(['NotFoundError'], false)(error);
+    }
+}
+
 // It has no rename, because the browser's move() silently replaces a file.
 export function pickedFolder(folderUri) {
     const fileHandle = async (name, options) => (await handleOf(folderUri)).getFileHandle(name, options);
@@ -50,9 +69,7 @@ export function pickedFolder(folderUri) {
             const handle = await handleOf(folderUri);
             const permission = await handle?.queryPermission(WRITE);
             if (permission !== 'granted') return permission === 'prompt' ? 'ask' : 'lost';
-            // A deleted folder keeps its permission, and shows only when it is listed.
-            const listing = handle.keys();
-            return listing.next().then(() => 'ready', unless(['NotFoundError'], 'lost'));
+            return (await stillExists(handle)) ? 'ready' : 'lost';
         },
         async ask() {
             const handle = await handleOf(folderUri);
