@@ -4,7 +4,7 @@ import { explain } from './failures';
 import { inFileLane } from './fileLane';
 import { connect, currentChoice } from './folders';
 import { entries, findEntry, removeEntries } from './history';
-import { findOwnFile, stagingFor } from './places';
+import { describePlace, findOwnFile, stagingFor } from './places';
 import { stage, writeUnderFreeName } from './saving';
 
 const originalId = (entry) => entry.copyOf ?? entry.id;
@@ -36,8 +36,7 @@ export async function saveCopies(ids, location, { pickAnother }) {
     if (!folderUri) return null;
     const target = targetAt(location, folderUri);
     const outcome = {
-        location: target.place.location ?? location,
-        folderName: target.place.folderName,
+        ...describePlace(target.place, location),
         copied: 0,
         failures: [],
     };

@@ -3,7 +3,7 @@ import { fixedFolderUri, pickFolder } from '../device/locations';
 import { AppError } from '../utilities/errors';
 import { LOCATIONS } from '../utilities/locations';
 import { createObservable } from '../utilities/observable';
-import { placeAt } from './places';
+import { describePlace, placeAt } from './places';
 import { settings, updateSettings } from './settings';
 
 // What "Change" on the Resize tab chose, until the app closes. Null follows the default.
@@ -26,8 +26,7 @@ const writeStatus = async (folderUri) => (folderUri ? writeAccessOf(placeAt(fold
 
 export function describeFolder(location, choice) {
     const folderUri = folderUriFor(location, choice);
-    const place = folderUri ? placeAt(folderUri) : {};
-    return { location: place.location ?? location, folderName: place.folderName };
+    return describePlace(folderUri ? placeAt(folderUri) : null, location);
 }
 
 // For each location: its real folder, whether it is ready, and whether another can be picked.

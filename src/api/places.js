@@ -16,13 +16,18 @@ export const placeAt = (folderUri) =>
 // Null for an entry that names no folder.
 export const placeOf = (entry) => (entry.folderUri ? placeAt(entry.folderUri) : null);
 
+// How screens name a place that was chosen as `location`.
+export const describePlace = (place, location) => ({
+    location: place?.location ?? location,
+    folderName: place?.folderName ?? null,
+});
+
 // The fields of an entry that say where its file is.
 export const homeIn = (place, fileName, location) => ({
     fileName,
     fileUri: place.uriOf(fileName),
     folderUri: place.folderUri,
-    folderName: place.folderName ?? null,
-    location: place.location ?? location,
+    ...describePlace(place, location),
     fileExists: true,
 });
 
@@ -31,10 +36,11 @@ export async function hasSameBytes(content, { bytes, digest }) {
     return found.bytes === bytes && found.digest === digest;
 }
 
+// Its error has no kind, so that each caller words the failure as its own.
 export async function putVerified(place, content, name, expected) {
     await place.put(content, name);
     const written = await place.open(name);
-    if (!written || !(await hasSameBytes(written, expected))) throw new AppError('saveFailed');
+    if (!written || !(await hasSameBytes(written, expected))) throw new Error('The written file differs');
 }
 
 // The entry's file, or null when it is gone or its name now belongs to another file.

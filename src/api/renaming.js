@@ -9,11 +9,10 @@ import { adoptStray, settleStrays, withStray } from './strays';
 import { takenNames } from './takenNames';
 
 // Where a place cannot rename, the old file goes only after the new one is verified and recorded.
-async function moveTo(id, fileName) {
+async function moveTo(id, content, fileName) {
     const entry = findEntry(id);
     const { folderUri, location } = entry;
     const place = placeOf(entry);
-    const content = await requireOwnFile(entry);
     if (await place.open(fileName)) throw new AppError('nameTaken');
     const stray = { folderUri, location, fileName };
     await withStray(id, stray, async () => {
@@ -34,15 +33,16 @@ async function rename(id, fileName) {
     await settleStrays(id);
     const entry = findEntry(id);
     if (fileName === entry.fileName) return;
-    await requireOwnFile(entry);
+    let content = await requireOwnFile(entry);
     const taken = await takenNames(placeOf(entry));
     if (nameKey(fileName) === nameKey(entry.fileName)) {
         // Storage that ignores letter case sees one name, so the file goes by way of another.
-        await moveTo(id, freeName(fileName, taken));
+        await moveTo(id, content, freeName(fileName, taken));
+        content = await requireOwnFile(findEntry(id));
     } else if (taken.has(nameKey(fileName))) {
         throw new AppError('nameTaken');
     }
-    await moveTo(id, fileName);
+    await moveTo(id, content, fileName);
 }
 
 export async function renameEntry(id, typedName) {
@@ -51,11 +51,7 @@ export async function renameEntry(id, typedName) {
     try {
         await inFileLane(() => rename(id, fileName));
     } catch (error) {
-        throw await explain(
-            error.kind === 'saveFailed' ? new Error(error.message) : error,
-            'renameFailed',
-            bytes,
-        );
+        throw await explain(error, 'renameFailed', bytes);
     }
 }
 

@@ -6,6 +6,7 @@ import AppText from '../components/AppText';
 import ErrorText from '../components/ErrorText';
 import StripedDialog from '../components/StripedDialog';
 import useAction from '../state/useAction';
+import useClose from '../state/useClose';
 import useSettings from '../state/useSettings';
 import { countOf } from '../utilities/display';
 import { isUnsaved } from '../utilities/locations';
@@ -24,7 +25,7 @@ export default function Delete({ navigation, route }) {
     const alsoFiles = useSettings().deleteFileWithEntry && Boolean(ids);
     const [chosen] = useState(() => entries.get().filter((entry) => !ids || ids.includes(entry.id)));
     const [failures, setFailures] = useState(null);
-    const close = () => navigation.isFocused() && navigation.goBack();
+    const close = useClose();
 
     const [confirm, isDeleting] = useAction(async () => {
         const failed = await deleteEntries(

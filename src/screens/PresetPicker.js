@@ -9,6 +9,7 @@ import Sheet from '../components/Sheet';
 import TextField from '../components/TextField';
 import { useQueueItems } from '../state/QueueContext';
 import { useResizeOptions } from '../state/ResizeOptionsContext';
+import useClose from '../state/useClose';
 import { describeSize } from '../utilities/display';
 import { fitMode, hasRatioOf, linkedHeight, outputSize } from '../utilities/geometry';
 import { FIT_DESCRIPTIONS } from '../utilities/messages';
@@ -16,12 +17,12 @@ import { searchPresets } from '../utilities/presets';
 
 const SHAPE_BOX = { width: 30, height: 30 };
 
-export default function PresetPicker({ navigation }) {
+export default function PresetPicker() {
     const items = useQueueItems();
     const { options, size, setSize } = useResizeOptions();
     const [query, setQuery] = useState('');
     const [isCustom, setIsCustom] = useState(false);
-    const close = () => navigation.goBack();
+    const close = useClose();
 
     if (isCustom) {
         const linkedSource = options.keepAspect && items.length === 1 && items[0].width ? items[0] : null;

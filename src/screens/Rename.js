@@ -7,15 +7,16 @@ import AppText from '../components/AppText';
 import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
 import useAction from '../state/useAction';
+import useClose from '../state/useClose';
 import { baseName } from '../utilities/fileNames';
 import { messageFor } from '../utilities/messages';
 
-export default function Rename({ navigation, route }) {
+export default function Rename({ route }) {
     const [entry] = useState(() => findEntry(route.params.id));
     const { control, handleSubmit, setError } = useForm({
         defaultValues: { name: baseName(entry.fileName) },
     });
-    const close = () => navigation.isFocused() && navigation.goBack();
+    const close = useClose();
 
     const [rename, isRenaming] = useAction(
         ({ name }) => renameEntry(entry.id, name).then(close),

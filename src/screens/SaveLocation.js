@@ -10,18 +10,19 @@ import LocationCard from '../components/LocationCard';
 import Sheet from '../components/Sheet';
 import { showToast } from '../state/toast';
 import useAction from '../state/useAction';
+import useClose from '../state/useClose';
 import useOnReturn from '../state/useOnReturn';
 import useSaveLocation from '../state/useSaveLocation';
 import { describeLocation, LOCATIONS } from '../utilities/locations';
 import { describeFailures, messageFor } from '../utilities/messages';
 
 // Sets where this launch's runs go; with `asDefault`, the default; with `copyIds`, where copies go.
-export default function SaveLocation({ navigation, route }) {
+export default function SaveLocation({ route }) {
     const { asDefault = false, copyIds } = route.params ?? {};
     const { choice } = useSaveLocation({ ofDefault: asDefault });
     const [folders, setFolders] = useState({});
     const [problem, setProblem] = useState(null);
-    const close = () => navigation.isFocused() && navigation.goBack();
+    const close = useClose();
 
     const refresh = useCallback(
         async () => setFolders(await describeAllFolders(asDefault ? defaultChoice() : currentChoice())),

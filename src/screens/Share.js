@@ -6,17 +6,18 @@ import AppText from '../components/AppText';
 import ErrorText from '../components/ErrorText';
 import StripedDialog from '../components/StripedDialog';
 import useAction from '../state/useAction';
+import useClose from '../state/useClose';
 import { describeFailures } from '../utilities/messages';
 
 // iOS cannot open a sheet over a dialog that is still appearing.
 const APPEAR_MS = 500;
 
 // The system shares one file at a time, so this steps through them and can stop between sheets.
-export default function Share({ navigation, route }) {
+export default function Share({ route }) {
     const { ids } = route.params;
     const [sharedCount, setSharedCount] = useState(0);
     const [failures, setFailures] = useState([]);
-    const close = () => navigation.isFocused() && navigation.goBack();
+    const close = useClose();
     const entry = findEntry(ids[sharedCount]);
 
     const [shareNext, isSharing] = useAction(async () => {

@@ -10,6 +10,7 @@ import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
 import { useQueue } from '../state/QueueContext';
 import useAction from '../state/useAction';
+import useClose from '../state/useClose';
 import { AppError } from '../utilities/errors';
 import { nameFromLink, parseLink } from '../utilities/links';
 import { messageFor } from '../utilities/messages';
@@ -17,7 +18,8 @@ import { messageFor } from '../utilities/messages';
 // A network error looks the same for a mistyped host, and in a browser for a site that forbids the download.
 const OFFLINE_HINT = `If you are online, check the link.${Platform.OS === 'web' ? ' Some sites also block downloads from web apps.' : ''}`;
 
-export default function UrlImport({ navigation }) {
+export default function UrlImport() {
+    const close = useClose();
     const queue = useQueue();
     const { control, handleSubmit, setValue, setError, clearErrors, formState } = useForm({
         defaultValues: { url: '' },
@@ -34,7 +36,7 @@ export default function UrlImport({ navigation }) {
         const { content } = await fetchImage(sourceUrl, download.current.signal);
         const [refusal] = await queue.add([{ content, sourceUrl, name: nameFromLink(sourceUrl) }]);
         if (refusal) throw refusal.error;
-        if (navigation.isFocused()) navigation.goBack();
+        close();
     }, showError);
     const submit = () => handleSubmit((values) => void add(values))();
 
@@ -48,7 +50,7 @@ export default function UrlImport({ navigation }) {
     return (
         <StripedDialog
             title="Add from URL"
-            onClose={() => navigation.goBack()}
+            onClose={close}
             confirm={{ label: 'Add', testID: 'url-submit', isBusy: isAdding, onPress: submit }}
         >
             <FormField

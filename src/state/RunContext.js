@@ -8,8 +8,8 @@ const RunContext = createContext(null);
 
 export function RunProvider({ children }) {
     const queue = useQueue();
-    // 'idle', 'running', 'stopping' after Cancel, or 'finished' while Results shows.
-    const [phase, setPhase] = useState('idle');
+    // 'running', 'stopping' after Cancel, or 'finished' when no run is under way.
+    const [phase, setPhase] = useState('finished');
     const current = useRef({ options: null, isCancelled: false });
 
     const process = (items, destination) =>
@@ -41,10 +41,7 @@ export function RunProvider({ children }) {
             await process([item], await openDestination());
         },
         // Images that a cancelled run never reached stay in the queue.
-        close() {
-            queue.removeWhere((item) => item.status !== 'queued');
-            setPhase('idle');
-        },
+        close: () => queue.removeWhere((item) => item.status !== 'queued'),
     };
     return <RunContext value={value}>{children}</RunContext>;
 }
