@@ -1,6 +1,6 @@
 // Makes each native call of a save, and of a rename, go wrong in turn. Then restarts the app and looks.
 import { appFiles, folderOn } from '../simulator/folders';
-import { launchApi } from '../simulator/launch';
+import { launchApi } from '../simulator/api';
 import { Phone } from '../simulator/phone';
 import { VARIANTS } from '../support/device';
 import { photo } from '../support/pictures';

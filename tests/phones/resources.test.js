@@ -1,6 +1,6 @@
 // What the app costs a phone, in counts: pixels, bitmaps, files and native calls.
 import { appFiles, folderOn } from '../simulator/folders';
-import { launchApi } from '../simulator/launch';
+import { launchApi } from '../simulator/api';
 import { Phone } from '../simulator/phone';
 import { VARIANTS } from '../support/device';
 import { damagedKinds, stored, transparentKinds, unsupportedKinds } from '../support/kinds';

@@ -1,5 +1,5 @@
 import { appFiles } from '../simulator/folders';
-import { launchApi } from '../simulator/launch';
+import { launchApi } from '../simulator/api';
 import { Phone } from '../simulator/phone';
 import { storedEntry } from '../support/entries';
 import { photo } from '../support/pictures';
