@@ -5,6 +5,7 @@ import { toAppError } from '../utilities/errors';
 import { decodeFactor, planResize } from '../utilities/geometry';
 import { uprightTurn, withoutExifChunk } from '../utilities/images/orientation';
 import { createContent, discard, readBytes, withReader } from './content';
+import { editedCopy } from './editedCopy';
 import { cropTo, decodeShrunk, resizeTo, transform, withImage } from './imageSteps';
 import { onWhite } from './whiteBackground';
 
@@ -67,23 +68,42 @@ const encode = (image, { format, quality }) =>
         compress: Math.min(1, (quality + 0.01) / 100),
     });
 
-// Lets `check` read the file, then gives it in the form that renderImage takes.
-export const loadSource = (content, check) => withReader(content, check).then(() => content);
+// Lets `check` read the file, then gives it in the form that drawImage takes. `check` may resolve to
+// `{ length, ending }`: the decoder then gets the first `length` bytes, followed by `ending`.
+export const loadSource = async (content, check) => ({ content, mend: await withReader(content, check) });
 
-// Returns a temporary file.
-export async function renderImage(job) {
+function renderFailure(cause) {
+    if (cause.kind === 'noSpace') return cause;
+    const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);
+    return toAppError(new Error(cause.message, { cause }), isMemory ? 'outOfMemory' : 'encodeFailed');
+}
+
+async function decodeMended({ content, mend }, header, target) {
+    if (!mend) return decode(content, header, target);
+    const mended = await editedCopy(content, [{ start: 0, end: mend.length }, mend.ending], header.type);
+    return decode(mended, header, target).finally(() => discard(mended));
+}
+
+// Resolves once the decoded source is freed, so that the next one can be decoded while this encodes.
+// `encode()` gives a temporary file and frees the picture; call it exactly once.
+export async function drawImage(job) {
     const { source, header, target } = job;
-    const decoded = await decode(source, header, target).catch((error) => {
+    const decoded = await decodeMended(source, header, target).catch((error) => {
         throw toAppError(error, decodeFailure(header));
     });
-    try {
-        return (await withImage(shape(decoded, job), (image) => encode(image, job))).uri;
-    } catch (cause) {
-        if (cause.kind === 'noSpace') throw cause;
-        const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);
-        throw toAppError(new Error(cause.message, { cause }), isMemory ? 'outOfMemory' : 'encodeFailed');
-    }
+    const picture = await shape(decoded, job).catch((error) => {
+        throw renderFailure(error);
+    });
+    return {
+        encode: () =>
+            withImage(picture, (image) => encode(image, job)).then(
+                ({ uri }) => uri,
+                (error) => Promise.reject(renderFailure(error)),
+            ),
+    };
 }
+
+export const renderImage = async (job) => (await drawImage(job)).encode();
 
 // expo-image keeps each shrunk decode on disk as a quality-90 JPEG, and would serve it next time.
 export const forgetDecodes = () => Image.clearDiskCache();

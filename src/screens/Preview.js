@@ -10,7 +10,7 @@ import EmptyState from '../components/EmptyState';
 import IconButton from '../components/IconButton';
 import Page from '../components/Page';
 import usePreview from '../components/usePreview';
-import ZoomablePhoto from '../components/ZoomablePhoto';
+import ZoomView from '../components/ZoomView';
 import useEntryActions from '../state/useEntryActions';
 import useHistory from '../state/useHistory';
 import { describeFile } from '../utilities/display';
@@ -48,7 +48,7 @@ export default function Preview({ navigation, route }) {
                     />
                 </View>
             ) : (
-                <ZoomablePhoto uri={uri} width={entry.width} height={entry.height} label={entry.fileName} />
+                <ZoomView uri={uri} width={entry.width} height={entry.height} label={entry.fileName} />
             )}
             <View testID="preview-details" className="px-4 py-2">
                 <AppText strong numberOfLines={3}>

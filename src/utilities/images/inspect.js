@@ -45,10 +45,13 @@ export async function readHeader(file) {
 }
 
 // Phone decoders fill the missing part of a cut-off file with grey, so the app checks for itself.
+// Resolves to `{ length, ending }` when the picture is whole but decoders need the file mended: its first
+// `length` bytes, then the bytes of `ending`.
 export async function assertWhole(file, header) {
     if (!header.width) throw damaged();
     try {
-        await PARSERS[header.type].assertWhole(createScanner(file, BODY_WINDOW_BYTES), header);
+        const mend = await PARSERS[header.type].assertWhole(createScanner(file, BODY_WINDOW_BYTES), header);
+        return mend?.ending && mend;
     } catch (error) {
         throw isBadData(error) ? damaged() : error;
     }

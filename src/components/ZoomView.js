@@ -7,7 +7,7 @@ const MAX_ZOOM = 6;
 // Android cannot draw a bitmap of over 100 MB, so larger pictures are decoded at the view's size.
 const MAX_FULL_PIXELS = 16_000_000;
 
-export default function ZoomablePhoto({ uri, width, height, label }) {
+export default function ZoomView({ uri, width, height, label }) {
     const [frame, setFrame] = useState(null);
     return (
         <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
