@@ -1,82 +1,75 @@
 import { AppError } from '../utilities/errors';
 import { readHeader } from '../utilities/images/inspect';
 import { createLane } from '../utilities/scheduling';
+import { connectWorker } from './browser/workers';
 import { readBytes, withReader } from './content';
 
+// A panorama's thumbnail is no longer than this many times the side asked for.
+const MAX_THUMBNAIL_SIDES = 3;
+
 // The bundler recognises a worker only in exactly this form.
-const WORKER_FACTORIES = {
-    standard: () => new Worker(new URL('./browser/standard.worker', window.location.href)),
-    heic: () => new Worker(new URL('./browser/heic.worker', window.location.href)),
-};
-const workers = {};
-const oneAtATime = createLane();
+const newStandardWorker = () => new Worker(new URL('./browser/standard.worker', window.location.href));
+const newHeicWorker = () => new Worker(new URL('./browser/heic.worker', window.location.href));
 
-function nextReply(worker, failureKind) {
-    return new Promise((resolve, reject) => {
-        worker.onmessage = ({ data }) => resolve(data);
-        worker.onerror = () => reject(new AppError(failureKind));
-    });
-}
+const drawer = connectWorker(newStandardWorker);
+const encoder = connectWorker(newStandardWorker);
+const heicDrawer = connectWorker(newHeicWorker);
+// Runs and thumbnails take turns, so that one decoded source is held between them.
+const oneSourceAtATime = createLane();
 
-async function startWorker(kind) {
-    const worker = WORKER_FACTORIES[kind]();
-    await nextReply(worker, 'decoderUnavailable');
-    return worker;
-}
-
-// A worker that failed to load or crashed is replaced on the next call.
-async function withWorker(kind, work) {
-    try {
-        return await work(await (workers[kind] ??= startWorker(kind)));
-    } catch (error) {
-        delete workers[kind];
-        throw error;
-    }
-}
-
-async function renderInWorker(job) {
-    const reply = await withWorker(job.header.type === 'heic' ? 'heic' : 'standard', (worker) => {
-        worker.postMessage(job, [job.source.buffer]);
-        return nextReply(worker, 'outOfMemory');
-    });
-    if (reply.failure) throw new AppError(reply.failure);
-    return reply.blob;
-}
-
-// Lets `check` read the file, then gives it in the form that renderImage takes.
+// Lets `check` read the file, then gives it in the form that drawImage takes, mended as `check` says.
 export async function loadSource(content, check) {
     const bytes = await readBytes(content);
-    await check({ size: bytes.length, read: (offset, length) => bytes.subarray(offset, offset + length) });
-    return bytes;
+    const read = (offset, length) => bytes.subarray(offset, offset + length);
+    const mending = await check({ size: bytes.length, read });
+    return mending ? readBytes(new Blob([read(0, mending.length), mending.ending])) : bytes;
 }
 
-export const renderImage = (job) => oneAtATime(() => renderInWorker(job));
+async function draw(job) {
+    const { format, quality } = job;
+    const worker = job.header.type === 'heic' ? heicDrawer : drawer;
+    const picture = await worker.run('draw', job, [job.source.buffer]);
+    return { encode: () => encoder.run('encode', { picture, format, quality }, [picture]) };
+}
+
+// Resolves once the decoded source is freed. `encode` resolves to a Blob, and frees the picture.
+export const drawImage = (job) => oneSourceAtATime(() => draw(job));
+
+export const renderImage = async (job) => (await drawImage(job)).encode();
 
 export const forgetDecodes = async () => {};
 
 // Loaded before the first screen, so that resizing needs no network from then on.
-export const startRenderer = () => withWorker('standard', () => {}).catch(() => {});
+export const startRenderer = () => Promise.allSettled([drawer.load(), encoder.load()]);
 
-async function thumbnailOf(content, shortSide) {
+// The whole picture in its own shape, large enough to cover a square of `side`.
+async function drawThumbnail(content, side) {
     const header = await withReader(content, readHeader);
     if (!header.width) throw new AppError('damaged');
-    const side = Math.min(shortSide, header.width, header.height);
-    const target = { width: side, height: side };
-    return renderInWorker({
+    const { width, height, hasAlpha } = header;
+    const scale = Math.min(
+        1,
+        side / Math.min(width, height),
+        (MAX_THUMBNAIL_SIDES * side) / Math.max(width, height),
+    );
+    return draw({
         source: await readBytes(content),
         header,
-        target,
-        mode: 'fill',
-        format: header.hasAlpha ? 'png' : 'jpg',
+        target: { width: Math.ceil(width * scale), height: Math.ceil(height * scale) },
+        mode: 'stretch',
+        format: hasAlpha ? 'png' : 'jpg',
         quality: 80,
     });
 }
 
+async function thumbnailOf(content, side, isWanted) {
+    const drawn = await oneSourceAtATime(() => isWanted() && drawThumbnail(content, side));
+    return drawn && drawn.encode();
+}
+
 // An <img> would hold the whole photo, so a thumbnail is a small copy. `isWanted` skips stale requests.
 export async function createPreview(content, thumbnailSide, isWanted) {
-    const blob = thumbnailSide
-        ? await oneAtATime(() => isWanted() && thumbnailOf(content, thumbnailSide))
-        : content;
+    const blob = thumbnailSide ? await thumbnailOf(content, thumbnailSide, isWanted) : content;
     if (!blob) return null;
     const uri = URL.createObjectURL(blob);
     return { uri, release: () => URL.revokeObjectURL(uri) };

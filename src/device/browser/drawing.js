@@ -89,30 +89,29 @@ function draw(decoded, { header, target, mode, format }) {
     }, null);
 }
 
-async function render(job, decode) {
+// The task that decodes a job's source and draws its output. Only the output outlives it.
+export const drawWith = (decode) => async (job) => {
     const decoded = await decode(job).catch((cause) => {
         throw new AppError('damaged', { cause });
     });
-    let context;
     try {
-        context = draw(decoded, job);
+        const picture = draw(decoded, job).canvas.transferToImageBitmap();
+        return { output: picture, transfer: [picture] };
     } finally {
         decoded.image.close();
     }
-    const type = mimeOf(job.format);
-    const blob = await context.canvas.convertToBlob({ type, quality: job.quality / 100 });
-    free(context);
-    // A browser that lacks an encoder answers with PNG.
-    if (blob.type !== type) throw new AppError('formatUnavailable');
-    return blob;
-}
+};
 
-// Turns the calling worker into a renderer, and tells the page that it has loaded.
-export function serveRenders(decode) {
-    self.onmessage = ({ data: job }) =>
-        render(job, decode).then(
-            (blob) => self.postMessage({ blob }),
-            (error) => self.postMessage({ failure: error.kind ?? 'encodeFailed' }),
-        );
-    self.postMessage({});
+export async function encode({ picture, format, quality }) {
+    const context = new OffscreenCanvas(picture.width, picture.height).getContext('bitmaprenderer');
+    const type = mimeOf(format);
+    context.transferFromImageBitmap(picture);
+    try {
+        const blob = await context.canvas.convertToBlob({ type, quality: quality / 100 });
+        // A browser that lacks an encoder answers with PNG.
+        if (blob.type !== type) throw new AppError('formatUnavailable');
+        return { output: blob };
+    } finally {
+        context.transferFromImageBitmap(null);
+    }
 }

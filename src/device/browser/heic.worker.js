@@ -1,7 +1,8 @@
 // A worker of its own, so that the 2 MB decoder loads only when a HEIC file turns up.
 import libheif from 'libheif-js/wasm-bundle';
 
-import { serveRenders } from './drawing';
+import { drawWith } from './drawing';
+import { serve } from './workers';
 
 // Reused, because each decode frees the one before it.
 const decoder = new libheif.HeifDecoder();
@@ -22,4 +23,4 @@ async function decode({ source, header }) {
     }
 }
 
-serveRenders(decode);
+serve({ draw: drawWith(decode) });

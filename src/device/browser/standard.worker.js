@@ -1,6 +1,7 @@
 import { decodeFactor } from '../../utilities/geometry';
 import { uprightSize, withoutExifChunk } from '../../utilities/images/orientation';
-import { serveRenders } from './drawing';
+import { drawWith, encode } from './drawing';
+import { serve } from './workers';
 
 // A full-size frame is quicker than a bitmap, but has coarser colour detail, which a reduction hides.
 // With a colour profile it is slower.
@@ -44,4 +45,4 @@ async function decode({ source, header, target }) {
     };
 }
 
-serveRenders(decode);
+serve({ draw: drawWith(decode), encode });
