@@ -28,9 +28,6 @@ import SaveLocation from './src/screens/SaveLocation';
 import Settings from './src/screens/Settings';
 import Share from './src/screens/Share';
 import UrlImport from './src/screens/UrlImport';
-import { QueueProvider } from './src/state/QueueContext';
-import { ResizeOptionsProvider } from './src/state/ResizeOptionsContext';
-import { RunProvider } from './src/state/RunContext';
 import { showError } from './src/state/toast';
 import { MAX_PAGE_WIDTH } from './src/styles/tokens';
 
@@ -93,13 +90,7 @@ export default function App() {
             <ActionSheetProvider>
                 <SafeAreaProvider>
                     <StatusBar style="light" />
-                    <QueueProvider>
-                        <ResizeOptionsProvider>
-                            <RunProvider>
-                                <Screens />
-                            </RunProvider>
-                        </ResizeOptionsProvider>
-                    </QueueProvider>
+                    <Screens />
                     <AppToast />
                 </SafeAreaProvider>
             </ActionSheetProvider>

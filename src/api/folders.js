@@ -4,7 +4,7 @@ import { AppError } from '../utilities/errors';
 import { LOCATIONS } from '../utilities/locations';
 import { createObservable } from '../utilities/observable';
 import { describePlace, placeAt } from './places';
-import { settings, updateSettings } from './settings';
+import { settings } from './settings';
 
 // What "Change" on the Resize tab chose, until the app closes. Null follows the default.
 export const temporaryChoice = createObservable(null);
@@ -47,7 +47,7 @@ async function pickAndRemember(location, knownUri) {
     const folderUri = await pickFolder(location, knownUri);
     // A custom folder picked for one occasion must not replace the default one.
     if (folderUri && (location !== 'custom' || !settings.get().customFolderUri)) {
-        await updateSettings({ [`${location}FolderUri`]: folderUri });
+        await settings.change({ [`${location}FolderUri`]: folderUri });
     }
     return folderUri;
 }
@@ -64,7 +64,7 @@ export async function connect(location, choice, { pickWhenLost = true, pickAnoth
 
 export function makeDefault({ location, customFolderUri }) {
     temporaryChoice.set(null);
-    return updateSettings({ defaultLocation: location, ...(location === 'custom' && { customFolderUri }) });
+    return settings.change({ defaultLocation: location, ...(location === 'custom' && { customFolderUri }) });
 }
 
 // Resolves to whether the choice was applied; declining a prompt changes nothing.
@@ -85,7 +85,7 @@ export async function chooseLocation(location, { asDefault, pickAnother }) {
 // The user may pick another folder when asked to confirm the custom one.
 export async function replaceCustomFolder(customFolderUri) {
     if (temporaryChoice.get()) temporaryChoice.set({ ...temporaryChoice.get(), customFolderUri });
-    else await updateSettings({ customFolderUri });
+    else await settings.change({ customFolderUri });
 }
 
 // Regains access to the folder that an entry's file is in.

@@ -6,7 +6,7 @@ import { inFileLane } from './fileLane';
 import { addEntry, findEntry, loadOlderHistory, loadRecentHistory, storeHistory } from './history';
 import { inspectWhole } from './inspecting';
 import { homeIn, stagingFor, stagingRoot } from './places';
-import { loadSettings } from './settings';
+import { settings } from './settings';
 import { settleAllStrays } from './strays';
 
 // An output that was staged but never recorded. Its source is no longer known.
@@ -49,7 +49,7 @@ async function repairInterruptions() {
 // Resolves when the first screen can show. Older History and repairs follow, ahead of any other file work.
 export async function startApp() {
     await becomeOnlyInstance();
-    await Promise.all([loadSettings(), loadRecentHistory(), clearTemporaryFiles(), startRenderer()]);
+    await Promise.all([settings.load(), loadRecentHistory(), clearTemporaryFiles(), startRenderer()]);
     // Whatever fails here is left as it is, and tried again at the next start.
     inFileLane(() => loadOlderHistory().then(repairInterruptions)).catch(() => {});
 }

@@ -7,9 +7,9 @@ import CustomSizeForm from '../components/CustomSizeForm';
 import Icon from '../components/Icon';
 import Sheet from '../components/Sheet';
 import TextField from '../components/TextField';
-import { useQueueItems } from '../state/QueueContext';
-import { useResizeOptions } from '../state/ResizeOptionsContext';
+import useBatch from '../state/useBatch';
 import useClose from '../state/useClose';
+import useResizeOptions from '../state/useResizeOptions';
 import { describeSize } from '../utilities/display';
 import { fitMode, hasRatioOf, linkedHeight, outputSize } from '../utilities/geometry';
 import { FIT_DESCRIPTIONS } from '../utilities/messages';
@@ -18,7 +18,7 @@ import { searchPresets } from '../utilities/presets';
 const SHAPE_BOX = { width: 30, height: 30 };
 
 export default function PresetPicker() {
-    const items = useQueueItems();
+    const { items } = useBatch();
     const { options, size, setSize } = useResizeOptions();
     const [query, setQuery] = useState('');
     const [isCustom, setIsCustom] = useState(false);

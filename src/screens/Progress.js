@@ -3,21 +3,20 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
+import { batch } from '../api/batch';
 import { findEntry } from '../api/history';
 import AppText from '../components/AppText';
 import ProgressRow from '../components/ProgressRow';
 import StripedDialog from '../components/StripedDialog';
-import { useQueueItems } from '../state/QueueContext';
-import { useRun } from '../state/RunContext';
+import useBatch from '../state/useBatch';
 
 export default function Progress({ navigation }) {
-    const items = useQueueItems();
-    const { phase, cancel } = useRun();
+    const { items, phase } = useBatch();
     const list = useRef(null);
     useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
     // Android's back button acts as Cancel.
-    usePreventRemove(phase !== 'finished', cancel);
+    usePreventRemove(phase !== 'finished', batch.cancel);
     useEffect(() => {
         if (phase === 'finished') navigation.replace('Results');
     }, [phase, navigation]);
@@ -33,7 +32,7 @@ export default function Progress({ navigation }) {
             cancel={{
                 label: phase === 'stopping' ? 'Stopping…' : 'Cancel',
                 disabled: phase === 'stopping',
-                onPress: cancel,
+                onPress: batch.cancel,
             }}
             list={
                 <ScrollView

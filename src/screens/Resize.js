@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useEffect } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
-import { makeDefault } from '../api/folders';
-import { previewOfSource } from '../api/previews';
+import { batch } from '../api/batch';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
@@ -15,11 +14,10 @@ import Page from '../components/Page';
 import QueueGrid from '../components/QueueGrid';
 import SettingRow from '../components/SettingRow';
 import SwitchRow from '../components/SwitchRow';
-import { useQueue, useQueueItems } from '../state/QueueContext';
-import { useResizeOptions } from '../state/ResizeOptionsContext';
-import { useRun } from '../state/RunContext';
 import useAction from '../state/useAction';
+import useBatch from '../state/useBatch';
 import useGalleryImport from '../state/useGalleryImport';
+import useResizeOptions from '../state/useResizeOptions';
 import useSaveLocation from '../state/useSaveLocation';
 import useSaveNotices from '../state/useSaveNotices';
 import { MAX_PAGE_WIDTH } from '../styles/tokens';
@@ -32,16 +30,18 @@ import { findPreset } from '../utilities/presets';
 export default function Resize({ navigation }) {
     const width = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH);
     const isFocused = useIsFocused();
-    const items = useQueueItems();
-    const { removeWhere } = useQueue();
+    const { items, phase } = useBatch();
     const { options, isValid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
-    const run = useRun();
     const gallery = useGalleryImport();
     const location = useSaveLocation();
     const saveNotices = useSaveNotices();
 
-    const [start] = useAction(() => run.start(options, () => navigation.navigate('Progress')));
-    const remove = useCallback((id) => removeWhere((item) => item.id === id), [removeWhere]);
+    const [start] = useAction(() => batch.run(options));
+    // Also brings back a run's screens after Android has recreated them.
+    const hasRun = phase !== 'idle';
+    useEffect(() => {
+        if (hasRun && isFocused) navigation.navigate('Progress');
+    }, [hasRun, isFocused, navigation]);
     const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
 
     return (
@@ -56,8 +56,8 @@ export default function Resize({ navigation }) {
                         <QueueGrid
                             items={items}
                             width={width}
-                            loadPreview={previewOfSource}
-                            onRemove={remove}
+                            loadPreview={batch.preview}
+                            onRemove={batch.remove}
                         />
                     ) : (
                         <EmptyState
@@ -133,7 +133,7 @@ export default function Resize({ navigation }) {
                             label="Make default"
                             look="link"
                             className="self-end"
-                            onPress={() => makeDefault(location.choice)}
+                            onPress={location.makeDefault}
                         />
                     )}
                 </View>

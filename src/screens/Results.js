@@ -1,7 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { batch } from '../api/batch';
 import { previewOfEntry } from '../api/previews';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
@@ -9,25 +10,25 @@ import Button from '../components/Button';
 import Page from '../components/Page';
 import ResultRow from '../components/ResultRow';
 import RunSummary from '../components/RunSummary';
-import { useQueueItems } from '../state/QueueContext';
-import { useRun } from '../state/RunContext';
 import useAction from '../state/useAction';
+import useBatch from '../state/useBatch';
 import useEntryActions from '../state/useEntryActions';
 import useHistory from '../state/useHistory';
 import useSaveNotices from '../state/useSaveNotices';
 import { isUnsaved } from '../utilities/locations';
 
 export default function Results({ navigation }) {
-    const items = useQueueItems();
-    const run = useRun();
+    const { items } = useBatch();
     const history = useHistory();
     const actions = useEntryActions();
-    const [retry, isRetrying] = useAction(run.retry);
+    const [retry, isRetrying] = useAction(batch.retry);
 
     // Leaving by any way is "Done", but not while a retry still needs its source.
     usePreventRemove(isRetrying, () => {});
-    const close = useEffectEvent(run.close);
-    useEffect(() => () => close(), []);
+    useEffect(
+        () => navigation.addListener('beforeRemove', () => !isRetrying && batch.close()),
+        [navigation, isRetrying],
+    );
 
     const rows = items
         .filter((item) => item.status !== 'queued')
@@ -86,7 +87,7 @@ export default function Results({ navigation }) {
                         item={item}
                         entry={entry}
                         loadPreview={previewOfEntry}
-                        onRetry={() => retry(item)}
+                        onRetry={() => retry(item.id)}
                         onSave={() => save([entry])}
                         onShare={() => actions.share([entry.id])}
                     />

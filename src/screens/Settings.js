@@ -1,6 +1,6 @@
 import { ScrollView } from 'react-native';
 
-import { updateSettings } from '../api/settings';
+import { settings } from '../api/settings';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import { FormatPicker, QualitySlider } from '../components/FormatControls';
@@ -18,12 +18,12 @@ const Heading = ({ children }) => (
 );
 
 export default function Settings({ navigation }) {
-    const settings = useSettings();
+    const values = useSettings();
     const location = useSaveLocation({ ofDefault: true });
     const { entries } = useHistory();
     const bind = (name) => ({
-        value: settings[name],
-        onChange: (value) => updateSettings({ [name]: value }),
+        value: values[name],
+        onChange: (value) => settings.change({ [name]: value }),
     });
 
     return (

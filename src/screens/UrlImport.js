@@ -2,13 +2,13 @@ import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
-import { fetchImage } from '../api/fetchImage';
+import { batch } from '../api/batch';
+import { fetchImage } from '../api/imports';
 import { readClipboard } from '../api/system';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
-import { useQueue } from '../state/QueueContext';
 import useAction from '../state/useAction';
 import useClose from '../state/useClose';
 import { AppError } from '../utilities/errors';
@@ -20,7 +20,6 @@ const OFFLINE_HINT = `If you are online, check the link.${Platform.OS === 'web' 
 
 export default function UrlImport() {
     const close = useClose();
-    const queue = useQueue();
     const { control, handleSubmit, setValue, setError, clearErrors, formState } = useForm({
         defaultValues: { url: '' },
     });
@@ -31,10 +30,12 @@ export default function UrlImport() {
 
     const [add, isAdding] = useAction(async ({ url }) => {
         const sourceUrl = parseLink(url);
-        if (queue.freeSlots() === 0) throw new AppError('queueFull');
+        if (batch.freeSlots() === 0) throw new AppError('queueFull');
         download.current = new AbortController();
         const { content } = await fetchImage(sourceUrl, download.current.signal);
-        const [refusal] = await queue.add([{ content, sourceUrl, name: nameFromLink(sourceUrl) }]);
+        const {
+            refusals: [refusal],
+        } = await batch.add([{ content, sourceUrl, name: nameFromLink(sourceUrl) }]);
         if (refusal) throw refusal.error;
         close();
     }, showError);

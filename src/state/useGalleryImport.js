@@ -1,18 +1,22 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
-import { askForGalleryOnce, isGalleryAllowed, pickFromGallery } from '../api/importing';
+import { batch } from '../api/batch';
+import { askForGalleryOnce, isGalleryAllowed, pickFromGallery, takeInterruptedPick } from '../api/imports';
 import { openSystemSettings } from '../api/system';
 import { AppError, toAppError } from '../utilities/errors';
 import { describeFailures } from '../utilities/messages';
-import { useQueue } from './QueueContext';
+import { showError } from './toast';
 import useAction from './useAction';
 import useOnReturn from './useOnReturn';
 
 // "Add from gallery", and the banners that it can leave.
 export default function useGalleryImport() {
-    const queue = useQueue();
     const [isDenied, setIsDenied] = useState(false);
     const [refusals, setRefusals] = useState([]);
+
+    useEffect(() => {
+        takeInterruptedPick().then(batch.add, () => showError({ kind: 'pickFailed' }));
+    }, []);
 
     useOnReturn(
         useCallback(async () => {
@@ -21,12 +25,14 @@ export default function useGalleryImport() {
     );
 
     const [add, isAdding] = useAction(async () => {
-        if (queue.freeSlots() === 0) throw new AppError('queueFull');
+        if (batch.freeSlots() === 0) throw new AppError('queueFull');
         setIsDenied(!(await askForGalleryOnce()));
-        const files = await pickFromGallery(queue.freeSlots()).catch((error) => {
+        const files = await pickFromGallery(batch.freeSlots()).catch((error) => {
             throw toAppError(error, 'pickFailed');
         });
-        setRefusals(await queue.add(files));
+        const outcome = await batch.add(files);
+        setRefusals(outcome.refusals);
+        if (outcome.isOverLimit) throw new AppError('queueFull');
     });
 
     const notices = [

@@ -1,4 +1,4 @@
-import { currentChoice, defaultChoice, describeFolder, temporaryChoice } from '../api/folders';
+import { currentChoice, defaultChoice, describeFolder, makeDefault, temporaryChoice } from '../api/folders';
 import { describeLocation } from '../utilities/locations';
 import useObservable from './useObservable';
 import useSettings from './useSettings';
@@ -8,5 +8,5 @@ export default function useSaveLocation({ ofDefault = false } = {}) {
     const temporary = useObservable(temporaryChoice);
     const choice = ofDefault ? defaultChoice() : currentChoice();
     const label = describeLocation(describeFolder(choice.location, choice));
-    return { choice, label, isTemporary: temporary !== null };
+    return { choice, label, isTemporary: temporary !== null, makeDefault: () => makeDefault(choice) };
 }

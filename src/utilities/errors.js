@@ -4,6 +4,8 @@ export class AppError extends Error {
         super(kind, { cause: details.cause });
         this.kind = kind;
         this.status = details.status;
+        // What the message names: a file's type, a name, what a server sent.
+        this.detail = details.detail;
     }
 }
 

@@ -15,6 +15,7 @@ const SETTING_RULES = {
     customFolderUri: [null, isFolder],
     documentsFolderUri: [null, isFolder],
     picturesFolderUri: [null, isFolder],
+    lastSize: [null, (value) => value === null || isObject(value)],
     deleteFileWithEntry: [true, isFlag],
 };
 

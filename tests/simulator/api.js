@@ -4,14 +4,15 @@ import { startProcess } from './launch';
 export async function launchApi(phone) {
     startProcess(phone);
     const api = {
-        ...require('../../src/api/batch'),
+        ...require('../../src/api/batch/pipeline'),
         ...require('../../src/api/deleting'),
         ...require('../../src/api/destination'),
         ...require('../../src/api/fileCheck'),
         ...require('../../src/api/fileLane'),
         ...require('../../src/api/folders'),
         ...require('../../src/api/history'),
-        ...require('../../src/api/importing'),
+        ...require('../../src/api/imports'),
+        ...require('../../src/api/outputs'),
         ...require('../../src/api/renaming'),
         ...require('../../src/api/saving'),
         ...require('../../src/api/startup'),
@@ -35,7 +36,7 @@ export async function launchApi(phone) {
             width: 40,
             height: 30,
         };
-        await api.runBatch(items, { ...defaults, ...options }, await api.openDestination(), {
+        await api.runBatch(items, { ...defaults, ...options }, await api.outputs.openSaver(), {
             onChange,
             isCancelled: () => false,
         });

@@ -1,12 +1,19 @@
-import { discard, withReader } from '../device/content';
-import { newId } from '../device/ids';
-import { AppError, toAppError } from '../utilities/errors';
-import { mimeOf } from '../utilities/formats';
-import { readHeader } from '../utilities/images/inspect';
-import { MAX_SOURCE_BYTES, MAX_SOURCE_PIXELS } from '../utilities/limits';
-import { createPacer } from '../utilities/scheduling';
+import { discard, withReader } from '../../device/content';
+import { newId } from '../../device/ids';
+import { AppError, toAppError } from '../../utilities/errors';
+import { mimeOf } from '../../utilities/formats';
+import { readHeader } from '../../utilities/images/inspect';
+import { MAX_SOURCE_BYTES, MAX_SOURCE_PIXELS } from '../../utilities/limits';
+import { createPacer } from '../../utilities/scheduling';
 
-export { askForGalleryOnce, isGalleryAllowed, pickFromGallery, takeInterruptedPick } from '../device/gallery';
+export {
+    askForGalleryOnce,
+    isGalleryAllowed,
+    pickFromGallery,
+    takeInterruptedPick,
+} from '../../device/gallery';
+
+export { fetchImage } from './fetchImage';
 
 async function inspectSource(file) {
     const header = await readHeader(file);

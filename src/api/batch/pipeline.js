@@ -1,13 +1,12 @@
-import { discard } from '../device/content';
-import { forgetDecodes, loadSource, renderImage } from '../device/renderer';
-import { AppError, toAppError } from '../utilities/errors';
-import { outputName } from '../utilities/fileNames';
-import { fitMode, outputSize } from '../utilities/geometry';
-import { assertWhole } from '../utilities/images/inspect';
-import { findPreset } from '../utilities/presets';
-import { explain } from './failures';
-import { inspectWhole } from './inspecting';
-import { saveOutput } from './saving';
+import { discard } from '../../device/content';
+import { forgetDecodes, loadSource, renderImage } from '../../device/renderer';
+import { AppError, toAppError } from '../../utilities/errors';
+import { outputName } from '../../utilities/fileNames';
+import { fitMode, outputSize } from '../../utilities/geometry';
+import { assertWhole } from '../../utilities/images/inspect';
+import { findPreset } from '../../utilities/presets';
+import { explain } from '../failures';
+import { inspectWhole } from '../inspecting';
 
 // Settles to `{ source }` or `{ error }`, since it may finish long before anything awaits it.
 const readAhead = (item) =>
@@ -32,7 +31,7 @@ async function assertAsAsked(content, target, format) {
         throw new AppError('encodeFailed');
 }
 
-async function keep(item, { content, target }, { format, quality, presetId }, destination) {
+async function keep(item, { content, target }, { format, quality, presetId }, saver) {
     try {
         await assertAsAsked(content, target, format);
         const details = {
@@ -44,7 +43,7 @@ async function keep(item, { content, target }, { format, quality, presetId }, de
             sourceBytes: item.bytes,
             presetName: findPreset(presetId)?.name ?? null,
         };
-        return await saveOutput(content, details, destination);
+        return await saver.save(content, details);
     } catch (error) {
         // Before the file is discarded, while a full disk is still full.
         throw await explain(error, 'encodeFailed');
@@ -54,7 +53,7 @@ async function keep(item, { content, target }, { format, quality, presetId }, de
 }
 
 // One image is decoded and resized at a time. Meanwhile the next file is read and the last is written.
-export async function runBatch(items, options, destination, { onChange, isCancelled }) {
+export async function runBatch(items, options, saver, { onChange, isCancelled }) {
     const fail = async (item, error) =>
         onChange(item.id, { status: 'failed', error: await explain(error, 'encodeFailed') });
     const clearDecodes = () => forgetDecodes().catch(() => {});
@@ -70,7 +69,7 @@ export async function runBatch(items, options, destination, { onChange, isCancel
         const rendered = await rendering.catch((error) => fail(item, error).then(() => null));
         await writing;
         if (!rendered) continue;
-        writing = keep(item, rendered, options, destination).then(
+        writing = keep(item, rendered, options, saver).then(
             (entryId) => onChange(item.id, { status: 'done', entryId }),
             (error) => fail(item, error),
         );

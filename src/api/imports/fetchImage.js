@@ -1,9 +1,9 @@
 import axios from 'axios';
 
-import { createContent } from '../device/content';
-import { AppError } from '../utilities/errors';
-import { DOWNLOAD_TIMEOUT_MS, MAX_SOURCE_BYTES } from '../utilities/limits';
-import { explain } from './failures';
+import { createContent } from '../../device/content';
+import { AppError } from '../../utilities/errors';
+import { DOWNLOAD_TIMEOUT_MS, MAX_SOURCE_BYTES } from '../../utilities/limits';
+import { explain } from '../failures';
 
 const isImageType = (contentType) => /^\s*image\//i.test(contentType ?? '');
 
