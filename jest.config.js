@@ -1,9 +1,14 @@
 const JOURNEYS = '<rootDir>/tests/journeys/*.test.js';
+const ENVIRONMENT = '<rootDir>/tests/jest/environment.js';
 
 const phoneProject = (os) => ({
     displayName: os,
     preset: `jest-expo/${os}`,
     testMatch: [JOURNEYS, '<rootDir>/tests/phones/*.test.js', `<rootDir>/tests/phones/${os}/*.test.js`],
+    runtime: '<rootDir>/tests/jest/runtime.js',
+    testEnvironment: ENVIRONMENT,
+    testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+    transform: { '\\.[jt]sx?$': ['<rootDir>/tests/jest/transformer.js', { platform: os }] },
     setupFiles: ['<rootDir>/tests/simulator/setup.js'],
     moduleNameMapper: { '/support/device$': '<rootDir>/tests/simulator/device.js' },
     globals: { PLATFORM: os },
@@ -11,7 +16,7 @@ const phoneProject = (os) => ({
 
 const nodeProject = (displayName, rest) => ({
     displayName,
-    testEnvironment: 'node',
+    testEnvironment: ENVIRONMENT,
     // Nothing but imports is rewritten, so that functions handed to the browser run there as written.
     transform: {
         '\\.js$': [
@@ -27,7 +32,8 @@ module.exports = {
     testTimeout: 240_000,
     // Jest would use a single worker on two cores.
     maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
-    workerIdleMemoryLimit: '1500MB',
+    // A limit makes Jest use a worker even when asked to run in band.
+    workerIdleMemoryLimit: process.argv.includes('-i') ? undefined : '1500MB',
     projects: [
         nodeProject('unit', { testMatch: ['<rootDir>/tests/unit/*.test.js'] }),
         phoneProject('android'),

@@ -8,11 +8,41 @@ import { createNetworking } from './networking';
 import { createPhotoLibrary } from './photoLibrary';
 import { createSystemUi } from './systemUi';
 
-const asDefault = (value) => () => ({ __esModule: true, default: value });
+// What a new process evaluates again: the app, and the libraries that hold a native module or state.
+// React, React Native and the navigators stay loaded, which is what makes a launch cheap.
+const PER_PROCESS = new RegExp(
+    [
+        '^/App\\.js',
+        '^/src/',
+        '^/node_modules/expo-(?!modules-core|font|asset|constants)',
+        '^/node_modules/expo/src/winter/fetch/',
+        '^/node_modules/(@react-native-async-storage|axios|react-native-toast-message)/',
+        '^/node_modules/react-native/Libraries/Network/XMLHttpRequest',
+    ].join('|'),
+);
+
+let nativeModules = {};
+const mockNetworking = { __esModule: true };
+jest.mock('react-native/Libraries/Network/RCTNetworking', () => mockNetworking);
+
+const core = require('expo-modules-core');
+for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
+    const requireStub = core[name];
+    const stubs = new Map();
+    core[name] = (moduleName) => {
+        if (moduleName in nativeModules) return nativeModules[moduleName];
+        if (!stubs.has(moduleName)) stubs.set(moduleName, requireStub(moduleName));
+        return stubs.get(moduleName);
+    };
+}
+
+const defineLazily = (name, get) => Object.defineProperty(global, name, { configurable: true, get });
+defineLazily('XMLHttpRequest', () => require('react-native/Libraries/Network/XMLHttpRequest').default);
+defineLazily('fetch', () => require('expo/src/winter/fetch').fetch);
 
 export function startProcess(phone) {
     const bridge = phone.startProcess();
-    const nativeModules = {
+    nativeModules = {
         FileSystem: createFileSystem(phone, bridge),
         ExponentFileSystem: createLegacyFileSystem(phone, bridge),
         ExpoMediaLibraryNext: (phone.isAndroid ? createMediaStore : createPhotoLibrary)(phone, bridge),
@@ -21,16 +51,10 @@ export function startProcess(phone) {
         ...createSystemUi(phone, bridge),
     };
 
-    jest.resetModules();
-    const core = require('expo-modules-core');
-    for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
-        const requireStub = core[name];
-        core[name] = (moduleName) =>
-            moduleName in nativeModules ? nativeModules[moduleName] : requireStub(moduleName);
-    }
+    jest.forgetModules(PER_PROCESS);
+    jest.clearAllMocks();
     const { NativeModules, Platform } = require('react-native');
     NativeModules.RNCAsyncStorage = createKeyValueStore(phone, bridge);
     Object.defineProperty(Platform, 'Version', { value: phone.isAndroid ? phone.apiLevel : '18.0' });
-    jest.doMock('react-native/Libraries/Network/RCTNetworking', asDefault(createNetworking(phone)));
-    global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
+    mockNetworking.default = createNetworking(phone);
 }

@@ -1,0 +1,31 @@
+// Babel as Metro calls it. A file that is the same on both phones is compiled once for the two.
+const { createHash } = require('node:crypto');
+const fs = require('node:fs');
+const path = require('node:path');
+const babelJest = require('babel-jest');
+
+const hash = (...parts) => createHash('md5').update(parts.join('\0')).digest('hex');
+const toolchain = hash(
+    ...[__filename, '../../babel.config.js', '../../package-lock.json'].map((file) =>
+        fs.readFileSync(path.resolve(__dirname, file)),
+    ),
+);
+
+exports.createTransformer = ({ platform }) => {
+    const babel = babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
+    const getCacheKey = (source, file, { instrument }) =>
+        hash(toolchain, file, source, instrument, source.includes('EXPO_OS') && platform);
+
+    function compile(source, file, options) {
+        const shared = path.join(options.config.cacheDirectory, 'phones', getCacheKey(source, file, options));
+        if (fs.existsSync(shared)) return JSON.parse(fs.readFileSync(shared, 'utf8'));
+        const { code, map } = babel.process(source, file, options);
+        // Moved into place whole, since other workers read it.
+        fs.mkdirSync(path.dirname(shared), { recursive: true });
+        fs.writeFileSync(`${shared}.${process.pid}`, JSON.stringify({ code, map }));
+        fs.renameSync(`${shared}.${process.pid}`, shared);
+        return { code, map };
+    }
+
+    return { canInstrument: true, getCacheKey, process: compile };
+};
