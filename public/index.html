@@ -16,6 +16,28 @@
             #root {
                 display: flex;
             }
+            /* FileName. The whole name stays in the page, unseen, for search and screen readers. */
+            #root [data-name-end] {
+                display: grid;
+                grid-template-columns: 0 minmax(0, max-content) max-content;
+                white-space: pre;
+                -webkit-text-fill-color: transparent;
+            }
+            #root [data-name-end]::before,
+            #root [data-name-end]::after {
+                order: 1;
+                overflow: hidden;
+                text-overflow: ellipsis;
+                -webkit-text-fill-color: currentColor;
+            }
+            #root [data-name-end]::before {
+                content: attr(data-name-start);
+                content: attr(data-name-start) / '';
+            }
+            #root [data-name-end]::after {
+                content: attr(data-name-end);
+                content: attr(data-name-end) / '';
+            }
         </style>
     </head>
     <body>

@@ -2,6 +2,7 @@ import { Pressable, View } from 'react-native';
 
 import AppText from './AppText';
 import ErrorText from './ErrorText';
+import FileName from './FileName';
 import Thumbnail from './Thumbnail';
 
 // A file in Results or History. `press` makes its main part a button; `trailing` sits beside it.
@@ -29,9 +30,7 @@ export default function OutputCard({
                 >
                     <Thumbnail side={56} {...thumbnail} />
                     <View className="flex-1">
-                        <AppText strong numberOfLines={2}>
-                            {name}
-                        </AppText>
+                        <FileName strong name={name} />
                         {details.map((detail) => (
                             <AppText key={detail} size="small" tone="muted">
                                 {detail}
