@@ -1,9 +1,9 @@
 const roundToPixel = (length) => Math.max(1, Math.round(length));
 
-// 'fill' crops to a preset, 'fit' keeps the whole image inside a custom box.
-export function fitMode({ keepAspect, presetId }) {
+// 'fill' crops to the size, 'fit' keeps the whole image inside it. A preset always fills.
+export function fitMode({ keepAspect, presetId, cropsToFill }) {
     if (!keepAspect) return 'stretch';
-    return presetId ? 'fill' : 'fit';
+    return presetId || cropsToFill ? 'fill' : 'fit';
 }
 
 export const linkedHeight = (source, width) => roundToPixel((width * source.height) / source.width);
@@ -75,3 +75,22 @@ export function planResize(source, target, mode) {
         height: Math.max(target.height, Math.round(crop.height * scale)),
     });
 }
+
+// What `options` make of one source. The tiles, the summary and the run all take their numbers from here.
+// `kept` is the part of the source that reaches the output, in source pixels.
+export function planOutput(source, options) {
+    const mode = fitMode(options);
+    const target = outputSize(source, options, mode, options.fieldsAreLinked);
+    const { crop, scaled, trim } = planResize(source, target, mode);
+    const [across, down] = [crop.width / scaled.width, crop.height / scaled.height];
+    const kept = {
+        x: crop.x + trim.x * across,
+        y: crop.y + trim.y * down,
+        width: trim.width * across,
+        height: trim.height * down,
+    };
+    return { mode, target, kept, isEnlarged: target.width > source.width || target.height > source.height };
+}
+
+// The custom fields follow one image's ratio. For several they are a box.
+export const optionsForQueue = (options, sources) => ({ ...options, fieldsAreLinked: sources.length === 1 });

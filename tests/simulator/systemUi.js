@@ -1,9 +1,8 @@
-// The native halves of the picker, the share sheet, the clipboard and the wake lock.
+// The native halves of the picker, the clipboard and the wake lock.
 import { randomUUID } from 'node:crypto';
-import { posix } from 'node:path';
 
-import { allowedPath } from './access';
 import { toUri } from './disk';
+import { createSharing } from './sharing';
 
 function createImagePicker(phone, bridge) {
     const { disk } = phone;
@@ -46,24 +45,6 @@ function createImagePicker(phone, bridge) {
                     phone.interruptedPick ? toResult(phone.interruptedPick.splice(0)) : null,
                 ),
         }),
-    };
-}
-
-// Only file:// URIs, and one sheet at a time (SharingModule.kt). The receiver sees the path's name.
-function createSharing(phone, bridge) {
-    let isOpen = false;
-    return {
-        async shareAsync(uri, { mimeType }) {
-            if (isOpen) throw new Error('Another share request is being processed now');
-            isOpen = true;
-            await bridge
-                .async('shareAsync', () => {
-                    if (!uri.startsWith('file://')) throw new Error('Only local file URLs are supported');
-                    const path = allowedPath(phone, uri);
-                    phone.shared.push({ name: posix.basename(path), mimeType, bytes: phone.disk.read(path) });
-                })
-                .finally(() => (isOpen = false));
-        },
     };
 }
 

@@ -4,6 +4,7 @@
 // or 'failed' (with `error`). `phase` is 'idle', 'running', 'stopping' after Cancel, or 'finished'
 // while Results shows.
 import { createPreview } from '../../device/renderer';
+import { optionsForQueue } from '../../utilities/geometry';
 import { MAX_QUEUE_LENGTH } from '../../utilities/limits';
 import { createObservable } from '../../utilities/observable';
 import { createLane } from '../../utilities/scheduling';
@@ -45,7 +46,7 @@ export const batch = {
 
     async run(options) {
         const saver = await outputs.openSaver(isCancelled);
-        runOptions = { ...options, fieldsAreLinked: items().length === 1 };
+        runOptions = optionsForQueue(options, items());
         change({ phase: 'running' });
         await runBatch(items(), runOptions, saver, { onChange, isCancelled }).finally(() =>
             change({ phase: 'finished' }),
