@@ -1,6 +1,7 @@
 import { AppError } from '../utilities/errors';
 import { readHeader } from '../utilities/images/inspect';
 import { createLane } from '../utilities/scheduling';
+import { decodeHeic, fetchHeicDecoder } from './browser/heicDecoding';
 import { connectWorker } from './browser/workers';
 import { readBytes, withReader } from './content';
 
@@ -9,11 +10,9 @@ const MAX_THUMBNAIL_SIDES = 3;
 
 // The bundler recognises a worker only in exactly this form.
 const newStandardWorker = () => new Worker(new URL('./browser/standard.worker', window.location.href));
-const newHeicWorker = () => new Worker(new URL('./browser/heic.worker', window.location.href));
 
 const drawer = connectWorker(newStandardWorker);
 const encoder = connectWorker(newStandardWorker);
-const heicDrawer = connectWorker(newHeicWorker);
 // Runs and thumbnails take turns, so that one decoded source is held between them.
 const oneSourceAtATime = createLane();
 
@@ -25,10 +24,18 @@ export async function loadSource(content, check) {
     return mending ? readBytes(new Blob([read(0, mending.length), mending.ending])) : bytes;
 }
 
+async function drawHeic({ source, ...job }) {
+    const tiled = await decodeHeic({ source, ...job });
+    return drawer.run(
+        'drawTiled',
+        { ...job, tiled },
+        tiled.parts.map(({ image }) => image),
+    );
+}
+
 async function draw(job) {
-    const { format, quality } = job;
-    const worker = job.header.type === 'heic' ? heicDrawer : drawer;
-    const picture = await worker.run('draw', job, [job.source.buffer]);
+    const { header, source, format, quality } = job;
+    const picture = await (header.type === 'heic' ? drawHeic(job) : drawer.run('draw', job, [source.buffer]));
     return { encode: () => encoder.run('encode', { picture, format, quality }, [picture]) };
 }
 
@@ -39,8 +46,12 @@ export const renderImage = async (job) => (await drawImage(job)).encode();
 
 export const forgetDecodes = async () => {};
 
-// Loaded before the first screen, so that resizing needs no network from then on.
-export const startRenderer = () => Promise.allSettled([drawer.load(), encoder.load()]);
+// Loads all that resizing needs from the network. Whatever fails is tried again when it is needed.
+export async function startRenderer() {
+    await Promise.allSettled([drawer.load(), encoder.load()]);
+    // Safari has no idle callback.
+    (window.requestIdleCallback ?? setTimeout)(() => fetchHeicDecoder().catch(() => {}));
+}
 
 // The whole picture in its own shape, large enough to cover a square of `side`.
 async function drawThumbnail(content, side) {

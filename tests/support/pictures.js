@@ -54,4 +54,29 @@ function noise(width, height, channels = 3) {
     return draw(width, height, () => [next(), next(), next(), next()], channels);
 }
 
-module.exports = { BLUE, QUARTERS, YELLOW, cutOff, cutOut, draw, file, noise, photo, photos, quarters };
+// Noise at three scales, which compresses about as a photo does.
+async function photoLike(width, height) {
+    const layer = (cell) =>
+        noise(Math.ceil(width / cell), Math.ceil(height / cell))
+            .resize(width, height, { fit: 'fill' })
+            .raw()
+            .toBuffer();
+    const [broad, medium, fine] = await Promise.all([300, 24, 3].map(layer));
+    const data = broad.map((value, at) => value * 0.7 + medium[at] * 0.2 + fine[at - (at % 3)] * 0.1);
+    return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
+module.exports = {
+    BLUE,
+    QUARTERS,
+    YELLOW,
+    cutOff,
+    cutOut,
+    draw,
+    file,
+    noise,
+    photo,
+    photoLike,
+    photos,
+    quarters,
+};

@@ -1,4 +1,4 @@
-import { AppError } from '../../utilities/errors';
+import { AppError, toAppError } from '../../utilities/errors';
 import { mimeOf } from '../../utilities/formats';
 import { planResize, resizeSteps } from '../../utilities/geometry';
 import { uprightSize, uprightTurn } from '../../utilities/images/orientation';
@@ -89,10 +89,21 @@ function draw(decoded, { header, target, mode, format }) {
     }, null);
 }
 
+// Puts the `parts` of a HEIC together, and frees them.
+export async function joinTiles({ header, tiled: { parts, size, factor } }) {
+    if (header.tileCount === 1) return { image: parts[0].image, size, factor };
+    const context = newCanvas({ width: size.width / factor, height: size.height / factor }, true);
+    for (const { image, x, y } of parts) {
+        context.drawImage(image, x, y);
+        image.close();
+    }
+    return { image: context.canvas.transferToImageBitmap(), size, factor };
+}
+
 // The task that decodes a job's source and draws its output. Only the output outlives it.
 export const drawWith = (decode) => async (job) => {
     const decoded = await decode(job).catch((cause) => {
-        throw new AppError('damaged', { cause });
+        throw toAppError(cause, 'damaged');
     });
     try {
         const picture = draw(decoded, job).canvas.transferToImageBitmap();

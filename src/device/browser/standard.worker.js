@@ -1,6 +1,6 @@
 import { decodeFactor } from '../../utilities/geometry';
 import { uprightSize, withoutExifChunk } from '../../utilities/images/orientation';
-import { drawWith, encode } from './drawing';
+import { drawWith, encode, joinTiles } from './drawing';
 import { serve } from './workers';
 
 // A full-size frame is quicker than a bitmap, but has coarser colour detail, which a reduction hides.
@@ -45,4 +45,4 @@ async function decode({ source, header, target }) {
     };
 }
 
-serve({ draw: drawWith(decode), encode });
+serve({ draw: drawWith(decode), drawTiled: drawWith(joinTiles), encode });

@@ -17,7 +17,7 @@ export function connectWorker(createWorker) {
     const withWorker = (work) =>
         oneAtATime(async () => {
             try {
-                if (!worker) await nextReply((worker = createWorker()), 'decoderUnavailable');
+                if (!worker) await nextReply((worker = await createWorker()), 'decoderUnavailable');
                 return await work();
             } catch (error) {
                 worker?.terminate();

@@ -1,77 +1,11 @@
-import { damaged, tagAt, viewOf } from './bytes';
+import { MAX_SOURCE_BYTES } from '../limits';
+import { damaged, endsInZeros, tagAt, viewOf } from './bytes';
+import { find, need, readItems } from './heifItems';
 
 const HEVC_BRANDS = ['heic', 'heix', 'heim', 'heis', 'hevc', 'hevx'];
-const MAX_META_BYTES = 4 * 1024 * 1024;
-const NCLX_DISPLAY_P3 = 12;
-
-// `available` is how many bytes remain in the parent; a size of zero takes them all.
-function boxAt(bytes, available) {
-    const view = viewOf(bytes);
-    const declared = view.getUint32(0);
-    const headBytes = declared === 1 ? 16 : 8;
-    const size = declared === 1 ? view.getUint32(8) * 2 ** 32 + view.getUint32(12) : declared || available;
-    if (size < headBytes || size > available) throw damaged();
-    return { type: tagAt(bytes, 4), headBytes, size };
-}
-
-function childrenOf(bytes) {
-    const children = [];
-    for (let start = 0; start + 8 <= bytes.length;) {
-        const { type, headBytes, size } = boxAt(bytes.subarray(start), bytes.length - start);
-        children.push({ type, data: bytes.subarray(start + headBytes, start + size) });
-        start += size;
-    }
-    return children;
-}
-
-const find = (boxes, type) => boxes.find((box) => box.type === type)?.data;
-
-function need(boxes, type) {
-    const data = find(boxes, type);
-    if (!data) throw damaged();
-    return data;
-}
-
-async function findTopBox(scanner, type) {
-    for (let start = 0; ;) {
-        const box = boxAt(
-            await scanner.from(start, Math.max(8, Math.min(16, scanner.size - start))),
-            scanner.size - start,
-        );
-        if (box.type === type) return { start: start + box.headBytes, length: box.size - box.headBytes };
-        start += box.size;
-    }
-}
-
-// Indexes into the property list that apply to one item.
-function propertyIndexes(associations, itemId) {
-    const view = viewOf(associations);
-    const idBytes = associations[0] === 0 ? 2 : 4;
-    const indexBytes = associations[3] & 1 ? 2 : 1;
-    for (let at = 8; at < associations.length;) {
-        const id = idBytes === 2 ? view.getUint16(at) : view.getUint32(at);
-        const count = view.getUint8(at + idBytes);
-        const first = at + idBytes + 1;
-        const indexAt = (_, n) =>
-            (indexBytes === 2 ? view.getUint16(first + n * 2) & 0x7fff : view.getUint8(first + n) & 0x7f) - 1;
-        if (id === itemId) return Array.from({ length: count }, indexAt);
-        at = first + count * indexBytes;
-    }
-    throw damaged();
-}
-
-// A profile is known by its red primary, whose X is 0.515 in Display P3 and 0.436 in sRGB.
-function isDisplayP3({ type, data }) {
-    if (type !== 'colr') return false;
-    if (tagAt(data, 0) === 'nclx') return viewOf(data).getUint16(4) === NCLX_DISPLAY_P3;
-    const profile = data.subarray(4);
-    const view = viewOf(profile);
-    for (let tag = 132; tag + 12 <= profile.length; tag += 12) {
-        if (tagAt(profile, tag) !== 'rXYZ') continue;
-        return Math.abs(view.getInt32(view.getUint32(tag + 4) + 8) / 65536 - 0.515) < 0.01;
-    }
-    return false;
-}
+// HEVC data never holds three zeros in a row. The lengths between its units add up to four more.
+const ZEROS_AT_END = 3;
+const ZEROS_INSIDE = 8;
 
 // Encoders pad odd sizes and declare the real picture as a clean aperture.
 function storedSize(properties) {
@@ -82,22 +16,78 @@ function storedSize(properties) {
     return { width: fraction(0), height: fraction(8) };
 }
 
+// Other auxiliary pictures, such as depth and gain maps, play no part in the output.
+const alphaIdsOf = ({ references, propertiesOf }) =>
+    references
+        .filter(({ type, from }) => {
+            const auxiliary = type === 'auxl' && find(propertiesOf(from), 'auxC');
+            return auxiliary && /auxid:1\b|alpha/.test(tagAt(auxiliary, 4, 64));
+        })
+        .map(({ from }) => from);
+
+const partsOf = ({ references }, id) =>
+    references.find(({ type, from }) => type === 'dimg' && from === id)?.to ?? [];
+
 async function readHeader(scanner) {
-    const { start, length } = await findTopBox(scanner, 'meta');
-    if (length > MAX_META_BYTES) throw damaged();
-    const meta = childrenOf((await scanner.at(start, length)).subarray(4));
-    const primary = need(meta, 'pitm');
-    const primaryId = primary[0] === 0 ? viewOf(primary).getUint16(4) : viewOf(primary).getUint32(4);
-    const propertyBoxes = childrenOf(need(meta, 'iprp'));
-    const all = childrenOf(need(propertyBoxes, 'ipco'));
-    const own = propertyIndexes(need(propertyBoxes, 'ipma'), primaryId).flatMap((index) => all[index] ?? []);
-    const quarterTurns = (find(own, 'irot')?.[0] ?? 0) & 3;
+    const items = await readItems(scanner);
+    const own = items.propertiesOf(items.primaryId);
+    const hasAlpha = alphaIdsOf(items).length > 0;
+    // libheif applies an aperture and transparency rightly only to a picture that it decodes whole.
+    const isTiled = items.isGrid(items.primaryId) && !hasAlpha && !find(own, 'clap');
     return {
         ...storedSize(own),
-        orientation: [1, 8, 3, 6][quarterTurns],
-        hasAlpha: all.some(({ type, data }) => type === 'auxC' && /auxid:1\b|alpha/.test(tagAt(data, 4, 64))),
-        isDisplayP3: own.some(isDisplayP3),
+        orientation: [1, 8, 3, 6][(find(own, 'irot')?.[0] ?? 0) & 3],
+        hasAlpha,
+        tileCount: Math.max(1, isTiled ? partsOf(items, items.primaryId).length : 1),
     };
+}
+
+async function assertNoZeroFill(scanner, start, end) {
+    for (let position = start; position + ZEROS_INSIDE <= end;) {
+        const bytes = (await scanner.from(position, ZEROS_INSIDE)).subarray(0, end - position);
+        const last = bytes.length - ZEROS_INSIDE;
+        for (let at = bytes.indexOf(0); at !== -1 && at <= last; at = bytes.indexOf(0, at)) {
+            // Looking from the far end of a possible run skips all that lies before a byte that is not zero.
+            let byte = at + ZEROS_INSIDE - 1;
+            while (byte > at && bytes[byte] === 0) byte--;
+            if (byte === at) throw damaged();
+            at = byte;
+        }
+        position += last + 1;
+    }
+    if (await endsInZeros(scanner, end, ZEROS_AT_END)) throw damaged();
+}
+
+// Decoders refuse a file that lacks any item, so zeros stand in for those that were cut off.
+function paddingFor({ extents }, size) {
+    const end = [...extents.values()].flat().reduce((most, { start, length }) => Math.max(most, start + length), 0);
+    if (end > MAX_SOURCE_BYTES) throw damaged();
+    return end > size ? { length: size, ending: new Uint8Array(end - size) } : undefined;
+}
+
+// Judges the main picture, its tiles and its transparency. A thumbnail or metadata after them may be lost.
+async function assertWhole(scanner) {
+    const items = await readItems(scanner);
+    const needed = new Set([items.primaryId, ...alphaIdsOf(items)]);
+    const checkedStarts = new Set();
+    let unchecked = scanner.size;
+    for (const id of needed) {
+        const isCoded = find(items.propertiesOf(id), 'hvcC');
+        const parts = isCoded ? [] : partsOf(items, id);
+        if (!isCoded && parts.length === 0) throw damaged();
+        parts.forEach((part) => needed.add(part));
+        for (const { start, length } of items.extents.get(id) ?? []) {
+            // A length of zero means the rest of the file.
+            const end = length ? start + length : scanner.size;
+            if (start >= end || end > scanner.size) throw damaged();
+            if (!isCoded || checkedStarts.has(start)) continue;
+            checkedStarts.add(start);
+            // Tiles may share their data, but ranges that overlap in any other way would never finish.
+            if ((unchecked -= end - start) < 0) throw damaged();
+            await assertNoZeroFill(scanner, start, end);
+        }
+    }
+    return paddingFor(items, scanner.size);
 }
 
 // AVIF shares the container, and differs only in its brands.
@@ -107,4 +97,4 @@ function matches(start) {
     return brands.some((brand) => HEVC_BRANDS.includes(brand));
 }
 
-export default { matches, readHeader, assertWhole: (scanner) => findTopBox(scanner, 'mdat') };
+export default { matches, readHeader, assertWhole };

@@ -1,0 +1,36 @@
+import { AppError } from '../../utilities/errors';
+import { connectWorker } from './workers';
+
+const WORKER_COUNT = Math.min(4, navigator.hardwareConcurrency);
+
+let scriptUrl = null;
+
+async function fetchScript() {
+    const response = await fetch(require.unstable_resolveWorker('./heic.worker'), { priority: 'low' });
+    if (!response.ok) throw new Error(`HTTP ${response.status}`);
+    return URL.createObjectURL(await response.blob());
+}
+
+// The 2 MB decoder is kept as a Blob, so that a worker can start from it offline when a HEIC turns up.
+export const fetchHeicDecoder = () =>
+    (scriptUrl ??= fetchScript().catch((cause) => {
+        scriptUrl = null;
+        throw new AppError('decoderUnavailable', { cause });
+    }));
+
+const workers = Array.from({ length: WORKER_COUNT }, () =>
+    connectWorker(async () => new Worker(await fetchHeicDecoder())),
+);
+
+// Resolves to `{ parts, size, factor }`: the tiles that the job's crop needs, as bitmaps.
+export async function decodeHeic(job) {
+    const sharing = workers.slice(0, job.header.tileCount);
+    const results = await Promise.allSettled(
+        sharing.map((worker, share) => worker.run('decode', { ...job, share, shareCount: sharing.length })),
+    );
+    const parts = results.flatMap(({ value }) => value?.parts ?? []);
+    const failed = results.find(({ status }) => status === 'rejected');
+    if (!failed) return { ...results[0].value, parts };
+    parts.forEach(({ image }) => image.close());
+    throw failed.reason;
+}
