@@ -1,11 +1,20 @@
 const SLICE_MS = 12;
 
+// Not a timer: those stop while Android's Activity is paused, and crawl in a hidden browser tab.
+// Phones have no MessageChannel, and there an idle callback is a plain task that waits for no frame.
+function afterWaitingTasks(resume) {
+    if (typeof MessageChannel === 'undefined') return requestIdleCallback(resume);
+    const { port1, port2 } = new MessageChannel();
+    port1.onmessage = () => resume(port1.close());
+    port2.postMessage(null);
+}
+
 // Await the returned function inside a long loop: it lets a frame through once a slice is used up.
 export function createPacer() {
     let sliceStart = Date.now();
     return async () => {
         if (Date.now() - sliceStart < SLICE_MS) return;
-        await new Promise((resolve) => setTimeout(resolve, 0));
+        await new Promise(afterWaitingTasks);
         sliceStart = Date.now();
     };
 }

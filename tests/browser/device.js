@@ -32,7 +32,13 @@ function onDisk({ name, bytes }) {
     return file;
 }
 
-export async function createDevice(options) {
+// Runs in the page. A headless tab is never really hidden, so this gives only the event.
+function setVisibility(value) {
+    Object.defineProperty(document, 'visibilityState', { configurable: true, value });
+    document.dispatchEvent(new Event('visibilitychange'));
+}
+
+export async function createDevice({ firstScreen, ...options } = {}) {
     const context = await newPhoneContext(browser, options);
     const page = await context.newPage();
     const crashes = [];
@@ -49,10 +55,10 @@ export async function createDevice(options) {
         page,
         context,
         origin: server.origin,
-        async launch() {
+        async launch(awaited = 'tab-resize') {
             await context.setOffline(false);
             await page.goto(server.origin);
-            await byId('tab-resize').waitFor();
+            if (awaited) await byId(awaited).waitFor();
             await context.setOffline(!isOnline);
         },
         async dispose() {
@@ -84,6 +90,10 @@ export async function createDevice(options) {
             await menuItem('Share').waitFor({ state: 'detached' });
         },
 
+        // The app's life
+        background: () => page.evaluate(setVisibility, 'hidden'),
+        foreground: () => page.evaluate(setVisibility, 'visible'),
+
         // The world around the app
         pickPhotos(photos) {
             const isLarge = photos.reduce((sum, { bytes }) => sum + bytes.length, 0) > MAX_INLINE_BYTES;
@@ -108,6 +118,7 @@ export async function createDevice(options) {
         store: (key, text) =>
             page.evaluate(([name, value]) => localStorage.setItem(name, value), [key, text]),
         takeOverClock: () => page.clock.install(),
+        setTime: (time) => page.clock.setSystemTime(time),
         skipTime: (milliseconds) => page.clock.fastForward(milliseconds),
     };
 }

@@ -1,8 +1,13 @@
 // A simulated phone with the whole app on it, driven through its screens.
 // tests/browser/device.js offers the same methods for Chromium.
+import { fireEvent, render } from '@testing-library/react-native/pure';
+import { createElement } from 'react';
+import { ActionSheetIOS, BackHandler } from 'react-native';
+
 import { until } from '../support/until';
 import { folderOn } from './folders';
 import { startProcess } from './launch';
+import { setAppState, stopTimersInBackground } from './lifecycle';
 import { Phone } from './phone';
 
 export const VARIANTS =
@@ -15,7 +20,6 @@ const textOf = (node) =>
 
 export async function createDevice(options) {
     const phone = new Phone({ os: PLATFORM, ...options });
-    let library = null;
     let view = null;
     let sheet = null;
     let backHandlers = [];
@@ -29,17 +33,31 @@ export async function createDevice(options) {
     const menuIndex = (label) => sheet?.options.options.indexOf(label) ?? -1;
 
     async function act(node, event, ...args) {
-        library.fireEvent(node, event, ...args);
+        fireEvent(node, event, ...args);
         // The app goes on updating by itself between taps.
         global.IS_REACT_ACT_ENVIRONMENT = false;
     }
 
+    async function mount(firstScreen) {
+        view = render(createElement(require('../../App').default));
+        global.IS_REACT_ACT_ENVIRONMENT = false;
+        if (firstScreen) await found('first screen', () => byId(firstScreen));
+    }
+
+    function unmount() {
+        view?.unmount();
+        view = null;
+        global.IS_REACT_ACT_ENVIRONMENT = false;
+    }
+
+    let suspension = null;
+
     const device = {
         phone,
-        async launch() {
-            view?.unmount();
+        // Kills the app if it runs, and starts it. `firstScreen` is a test id to wait for, or null.
+        async launch(firstScreen = 'tab-resize') {
+            unmount();
             startProcess(phone);
-            const { ActionSheetIOS, BackHandler } = require('react-native');
             ActionSheetIOS.showActionSheetWithOptions = (sheetOptions, choose) =>
                 (sheet = { options: sheetOptions, choose });
             backHandlers = [];
@@ -47,13 +65,10 @@ export async function createDevice(options) {
                 backHandlers.unshift(handler);
                 return { remove: () => (backHandlers = backHandlers.filter((other) => other !== handler)) };
             };
-            library = require('@testing-library/react-native/pure');
-            view = library.render(require('react').createElement(require('../../App').default));
-            global.IS_REACT_ACT_ENVIRONMENT = false;
-            await found('first screen', () => byId('tab-resize'));
+            await mount(firstScreen);
         },
         dispose() {
-            view?.unmount();
+            unmount();
             if (phone.app) phone.app.isAlive = false;
             jest.useRealTimers();
             phone.disk.dispose();
@@ -88,6 +103,30 @@ export async function createDevice(options) {
             await until(() => !isOpen() || void act(item, 'press'));
         },
 
+        // The app's life
+        background: () => setAppState('background'),
+        // iOS freezes an app a few seconds after it leaves the screen; Android may too.
+        suspend() {
+            device.background();
+            phone.isSuspended = true;
+            suspension = phone.stall(() => true);
+            return suspension;
+        },
+        foreground() {
+            phone.isSuspended = false;
+            suspension?.release();
+            setAppState('active');
+        },
+        // Android stops the surface and starts another, while JavaScript lives on (ReactDelegate.kt).
+        async recreateActivity() {
+            device.background();
+            unmount();
+            await mount(null);
+            device.foreground();
+            await found('screen', () => view.queryAllByText(/./));
+        },
+        purgeCache: () => phone.purgeCache(),
+
         // The world around the app
         async pickPhotos(photos) {
             phone.answers.photos = photos;
@@ -101,11 +140,22 @@ export async function createDevice(options) {
         setClipboard: (text) => (phone.clipboard = text),
         storage: () => Object.fromEntries(phone.database),
         store: (key, text) => phone.database.set(key, text),
-        takeOverClock: () =>
+        takeOverClock() {
             jest.useFakeTimers({
                 advanceTimers: true,
-                doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-            }),
+                doNotFake: [
+                    'setImmediate',
+                    'nextTick',
+                    'queueMicrotask',
+                    'requestIdleCallback',
+                    'requestAnimationFrame',
+                    'cancelAnimationFrame',
+                ],
+            });
+            stopTimersInBackground();
+        },
+        // Sets the date without running timers. Needs `takeOverClock`.
+        setTime: (time) => jest.setSystemTime(time),
         skipTime: (milliseconds) => jest.advanceTimersByTime(milliseconds),
     };
     return device;

@@ -3,6 +3,7 @@ import { createFileSystem } from './fileSystem';
 import { createImaging } from './imaging';
 import { createKeyValueStore } from './keyValueStore';
 import { createLegacyFileSystem } from './legacyFileSystem';
+import { startLifecycle } from './lifecycle';
 import { createMediaStore } from './mediaStore';
 import { createNetworking } from './networking';
 import { createPhotoLibrary } from './photoLibrary';
@@ -42,6 +43,7 @@ defineLazily('fetch', () => require('expo/src/winter/fetch').fetch);
 
 export function startProcess(phone) {
     const bridge = phone.startProcess();
+    startLifecycle(phone);
     nativeModules = {
         FileSystem: createFileSystem(phone, bridge),
         ExponentFileSystem: createLegacyFileSystem(phone, bridge),

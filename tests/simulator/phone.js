@@ -26,14 +26,18 @@ export class Phone {
     isOnline = true;
     awakeTags = new Set();
     bitmaps = { live: 0, peak: 0, limit: 2 ** 30, decodedPixels: 0, references: 0 };
+    // Each native call so far: `{ name, blocks, writes }`. One that blocks holds the JavaScript thread.
     calls = [];
     bytesRead = 0;
     longestBlockingRun = 0;
-    // `{ at, kind }`: what happens to the call at that index. Kinds are listed in `#run`.
+    // `{ at, kind }`: what happens to the call at that index: 'fail', 'short', 'kill', 'kill mid-write',
+    // or 'hang' (an asynchronous call never settles).
     fault = null;
     // Called with each call's name before it runs; it may throw, or change the phone.
     beforeCall = null;
+    appState = 'active';
     #blockingRun = 0;
+    #stalls = new Set();
 
     constructor({ os, apiLevel = 34 }) {
         Object.assign(this, { os, apiLevel, isAndroid: os === 'android' });
@@ -45,26 +49,60 @@ export class Phone {
         const app = { isAlive: true, pickedFolders: new Set() };
         if (this.app) this.app.isAlive = false;
         this.app = app;
+        this.appState = 'active';
+        this.isSuspended = false;
         Object.assign(this.bitmaps, { live: 0, references: 0 });
         return {
             sync: (name, work) => {
                 this.#countBlocking();
-                return this.#run(app, name, work);
+                return this.#run(app, name, work, true);
             },
             async: async (name, work) => {
                 await nextTurn();
-                const result = await this.#run(app, name, work);
+                const stalled = this.#waitIfStalled(app, name);
+                if (stalled) await stalled;
+                const result = await this.#run(app, name, work, false);
                 if (!app.isAlive) throw new Error('The app was killed');
                 return result;
             },
         };
     }
 
-    #run(app, name, work) {
+    // Asynchronous calls that match (a name, a pattern, or a function of the name) neither run nor
+    // settle until `release()`. `count` says how many have been caught.
+    stall(wanted) {
+        const matches =
+            typeof wanted === 'function' ? wanted : (name) => wanted.test?.(name) ?? wanted === name;
+        const stall = { matches, count: 0 };
+        stall.released = new Promise((resolve) => {
+            stall.release = () => resolve(this.#stalls.delete(stall));
+        });
+        this.#stalls.add(stall);
+        return stall;
+    }
+
+    #waitIfStalled(app, name) {
+        if (!app.isAlive) return null;
+        if (this.fault?.kind === 'hang' && this.fault.at === this.calls.length) {
+            this.calls.push({ name, blocks: false, writes: false });
+            return new Promise(() => {});
+        }
+        const stall = [...this.#stalls].find(({ matches }) => matches(name));
+        if (stall) stall.count += 1;
+        return stall?.released;
+    }
+
+    // Either system empties an app's cache folder when storage runs low, Android even while it runs.
+    purgeCache() {
+        this.disk.list(this.disk.cache).forEach((name) => this.disk.remove(`${this.disk.cache}/${name}`));
+        this.decodeCache.clear();
+    }
+
+    #run(app, name, work, blocks) {
         if (!app.isAlive) throw new Error('The app was killed');
         this.beforeCall?.(name);
         const kind = this.fault?.at === this.calls.length ? this.fault.kind : null;
-        const call = { name, writes: false };
+        const call = { name, blocks, writes: false };
         this.calls.push(call);
         if (kind === 'fail') throw nativeError('ERR_UNEXPECTED', `${name} failed`);
         const writesBefore = this.disk.writeCount;

@@ -113,7 +113,7 @@ export async function install(options, prepare) {
     const device = await createDevice(options);
     devices.push(device);
     await prepare?.(device);
-    await device.launch();
+    await device.launch(options?.firstScreen);
     await device.setOnline(false);
     return withUserSteps(device);
 }

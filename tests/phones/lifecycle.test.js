@@ -1,0 +1,62 @@
+// A run outlasts whatever the system does to the app short of killing it.
+import { cutOut, file, photos } from '../support/pictures';
+import { install } from '../support/user';
+
+const COUNT = 12;
+const NAMES = Array.from({ length: COUNT }, (_, index) => `photo${index + 1}_40x30.jpg`).sort();
+
+async function withQueue(location = 'pictures') {
+    const app = await install();
+    await app.chooseLocation(location);
+    await app.addPhotos([
+        ...(await photos(COUNT - 1)),
+        await file(`photo${COUNT}.png`, cutOut(160, 120).png()),
+    ]);
+    await app.stretchTo(40, 30);
+    return { app, folder: app.folder(location) };
+}
+
+// Resolves when the app has made that many more native calls.
+function afterCalls(phone, count) {
+    const last = phone.calls.length + count;
+    return new Promise((resolve) => (phone.beforeCall = () => phone.calls.length >= last && resolve()));
+}
+
+// As on a slow phone, every loop has used up its slice each time it looks.
+function makeEveryLoopYield() {
+    let now = Date.now();
+    jest.spyOn(Date, 'now').mockImplementation(() => (now += 20));
+}
+afterEach(() => Date.now.mockRestore?.());
+
+async function expectWholeRun(app, folder) {
+    await app.seeCount('results-done', 1);
+    await app.see(`${COUNT} saved`);
+    expect(await folder.names()).toEqual(NAMES);
+    expect((await app.history()).map(({ fileName }) => fileName).sort()).toEqual(NAMES);
+}
+
+test.each(['pictures', 'documents', 'custom'])('a run to %s finishes in the background', async (location) => {
+    const { app, folder } = await withQueue(location);
+    await app.tap('resize-start');
+    await app.eventually(() => folder.names().length > 0);
+    app.background();
+    makeEveryLoopYield();
+    await app.eventually(
+        () => folder.names().length === COUNT,
+        () => `The run stopped after ${folder.names().length} files`,
+    );
+    app.foreground();
+    await expectWholeRun(app, folder);
+});
+
+test('a run that the system froze picks up on return', async () => {
+    const { app, folder } = await withQueue();
+    await app.tap('resize-start');
+    await app.eventually(() => folder.names().length > 0);
+    const frozen = app.suspend();
+    await app.eventually(() => frozen.count > 0);
+    expect(folder.names().length).toBeLessThan(COUNT);
+    app.foreground();
+    await expectWholeRun(app, folder);
+});
