@@ -1,8 +1,9 @@
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../styles/tokens';
 import AppText from './AppText';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 const LOOKS = {
     primary: { box: 'rounded-[10px] bg-raspberry', tone: 'white' },
@@ -24,7 +25,7 @@ export default function Button({
 }) {
     const { box, tone } = disabled ? { ...DISABLED, ...(look === 'link' && { box: '' }) } : LOOKS[look];
     return (
-        <Pressable
+        <Tappable
             role="button"
             aria-label={label}
             aria-busy={isBusy}
@@ -40,6 +41,6 @@ export default function Button({
             <AppText strong tone={tone} className="shrink text-center">
                 {label}
             </AppText>
-        </Pressable>
+        </Tappable>
     );
 }

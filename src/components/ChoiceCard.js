@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 // One option in a sheet. `children` go under its title, and `footer` under the whole option.
 export default function ChoiceCard({ title, value, leading, isSelected, children, footer, ...props }) {
@@ -9,7 +10,7 @@ export default function ChoiceCard({ title, value, leading, isSelected, children
         <View
             className={`rounded-[10px] border bg-white ${isSelected ? 'border-raspberry' : 'border-divider'}`}
         >
-            <Pressable
+            <Tappable
                 role="radio"
                 aria-checked={isSelected}
                 className="min-h-[52px] flex-row items-center gap-3 px-3 py-2 active:opacity-70"
@@ -24,7 +25,7 @@ export default function ChoiceCard({ title, value, leading, isSelected, children
                     {children}
                 </View>
                 {isSelected && <Icon name="check" color="berry" />}
-            </Pressable>
+            </Tappable>
             {footer}
         </View>
     );

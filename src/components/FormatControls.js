@@ -1,9 +1,10 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import Slider from '../device/Slider';
 import { colors } from '../styles/tokens';
 import { OUTPUT_FORMATS } from '../utilities/formats';
 import AppText from './AppText';
+import Tappable from './Tappable';
 
 export function FormatPicker({ label, value, onChange, idPrefix = '' }) {
     return (
@@ -15,7 +16,7 @@ export function FormatPicker({ label, value, onChange, idPrefix = '' }) {
                 className="flex-row overflow-hidden rounded-[10px] bg-field"
             >
                 {OUTPUT_FORMATS.map((format) => (
-                    <Pressable
+                    <Tappable
                         key={format}
                         role="radio"
                         aria-label={format.toUpperCase()}
@@ -27,7 +28,7 @@ export function FormatPicker({ label, value, onChange, idPrefix = '' }) {
                         <AppText strong tone={format === value ? 'white' : 'charcoal'}>
                             {format.toUpperCase()}
                         </AppText>
-                    </Pressable>
+                    </Tappable>
                 ))}
             </View>
         </View>

@@ -1,16 +1,15 @@
-import { Pressable } from 'react-native';
-
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 export default function IconButton({ icon, label, color, ...props }) {
     return (
-        <Pressable
+        <Tappable
             role="button"
             aria-label={label}
             className="h-12 w-12 items-center justify-center active:opacity-60"
             {...props}
         >
             <Icon name={icon} color={color} size={26} />
-        </Pressable>
+        </Tappable>
     );
 }

@@ -1,9 +1,10 @@
 import { memo } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import { describeBytes, describeSize } from '../utilities/display';
 import AppText from './AppText';
 import Icon from './Icon';
+import Tappable from './Tappable';
 import Thumbnail from './Thumbnail';
 
 function QueueTile({ item, number, side, isNearView, loadPreview, onRemove }) {
@@ -35,7 +36,7 @@ function QueueTile({ item, number, side, isNearView, loadPreview, onRemove }) {
                     {describeBytes(item.bytes)}
                 </AppText>
             </View>
-            <Pressable
+            <Tappable
                 role="button"
                 aria-label={`Remove ${item.name}`}
                 onPress={() => onRemove(item.id)}
@@ -44,7 +45,7 @@ function QueueTile({ item, number, side, isNearView, loadPreview, onRemove }) {
                 <View className="h-[30px] w-[30px] items-center justify-center rounded-full bg-black/70">
                     <Icon name="close" size={20} color="white" />
                 </View>
-            </Pressable>
+            </Tappable>
         </View>
     );
 }

@@ -1,7 +1,8 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from './AppText';
 import Icon from './Icon';
+import Tappable from './Tappable';
 
 const ICONS = { Resize: 'crop', History: 'history', Settings: 'settings' };
 
@@ -19,7 +20,7 @@ export default function TabBar({ state, navigation, insets }) {
                         key={key}
                         className={`my-1 flex-1 border-divider px-1.5 ${index > 0 ? 'border-l' : ''}`}
                     >
-                        <Pressable
+                        <Tappable
                             role="tab"
                             aria-label={name}
                             aria-selected={isActive}
@@ -40,7 +41,7 @@ export default function TabBar({ state, navigation, insets }) {
                             >
                                 {name}
                             </AppText>
-                        </Pressable>
+                        </Tappable>
                     </View>
                 );
             })}
