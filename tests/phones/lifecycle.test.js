@@ -16,12 +16,6 @@ async function withQueue(location = 'pictures') {
     return { app, folder: app.folder(location) };
 }
 
-// Resolves when the app has made that many more native calls.
-function afterCalls(phone, count) {
-    const last = phone.calls.length + count;
-    return new Promise((resolve) => (phone.beforeCall = () => phone.calls.length >= last && resolve()));
-}
-
 // As on a slow phone, every loop has used up its slice each time it looks.
 function makeEveryLoopYield() {
     let now = Date.now();

@@ -8,6 +8,7 @@ const PROJECT = path.join(__dirname, '..', '..');
 const copy = fs.mkdtempSync(path.join(os.tmpdir(), 'resizer-prebuild-'));
 const read = (file) => fs.readFileSync(path.resolve(copy, file), 'utf8');
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const PLIST = 'ios/OfflineImageResizer/Info.plist';
 
 beforeAll(() => {
     for (const name of ['app.json', 'package.json', 'assets'])
@@ -52,12 +53,26 @@ test('Android backup is off, and Android 10 and plain http work', () => {
     }
 });
 
-test('iOS explains its two Photos permissions, asks for no other, and shows Documents in Files', () => {
-    const plist = read('ios/OfflineImageResizer/Info.plist');
+test('Android stays light, margins included, when the system is dark', () => {
+    const values = (name) => read(`android/app/src/main/res/values/${name}.xml`);
+    expect(values('strings')).toMatch(/name="expo_system_ui_user_interface_style"[^>]*>light</);
+    expect(values('styles')).toContain('name="android:windowBackground">@color/activityBackground<');
+    expect(values('colors')).toMatch(/name="activityBackground">#FFFFFF</i);
+});
+
+test('iOS adopts the scene life cycle, without which the iOS 27 SDK does not launch it', () => {
+    expect(read(PLIST)).toMatch(/UIApplicationSceneManifest[^]*UISceneDelegateClassName/);
+    expect(read('ios/OfflineImageResizer/AppDelegate.swift')).not.toContain('startReactNative');
+});
+
+// The picker library links the camera API, and App Store Connect wants a purpose for whatever is linked.
+test('iOS gives a purpose for Photos and the camera and no other, and shows Documents in Files', () => {
+    const plist = read(PLIST);
     const purposes = [...plist.matchAll(/<key>(\w+UsageDescription)<\/key>\s*<string>(.*?)</g)].map((match) =>
         match.slice(1),
     );
     expect(Object.fromEntries(purposes)).toEqual({
+        NSCameraUsageDescription: expect.stringContaining('never uses the camera'),
         NSPhotoLibraryAddUsageDescription: 'Adds your resized images to Photos.',
         NSPhotoLibraryUsageDescription: expect.stringContaining('pick photos to resize'),
     });
@@ -65,6 +80,7 @@ test('iOS explains its two Photos permissions, asks for no other, and shows Docu
         'UIFileSharingEnabled',
         'LSSupportsOpeningDocumentsInPlace',
         'NSAllowsArbitraryLoads',
+        'PHPhotoLibraryPreventAutomaticLimitedAccessAlert',
     ]) {
         expect(plist).toMatch(new RegExp(`<key>${key}</key>\\s*<true/>`));
     }
