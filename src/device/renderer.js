@@ -103,8 +103,6 @@ export async function drawImage(job) {
     };
 }
 
-export const renderImage = async (job) => (await drawImage(job)).encode();
-
 // expo-image keeps each shrunk decode on disk as a quality-90 JPEG, and would serve it next time.
 export const forgetDecodes = () => Image.clearDiskCache();
 

@@ -1,40 +1,65 @@
+// Takes each item through read → draw → encode → save. One item at a time is the current one, and only
+// it is saved. The next two are prepared meanwhile, unseen, and are thrown away if the run is cancelled.
 import { discard } from '../../device/content';
-import { forgetDecodes, loadSource, renderImage } from '../../device/renderer';
+import { drawImage, forgetDecodes, loadSource } from '../../device/renderer';
 import { AppError, toAppError } from '../../utilities/errors';
 import { outputName } from '../../utilities/fileNames';
-import { fitMode, outputSize } from '../../utilities/geometry';
+import { planOutput } from '../../utilities/geometry';
 import { assertWhole } from '../../utilities/images/inspect';
 import { findPreset } from '../../utilities/presets';
 import { explain } from '../failures';
 import { inspectWhole } from '../inspecting';
 
-// Settles to `{ source }` or `{ error }`, since it may finish long before anything awaits it.
-const readAhead = (item) =>
-    item &&
-    loadSource(item.content, (file) => assertWhole(file, item.header)).then(
-        (source) => ({ source }),
-        (error) => ({ error: toAppError(error, 'unreadable') }),
-    );
+const PREPARED_AHEAD = 2;
+// A larger picture is not held while the next source decodes.
+const MAX_OVERLAPPED_PIXELS = 4_000_000;
 
-async function render({ header }, { source, error }, options) {
-    if (error) throw error;
-    const { format, quality, fieldsAreLinked } = options;
-    const mode = fitMode(options);
-    const target = outputSize(header, options, mode, fieldsAreLinked);
-    return { content: await renderImage({ source, header, target, mode, format, quality }), target };
+const whenSettled = (...promises) => Promise.allSettled(promises).then(() => {});
+
+const read = ({ content, header }) =>
+    loadSource(content, (file) => assertWhole(file, header)).catch((error) => {
+        throw toAppError(error, 'unreadable');
+    });
+
+async function draw({ header }, source, options) {
+    const { mode, target } = planOutput(header, options);
+    const { format, quality } = options;
+    try {
+        return { target, ...(await drawImage({ source, header, target, mode, format, quality })) };
+    } finally {
+        await forgetDecodes().catch(() => {});
+    }
 }
 
 // Android's encoder reports success for a short file, so the output has to prove itself.
-async function assertAsAsked(content, target, format) {
+async function encodeVerified({ encode, target }, format) {
+    const content = await encode();
     const { type, width, height } = await inspectWhole(content).catch(() => ({}));
-    if (type !== format || width !== target.width || height !== target.height)
-        throw new AppError('encodeFailed');
+    if (type === format && width === target.width && height === target.height) return { content, target };
+    // Before the file is discarded, while a full disk is still full.
+    const failure = await explain(new AppError('encodeFailed'));
+    await discard(content);
+    throw failure;
 }
 
-async function keep(item, { content, target }, { format, quality, presetId }, saver) {
+// Each stage starts when the `previous` item has left it, so one source is decoded at a time, while one
+// picture encodes and one file is read. `output` resolves to nothing for an item that is no longer wanted.
+function prepare(item, options, isWanted, previous = {}) {
+    const source = whenSettled(previous.drawStarted).then(() => isWanted() && read(item));
+    const drawStarted = whenSettled(source, previous.makesRoom);
+    const picture = drawStarted.then(async () => isWanted() && draw(item, await source, options));
+    const encodeStarted = whenSettled(picture, previous.encoded);
+    const output = encodeStarted
+        .then(() => picture)
+        .then((drawn) => drawn && encodeVerified(drawn, options.format));
+    const encoded = whenSettled(output);
+    const isLarge = options.width * options.height > MAX_OVERLAPPED_PIXELS;
+    return { drawStarted, makesRoom: isLarge ? encoded : encodeStarted, encoded, output };
+}
+
+async function save(item, { content, target }, { format, quality, presetId }, saver) {
     try {
-        await assertAsAsked(content, target, format);
-        const details = {
+        return await saver.save(content, {
             fileName: outputName(item.name, target, format),
             ...target,
             format,
@@ -42,38 +67,39 @@ async function keep(item, { content, target }, { format, quality, presetId }, sa
             sourceName: item.name,
             sourceBytes: item.bytes,
             presetName: findPreset(presetId)?.name ?? null,
-        };
-        return await saver.save(content, details);
+        });
     } catch (error) {
-        // Before the file is discarded, while a full disk is still full.
-        throw await explain(error, 'encodeFailed');
+        throw await explain(error, 'saveFailed');
     } finally {
         await discard(content);
     }
 }
 
-// One image is decoded and resized at a time. Meanwhile the next file is read and the last is written.
-export async function runBatch(items, options, saver, { onChange, isCancelled }) {
-    const fail = async (item, error) =>
-        onChange(item.id, { status: 'failed', error: await explain(error, 'encodeFailed') });
-    const clearDecodes = () => forgetDecodes().catch(() => {});
-    let reading = readAhead(items[0]);
-    let writing = null;
+const throwAway = ({ output }) =>
+    output.then(
+        (encoded) => encoded && discard(encoded.content),
+        () => {},
+    );
 
-    await clearDecodes();
+export async function runBatch(items, options, saver, { onChange, isCancelled }) {
+    // The current item's preparation comes first.
+    const underWay = [];
+    let current = null;
+    let hasStopped = false;
+    const stops = () => (hasStopped ||= isCancelled());
+
     for (const [index, item] of items.entries()) {
-        if (isCancelled()) break;
+        if (stops()) break;
+        current = item;
         onChange(item.id, { status: 'processing', error: null });
-        const rendering = render(item, await reading, options);
-        reading = readAhead(items[index + 1]);
-        const rendered = await rendering.catch((error) => fail(item, error).then(() => null));
-        await writing;
-        if (!rendered) continue;
-        writing = keep(item, rendered, options, saver).then(
-            (entryId) => onChange(item.id, { status: 'done', entryId }),
-            (error) => fail(item, error),
-        );
+        for (const next of items.slice(index + underWay.length, index + 1 + PREPARED_AHEAD))
+            underWay.push(prepare(next, options, () => next === current || !stops(), underWay.at(-1)));
+        try {
+            const entryId = await save(item, await underWay.shift().output, options, saver);
+            onChange(item.id, { status: 'done', entryId });
+        } catch (error) {
+            onChange(item.id, { status: 'failed', error: await explain(error, 'encodeFailed') });
+        }
     }
-    await Promise.all([reading, writing]);
-    await clearDecodes();
+    await Promise.all(underWay.map(throwAway));
 }
