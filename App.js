@@ -16,6 +16,7 @@ import { startApp } from './src/api/startup';
 import { storageFailures } from './src/api/storedValue';
 import AppToast from './src/components/AppToast';
 import TabBar from './src/components/TabBar';
+import { TapPatch } from './src/components/Tappable';
 import Delete from './src/screens/Delete';
 import History from './src/screens/History';
 import PresetPicker from './src/screens/PresetPicker';
@@ -86,14 +87,17 @@ export default function App() {
 
     if (!isStarted || !(areFontsLoaded || fontError)) return null;
     return (
-        <GestureHandlerRootView style={ROOT_STYLE}>
-            <ActionSheetProvider>
-                <SafeAreaProvider>
-                    <StatusBar style="light" />
-                    <Screens />
-                    <AppToast />
-                </SafeAreaProvider>
-            </ActionSheetProvider>
-        </GestureHandlerRootView>
+        <>
+            <GestureHandlerRootView style={ROOT_STYLE}>
+                <ActionSheetProvider>
+                    <SafeAreaProvider>
+                        <StatusBar style="light" />
+                        <Screens />
+                        <AppToast />
+                    </SafeAreaProvider>
+                </ActionSheetProvider>
+            </GestureHandlerRootView>
+            <TapPatch />
+        </>
     );
 }

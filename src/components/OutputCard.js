@@ -1,8 +1,9 @@
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 
 import AppText from './AppText';
 import ErrorText from './ErrorText';
 import FileName from './FileName';
+import Tappable from './Tappable';
 import Thumbnail from './Thumbnail';
 
 // A file in Results or History. `press` makes its main part a button; `trailing` sits beside it.
@@ -17,7 +18,7 @@ export default function OutputCard({
     isSelected,
     testID,
 }) {
-    const Main = press ? Pressable : View;
+    const Main = press ? Tappable : View;
     return (
         <View
             testID={testID}

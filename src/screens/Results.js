@@ -9,7 +9,7 @@ import Banners from '../components/Banners';
 import Button from '../components/Button';
 import Page from '../components/Page';
 import ResultRow from '../components/ResultRow';
-import RunSummary from '../components/RunSummary';
+import ResultsSummary from '../components/ResultsSummary';
 import useAction from '../state/useAction';
 import useBatch from '../state/useBatch';
 import useEntryActions from '../state/useEntryActions';
@@ -56,7 +56,7 @@ export default function Results({ navigation }) {
                 ListHeaderComponent={
                     <>
                         <Banners notices={notices} />
-                        <RunSummary
+                        <ResultsSummary
                             outputs={outputs}
                             processedCount={rows.length}
                             totalCount={items.length}

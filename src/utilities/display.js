@@ -11,7 +11,7 @@ export function describeBytes(bytes) {
 export function describeSaving(before, after) {
     const percent = Math.round((Math.abs(after - before) / before) * 100);
     // A file that still exists is never 100% smaller.
-    const change = after > before ? `+${percent}% larger` : `${Math.min(percent, 99)}% smaller`;
+    const change = after > before ? `${percent}% larger` : `${Math.min(percent, 99)}% smaller`;
     return `${describeBytes(before)} → ${describeBytes(after)}, ${percent === 0 ? 'same size' : change}`;
 }
 

@@ -60,7 +60,7 @@ test('an output that grew says so', async () => {
     const app = await install();
     await app.addPhotos([await file('tiny.png', quarters(8, 8).png())]);
     await app.resize();
-    await app.see(/\d+ B → \d+ KB, \+\d+% larger/);
+    await app.see(/\d+ B → \d+ KB, \d+% larger/);
 });
 
 test('the queue holds 100 images, and an image can be taken out', async () => {

@@ -89,7 +89,7 @@ test('sizes and savings read plainly', () => {
         '50.0 MB',
     ]);
     expect(describeSaving(1000, 250)).toBe('1000 B → 250 B, 75% smaller');
-    expect(describeSaving(100, 135)).toBe('100 B → 135 B, +35% larger');
+    expect(describeSaving(100, 135)).toBe('100 B → 135 B, 35% larger');
     expect(describeSaving(10240000, 1)).toMatch(/99% smaller$/);
 });
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { describeLocation, isUnsaved } from '../utilities/locations';
 import AppText from './AppText';
 
-export default function RunSummary({ outputs, processedCount, totalCount }) {
+export default function ResultsSummary({ outputs, processedCount, totalCount }) {
     const places = outputs.filter((entry) => !isUnsaved(entry)).map(describeLocation);
     const headlines = [...new Set(places)].map(
         (place) => `${places.filter((other) => other === place).length} saved to ${place}`,
@@ -15,7 +15,7 @@ export default function RunSummary({ outputs, processedCount, totalCount }) {
     ].flatMap(([count, what]) => (count > 0 ? `${count} ${what}` : []));
 
     return (
-        <View aria-live="polite" testID="run-summary" className="gap-1 p-4">
+        <View aria-live="polite" testID="results-summary" className="gap-1 p-4">
             <AppText strong size="large">
                 {headlines.join('\n') || 'Nothing saved'}
             </AppText>
