@@ -5,6 +5,7 @@ const phoneProject = (os) => ({
     displayName: os,
     preset: `jest-expo/${os}`,
     testMatch: [JOURNEYS, '<rootDir>/tests/phones/*.test.js', `<rootDir>/tests/phones/${os}/*.test.js`],
+    globalSetup: '<rootDir>/tests/jest/compileStyles.js',
     runtime: '<rootDir>/tests/jest/runtime.js',
     testEnvironment: ENVIRONMENT,
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },

@@ -8,6 +8,7 @@ import { until } from '../support/until';
 import { folderOn } from './folders';
 import { startProcess } from './launch';
 import { setAppState, stopTimersInBackground } from './lifecycle';
+import { takeStyleFaults } from './nativeStyles';
 import { Phone } from './phone';
 
 export const VARIANTS =
@@ -72,6 +73,7 @@ export async function createDevice(options) {
             if (phone.app) phone.app.isAlive = false;
             jest.useRealTimers();
             phone.disk.dispose();
+            expect(takeStyleFaults()).toEqual([]);
         },
 
         // The screen

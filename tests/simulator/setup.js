@@ -7,3 +7,12 @@ jest.mock(
 );
 // jest-expo stubs this module's JavaScript; the simulator replaces only what is below it.
 jest.unmock('expo-file-system/legacy');
+
+// React then records no stack for each element, which is a third of the cost of rendering.
+Object.defineProperty(
+    require('react').__CLIENT_INTERNALS_DO_NOT_USE_OR_WARN_USERS_THEY_CANNOT_UPGRADE,
+    'recentlyCreatedOwnerStacks',
+    { get: () => Infinity, set() {} },
+);
+// The preset's clock is a mock, which would keep a record of every reading.
+performance.now = () => Date.now();
