@@ -1,6 +1,12 @@
 import { Text } from 'react-native';
 
-const SIZES = { small: 'text-sm', body: 'text-base', large: 'text-xl', title: 'text-[25px] leading-8' };
+const SIZES = {
+    tiny: 'text-xs',
+    small: 'text-sm',
+    body: 'text-base',
+    large: 'text-xl',
+    title: 'text-[25px] leading-8',
+};
 const TONES = {
     black: 'text-black',
     charcoal: 'text-charcoal',
