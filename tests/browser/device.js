@@ -84,6 +84,7 @@ export async function createDevice({ firstScreen, ...options } = {}) {
         type: (id, text) => byId(id).fill(text),
         toggle: (id) => byId(id).click(),
         slide: (id, value) => byId(id).fill(String(value)),
+        layOutLists() {},
         isMenuItemDisabled: (label) => menuItem(label).isDisabled(),
         async chooseFromMenu(label) {
             await menuItem(label).click();

@@ -16,6 +16,9 @@ export const VARIANTS =
         ? [28, 29, 34].map((apiLevel) => [`API ${apiLevel}`, { apiLevel }])
         : [['iOS', {}]];
 
+const LIST_HEIGHT = 600;
+const ROW_HEIGHT = 150;
+
 const textOf = (node) =>
     typeof node === 'string' ? node : node.children.map(textOf).join(node.type === 'Text' ? '' : '\n');
 
@@ -91,6 +94,20 @@ export async function createDevice(options) {
         toggle: async (id) =>
             act(byId(id)[0], 'valueChange', !(byId(id)[0].props.value ?? byId(id)[0].props.on)),
         slide: (id, value) => act(byId(id)[0], 'valueChange', value),
+        // Nothing has a size here, so a list stays at its first rows until this gives it one.
+        layOutLists() {
+            const layout = (y, height) => ({ nativeEvent: { layout: { x: 0, y, width: 390, height } } });
+            for (const list of view.root.findAll(
+                (node) => node.type === 'RCTScrollView' && node.props.data,
+            )) {
+                list.props.onLayout(layout(0, LIST_HEIGHT));
+                list.props.onContentSizeChange(390, list.props.data.length * ROW_HEIGHT);
+                list.findAll((node) => node.props.onCellLayout && node.props.cellKey).forEach(
+                    ({ props: { onCellLayout, cellKey, index } }) =>
+                        onCellLayout(layout(index * ROW_HEIGHT, ROW_HEIGHT), cellKey, index),
+                );
+            }
+        },
         pressBack: () => backHandlers.some((handler) => handler()),
         async isMenuItemDisabled(label) {
             if (!phone.isAndroid) return sheet.options.disabledButtonIndices.includes(menuIndex(label));
