@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
+import { Platform } from 'react-native';
 
 import { resizeSteps } from '../utilities/geometry';
 
@@ -24,17 +25,16 @@ export async function withImage(loading, work) {
     }
 }
 
-export const resizeTo = (image, size) =>
-    transform(image, (context) => resizeSteps(image, size).forEach((step) => context.resize(step)));
+// iOS averages over any reduction, so only Android needs steps, each of which is a bitmap.
+export function resizeTo(image, { width, height }) {
+    const steps = Platform.OS === 'android' ? resizeSteps(image, { width, height }) : [{ width, height }];
+    return transform(image, (context) => steps.forEach((step) => context.resize(step)));
+}
 
 export const cropTo = (image, { x, y, width, height }) =>
     transform(image, (context) => context.crop({ originX: x, originY: y, width, height }));
 
-// The box is square because iOS compares it with the size before rotation. It is cut so that both
-// sides shrink by the whole factor; a pixel more and Android would sample at half of it.
-export function decodeShrunk(uri, { width, height }, factor) {
-    const [long, short] = [Math.max(width, height), Math.min(width, height)];
-    const side = Math.floor(Math.min(long / factor, (Math.floor(short / factor) * long) / short));
-    // The manipulator's reference reports pixels, where expo-image's reports points.
-    return withImage(Image.loadAsync({ uri }, { maxWidth: side, maxHeight: side }), transform);
-}
+// The box is square because iOS compares it with the size before rotation.
+// The manipulator's reference reports pixels, where expo-image's reports points.
+export const decodeWithin = (uri, side) =>
+    withImage(Image.loadAsync({ uri }, { maxWidth: side, maxHeight: side }), transform);

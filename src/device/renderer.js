@@ -1,12 +1,14 @@
-import { Image } from 'expo-image';
+import { getInfoAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
-import { toAppError } from '../utilities/errors';
-import { decodeFactor, planResize } from '../utilities/geometry';
-import { uprightTurn, withoutExifChunk } from '../utilities/images/orientation';
-import { createContent, discard, readBytes, withReader } from './content';
-import { editedCopy } from './editedCopy';
-import { cropTo, decodeShrunk, resizeTo, transform, withImage } from './imageSteps';
+import { AppError, toAppError } from '../utilities/errors';
+import { planResize } from '../utilities/geometry';
+import { planDecode } from '../utilities/images/decodeSize';
+import { partsWithoutExif, uprightTurn, WEBP_START_BYTES } from '../utilities/images/orientation';
+import { withReader } from './content';
+import { emptyImageCache, removeImageLeftovers } from './imageCache';
+import { cropTo, decodeWithin, resizeTo, transform, withImage } from './imageSteps';
+import { editedCopy, withFile } from './scratchFiles';
 import { onWhite } from './whiteBackground';
 
 const isAndroid = Platform.OS === 'android';
@@ -15,24 +17,43 @@ const SHRINKS_WELL = isAndroid ? ['jpg'] : ['jpg', 'heic'];
 // Android reports a failed decode without its cause. In a whole file this large, it is memory.
 const MEMORY_HUNGRY_PIXELS = 30_000_000;
 
-async function decodeAndTurn(content, header) {
+function decodeAndTurn(content, header) {
     const { degrees, mirrored } = uprightTurn(header.orientation);
-    const plain = await createContent(withoutExifChunk(await readBytes(content), header), header.type);
-    return transform(plain, (context) => {
-        if (degrees) context.rotate(degrees);
-        if (mirrored) context.flip('horizontal');
-    }).finally(() => discard(plain));
+    const copying = editedCopy(content, header.type, async (file) =>
+        partsWithoutExif(await file.read(0, WEBP_START_BYTES), file.size, header),
+    );
+    return withFile(copying, (plain) =>
+        transform(plain, (context) => {
+            if (degrees) context.rotate(degrees);
+            if (mirrored) context.flip('horizontal');
+        }),
+    );
 }
 
-async function decode(content, header, target) {
+async function decode({ content, mend }, header, shrink) {
+    if (mend) {
+        const mending = editedCopy(content, header.type, () => [{ start: 0, end: mend.length }, mend.ending]);
+        return withFile(mending, (mended) => decode({ content: mended }, header, shrink));
+    }
     if (header.exifChunk && header.type !== 'jpg') return decodeAndTurn(content, header);
-    const factor = SHRINKS_WELL.includes(header.type) ? decodeFactor(header, target) : 1;
-    return factor === 1 ? transform(content) : decodeShrunk(content, header, factor);
+    return shrink ? decodeWithin(content, shrink.side) : transform(content);
 }
 
-function decodeFailure({ type, width, height }) {
+// Sources wait in the cache, which the system may empty at any time. No decoder says so.
+async function sourceFailure(content, error, kind) {
+    const { exists } = await getInfoAsync(content).catch(() => ({ exists: true }));
+    return exists ? toAppError(error, kind) : new AppError('sourceGone', { cause: error });
+}
+
+function decodeFailureKind({ type, width, height }) {
     if (type === 'heic' && isAndroid && Platform.Version < 28) return 'heicUnavailable';
     return width * height > MEMORY_HUNGRY_PIXELS ? 'outOfMemory' : 'damaged';
+}
+
+function renderFailure(cause) {
+    if (cause.kind === 'noSpace') return cause;
+    const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);
+    return toAppError(new Error(cause.message, { cause }), isMemory ? 'outOfMemory' : 'encodeFailed');
 }
 
 // Frees the bitmap it started from. A step that would change nothing is skipped, since it would copy.
@@ -43,16 +64,26 @@ const reshape = (image, step, area) =>
 
 const areaOf = ({ width, height }) => width * height;
 
-async function shape(decoded, { header, target, mode, format }) {
-    const { crop, scaled, trim } = planResize(decoded, target, mode);
+// Rounding can leave a decode that only just covers the target a pixel over, and resampling by a pixel blurs.
+function planShape(decoded, { target, mode }, shrink) {
+    const [spareWidth, spareHeight] = [decoded.width - target.width, decoded.height - target.height];
+    if (mode !== 'fill' || !shrink?.isExact || Math.min(spareWidth, spareHeight) !== 1)
+        return planResize(decoded, target, mode);
+    return { crop: { x: spareWidth >> 1, y: spareHeight >> 1, ...target }, scaled: target, trim: target };
+}
+
+const needsWhite = ({ header, format }) => isAndroid && format === 'jpg' && header.hasAlpha;
+
+async function shape(decoded, job, shrink) {
+    const { crop, scaled, trim } = planShape(decoded, job, shrink);
     const steps = [
         (image) => reshape(image, cropTo, crop),
         (image) => reshape(image, resizeTo, scaled),
         (image) => reshape(image, cropTo, trim),
     ];
-    if (isAndroid && format === 'jpg' && header.hasAlpha) {
+    if (needsWhite(job)) {
         // Flattening costs by the pixel, so it goes wherever there are fewest.
-        steps.splice(areaOf(crop) < areaOf(target) ? 1 : steps.length, 0, (image) =>
+        steps.splice(areaOf(crop) < areaOf(job.target) ? 1 : steps.length, 0, (image) =>
             withImage(image, onWhite),
         );
     }
@@ -61,52 +92,51 @@ async function shape(decoded, { header, target, mode, format }) {
     return image;
 }
 
+async function draw(job, shrink) {
+    const { source, header } = job;
+    const decoded = await decode(source, header, shrink).catch(async (error) => {
+        throw await sourceFailure(source.content, error, decodeFailureKind(header));
+    });
+    return shape(decoded, job, shrink).catch((error) => Promise.reject(renderFailure(error)));
+}
+
 // Android truncates compress × 100, which would turn 29, 57 and 58 into one less.
 const encode = (image, { format, quality }) =>
-    image.saveAsync({
-        format: format === 'jpg' ? 'jpeg' : format,
-        compress: Math.min(1, (quality + 0.01) / 100),
-    });
+    image
+        .saveAsync({
+            format: format === 'jpg' ? 'jpeg' : format,
+            compress: Math.min(1, (quality + 0.01) / 100),
+        })
+        .then(
+            ({ uri }) => uri,
+            (error) => Promise.reject(renderFailure(error)),
+        );
 
 // Lets `check` read the file, then gives it in the form that drawImage takes. `check` may resolve to
 // `{ length, ending }`: the decoder then gets the first `length` bytes, followed by `ending`.
-export const loadSource = async (content, check) => ({ content, mend: await withReader(content, check) });
-
-function renderFailure(cause) {
-    if (cause.kind === 'noSpace') return cause;
-    const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);
-    return toAppError(new Error(cause.message, { cause }), isMemory ? 'outOfMemory' : 'encodeFailed');
-}
-
-async function decodeMended({ content, mend }, header, target) {
-    if (!mend) return decode(content, header, target);
-    const mended = await editedCopy(content, [{ start: 0, end: mend.length }, mend.ending], header.type);
-    return decode(mended, header, target).finally(() => discard(mended));
+export async function loadSource(content, check) {
+    try {
+        return { content, mend: await withReader(content, check) };
+    } catch (error) {
+        throw await sourceFailure(content, error, 'unreadable');
+    }
 }
 
 // Resolves once the decoded source is freed, so that the next one can be decoded while this encodes.
 // `encode()` gives a temporary file and frees the picture; call it exactly once.
 export async function drawImage(job) {
-    const { source, header, target } = job;
-    const decoded = await decodeMended(source, header, target).catch((error) => {
-        throw toAppError(error, decodeFailure(header));
+    const { header, target, mode } = job;
+    const shrink = SHRINKS_WELL.includes(header.type) ? planDecode(header, target, mode) : null;
+    // As late as can be, since the cache is written after the load has answered.
+    const forget = () => (shrink || needsWhite(job)) && emptyImageCache();
+    const picture = await draw(job, shrink).catch(async (error) => {
+        await forget();
+        throw error;
     });
-    const picture = await shape(decoded, job).catch((error) => {
-        throw renderFailure(error);
-    });
-    return {
-        encode: () =>
-            withImage(picture, (image) => encode(image, job)).then(
-                ({ uri }) => uri,
-                (error) => Promise.reject(renderFailure(error)),
-            ),
-    };
+    return { encode: () => withImage(picture, (image) => encode(image, job)).finally(forget) };
 }
 
-// expo-image keeps each shrunk decode on disk as a quality-90 JPEG, and would serve it next time.
-export const forgetDecodes = () => Image.clearDiskCache();
+export const startRenderer = removeImageLeftovers;
 
-export const startRenderer = async () => {};
-
-// expo-image decodes a file at the size of its view, so phones show the file itself.
+// Image views decode a file at their own size (see ScaledImage), so phones show the file itself.
 export const createPreview = async (content) => ({ uri: content, release() {} });

@@ -42,8 +42,6 @@ async function draw(job) {
 // Resolves once the decoded source is freed. `encode` resolves to a Blob, and frees the picture.
 export const drawImage = (job) => oneSourceAtATime(() => draw(job));
 
-export const forgetDecodes = async () => {};
-
 // Loads all that resizing needs from the network. Whatever fails is tried again when it is needed.
 export async function startRenderer() {
     await Promise.allSettled([drawer.load(), encoder.load()]);

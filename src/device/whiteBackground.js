@@ -1,37 +1,67 @@
+// Android's JPEG encoder turns transparency black, and its image libraries cannot lay one picture on another.
+// Their SVG renderer can, so the picture goes into an SVG with a white ground and never through JavaScript.
 import { File } from 'expo-file-system';
+import { Image } from 'expo-image';
 
-import { AppError } from '../utilities/errors';
-import { flattenedBytes, flattenOntoWhite, hasTransparentPixel } from '../utilities/images/flatten';
-import { readHeader } from '../utilities/images/inspect';
-import { discard, scratchUri, withReader } from './content';
-import { resizeTo, transform, withImage } from './imageSteps';
+import { assertFinished, readHeader } from '../utilities/images/inspect';
+import { withReader } from './content';
+import { withCachedPng } from './imageCache';
+import { cropTo, resizeTo, transform, withImage } from './imageSteps';
+import { buildFile, withFile } from './scratchFiles';
 
-// Saving as PNG is the only way to get at an image's pixels.
-async function withPixels(image, work) {
-    const { uri } = await image.saveAsync({ format: 'png' });
-    return withReader(uri, async (file) => work(file, await readHeader(file))).finally(() => discard(uri));
-}
+// Each strip crosses to JavaScript as one string, of under 3 MB.
+const STRIP_PIXELS = 500_000;
 
-// Screenshots have an alpha channel but no transparency. A quarter-size copy shows that for a sixteenth
-// of the work, and what it can miss is under 8 of 255 on a lone pixel.
-function hasTransparency(image) {
+// On a full disk the encoder leaves a short file, whose missing rows a decoder would fill without complaint.
+const readFinished = (uri) =>
+    withReader(uri, async (file) => {
+        const header = await readHeader(file);
+        await assertFinished(file, header);
+        return header;
+    });
+
+const save = (loading, options) => withImage(loading, async (image) => (await image.saveAsync(options)).uri);
+
+// Screenshots have an alpha channel but no transparency, and a WEBP's header claims alpha only if it is used.
+// What a quarter-size copy can miss is under 8 of 255 on a lone pixel.
+async function hasTransparency(image) {
     const quarter = { width: Math.ceil(image.width / 4), height: Math.ceil(image.height / 4) };
-    return withImage(resizeTo(image, quarter), (small) => withPixels(small, hasTransparentPixel));
+    const saving = save(resizeTo(image, quarter), { format: 'webp', compress: 0 });
+    return (await withFile(saving, readFinished)).hasAlpha;
 }
 
-// Android's JPEG encoder turns transparency black. Returns a new reference, opaque on white.
+const base64Of = (image, area) =>
+    withFile(save(cropTo(image, area), { format: 'png' }), async (uri) => {
+        await readFinished(uri);
+        return new File(uri).base64();
+    });
+
+function svgOnWhite(image) {
+    const { width, height } = image;
+    const size = `width="${width}" height="${height}"`;
+    const rowsPerStrip = Math.ceil(STRIP_PIXELS / width);
+    return buildFile('svg', async (append) => {
+        append(
+            `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" ${size}>` +
+                `<rect ${size} fill="#fff"/>`,
+        );
+        for (let y = 0; y < height; y += rowsPerStrip) {
+            const rows = Math.min(rowsPerStrip, height - y);
+            const png = await base64Of(image, { x: 0, y, width, height: rows });
+            append(
+                `<image y="${y}" width="${width}" height="${rows}" xlink:href="data:image/png;base64,${png}"/>`,
+            );
+        }
+        append('</svg>');
+    });
+}
+
+// Returns a new reference, opaque on white.
 export async function onWhite(image) {
     if (!(await hasTransparency(image))) return transform(image);
-    const flatUri = scratchUri('bmp');
-    try {
-        const flat = new File(flatUri);
-        await withPixels(image, (file, header) =>
-            flattenOntoWhite(file, header, (bytes) => flat.write(bytes, { append: true })),
-        );
-        // The decoder would fill a short file's missing rows without complaint.
-        if (flat.size !== flattenedBytes(image)) throw new AppError('encodeFailed');
-        return await transform(flatUri);
-    } finally {
-        await discard(flatUri);
-    }
+    return withFile(svgOnWhite(image), (uri) =>
+        withImage(Image.loadAsync({ uri }), (drawing) =>
+            withCachedPng(drawing, (png) => readFinished(png).then(() => transform(png))),
+        ),
+    );
 }

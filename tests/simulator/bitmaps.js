@@ -11,34 +11,15 @@ export async function toBitmap(pipeline, like) {
     return { hasAlpha: like.hasAlpha, isDeep: like.isDeep, width: info.width, height: info.height, data };
 }
 
-// sharp reads no BMP. Like Skia, this leaves the rows that a short file lacks black.
-function decodeBmp(bytes) {
-    const [width, signedHeight, depth] = [
-        bytes.readInt32LE(18),
-        bytes.readInt32LE(22),
-        bytes.readUInt16LE(28),
-    ];
-    if (depth !== 32 || signedHeight > 0) throw new Error('The simulator reads only top-down 32-bit BMP');
-    const data = Buffer.alloc(width * -signedHeight * 4);
-    bytes.copy(data, 0, bytes.readUInt32LE(10));
-    for (let at = 0; at < data.length; at += 4) {
-        const blue = data[at];
-        data[at] = data[at + 2];
-        data[at + 2] = blue;
-        data[at + 3] = 255;
-    }
-    return { width, height: -signedHeight, data, hasAlpha: false };
-}
-
 // A phone's decoder accepts a cut-off file and fills in the rest. `sizeFor(upright)` asks for a scaled decode.
 export async function decode(bytes, { followsExif, sizeFor }) {
-    if (bytes.toString('latin1', 0, 2) === 'BM') return decodeBmp(bytes);
-    const image = await openImage(bytes, { failOn: 'none' });
-    const { format, hasAlpha, depth, autoOrient } = await image.metadata();
+    const image = await openImage(bytes, { failOn: 'none', unlimited: true });
+    const { format, hasAlpha, depth, autoOrient, orientation } = await image.metadata();
     if (followsExif(format)) image.autoOrient();
     // A JPEG decoder's scaling averages blocks of pixels; the linear kernel is the nearest that sharp has.
     if (sizeFor) image.resize({ ...sizeFor(autoOrient), fit: 'fill', kernel: 'linear' });
-    return toBitmap(image.toColourspace('srgb'), { hasAlpha, isDeep: depth === 'ushort' });
+    const bitmap = await toBitmap(image.toColourspace('srgb'), { hasAlpha, isDeep: depth === 'ushort' });
+    return { ...bitmap, wasTurned: followsExif(format) && orientation > 1 };
 }
 
 // Bitmap.createScaledBitmap: four source pixels for each new one, however large the reduction.
@@ -79,7 +60,7 @@ export function encode(bitmap, { format, quality, background }) {
     const image = pipelineOf(bitmap);
     if (format === 'jpeg') return image.flatten({ background }).jpeg({ quality }).toBuffer();
     if (!bitmap.hasAlpha) image.removeAlpha();
-    if (format === 'webp') return image.webp({ quality, effort: 0 }).toBuffer();
+    if (format === 'webp') return image.webp({ quality: Math.max(1, quality), effort: 0 }).toBuffer();
     // A 16-bit source stays 16-bit in a phone's PNG (inferred).
     return image
         .toColourspace(bitmap.isDeep ? 'rgb16' : 'srgb')

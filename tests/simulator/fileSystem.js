@@ -75,6 +75,10 @@ export function createFileSystem(phone, bridge) {
             return bridge.async('File.bytes', () => new Uint8Array(disk.read(pathOf(this.uri))));
         }
 
+        base64() {
+            return bridge.async('File.base64', () => disk.read(pathOf(this.uri)).toString('base64'));
+        }
+
         text() {
             return bridge.async('File.text', () => disk.read(pathOf(this.uri)).toString());
         }

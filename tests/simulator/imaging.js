@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { allowedPath } from './access';
 import { decode, encode, pipelineOf, resizeBilinear, toBitmap } from './bitmaps';
 import { toUri } from './disk';
+import { installImageView } from './imageViews';
 
 const bytesOf = ({ width, height }) => width * height * 4;
 
@@ -20,12 +21,16 @@ export function createImaging(phone, bridge) {
     const { disk, isAndroid } = phone;
     const memory = phone.bitmaps;
     const holders = new Map();
+    const cacheFolder = `${disk.cache}/${isAndroid ? 'image_manager_disk_cache' : 'com.hackemist.SDImageCache'}`;
+    installImageView(phone);
 
-    // A bitmap counts as live while any reference or context holds it.
+    // A bitmap counts as live while any reference or context holds it. Releasing frees nothing by itself
+    // (ImageManipulatorContext.kt), so until a collection the phone may hold all that was `allocated`.
     function hold(bitmap) {
         if (!holders.has(bitmap)) {
             if (memory.live + bytesOf(bitmap) > memory.limit) throw new Error('java.lang.OutOfMemoryError');
             memory.live += bytesOf(bitmap);
+            memory.allocated = (memory.allocated ?? 0) + bytesOf(bitmap);
             memory.peak = Math.max(memory.peak, memory.live);
         }
         holders.set(bitmap, (holders.get(bitmap) ?? 0) + 1);
@@ -42,6 +47,12 @@ export function createImaging(phone, bridge) {
     // Glide reads EXIF outside JPEG only from Android 8.1 (RegistryFactory.java). iOS is taken not to in WEBP.
     const followsExif = (format) =>
         format === 'jpeg' || (isAndroid ? phone.apiLevel >= 27 : format !== 'webp');
+
+    // Turning a decoded picture upright draws it again (Downsampler.java, ImageFixOrientationTransformer.swift).
+    function countTurning(bitmap) {
+        if (bitmap.wasTurned) letGo(hold({ ...bitmap }));
+        return bitmap;
+    }
 
     async function load(uri, sizeFor) {
         try {
@@ -124,8 +135,9 @@ export function createImaging(phone, bridge) {
         held = [];
 
         constructor(source) {
-            super();
             source.assertUsable?.();
+            if (source.isDrawing) throw new Error('The drawable cannot be converted to a bitmap');
+            super();
             if (source.bitmap) this.held.push(hold(source.bitmap));
             this.source = source;
         }
@@ -166,7 +178,7 @@ export function createImaging(phone, bridge) {
 
         renderAsync() {
             return bridge.async('renderAsync', async () => {
-                if (this.held.length === 0) this.held.push(await load(this.source));
+                if (this.held.length === 0) this.held.push(countTurning(await load(this.source)));
                 const keptCount = this.source.bitmap ? 1 : 0;
                 for (const step of this.steps) {
                     const result = hold(await step(this.held.at(-1)));
@@ -181,8 +193,15 @@ export function createImaging(phone, bridge) {
         }
     }
 
+    // As much as fits, as any write to a cache is.
+    function writeToCache(path, bytes) {
+        disk.makeFolder(cacheFolder);
+        disk.write(path, bytes.subarray(0, disk.freeBytes));
+    }
+
     // Android: ImageLoadTask.kt. iOS: an ImageIO thumbnail whose longer side is the box (ImageLoader.swift).
     // Both keep the result on disk as a JPEG, and serve that for the same URI and size.
+    // iOS keeps the source's own bytes too (ImageUtils.swift, originalStoreCacheType).
     async function loadScaled(uri, box) {
         const key = `${uri} ${box}`;
         if (phone.decodeCache.has(key))
@@ -199,10 +218,38 @@ export function createImaging(phone, bridge) {
                 : resizeBilinear(sampled, width, height),
         );
         letGo(sampled);
+        if (isAndroid) countTurning(fitted);
         phone.decodeCache.set(key, () =>
             encode(fitted, { format: 'jpeg', quality: 90, background: 'black' }),
         );
+        if (!isAndroid) phone.decodeCache.set(uri, 'the source');
         return fitted;
+    }
+
+    // On Android an SVG loads as a drawing, which holds its pictures but is no bitmap (SVGDrawableTranscoder.kt).
+    async function loadAsync({ uri }, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
+        const isDrawing = isAndroid && uri.endsWith('.svg');
+        const bitmap = await (isDrawing ? load(uri) : loadScaled(uri, Math.min(maxWidth, maxHeight)));
+        const image = Object.assign(new ImageRef(bitmap), { isDrawing });
+        letGo(bitmap);
+        return image;
+    }
+
+    // ExpoImageModule.kt draws the reference, writes it as a PNG beside the cache without checking that it
+    // fitted, and copies that in.
+    async function writeToCacheAsync(image, key) {
+        image.assertUsable();
+        const bytes = await encode({ ...image.bitmap, hasAlpha: true, isDeep: false }, { format: 'png' });
+        const seed = `${disk.cache}/expo-image-cache-seed${randomUUID()}.tmp`;
+        await bridge.async('writeToCacheAsync', () => {
+            letGo(hold({ ...image.bitmap }));
+            writeToCache(seed, bytes.subarray(0, phone.cacheWriteLimit));
+        });
+        await bridge
+            .async('writeToCacheAsync, copying', () => {
+                writeToCache(`${cacheFolder}/${key}.0`, disk.read(seed));
+            })
+            .finally(() => phone.app.isAlive && disk.remove(seed));
     }
 
     return {
@@ -211,14 +258,17 @@ export function createImaging(phone, bridge) {
         },
         ExpoImage: {
             Image: ImageRef,
-            loadAsync: ({ uri }, { maxWidth, maxHeight }) =>
-                bridge.async('loadAsync', async () => {
-                    const bitmap = await loadScaled(uri, Math.min(maxWidth, maxHeight));
-                    const image = new ImageRef(bitmap);
-                    letGo(bitmap);
-                    return image;
+            loadAsync: (source, options) => bridge.async('loadAsync', () => loadAsync(source, options)),
+            writeToCacheAsync,
+            getCachePathAsync: (key) =>
+                bridge.async('getCachePathAsync', () =>
+                    disk.isFile(`${cacheFolder}/${key}.0`) ? `${cacheFolder}/${key}.0` : null,
+                ),
+            clearDiskCache: () =>
+                bridge.async('clearDiskCache', () => {
+                    phone.decodeCache.clear();
+                    if (disk.stat(cacheFolder)) disk.remove(cacheFolder);
                 }),
-            clearDiskCache: () => bridge.async('clearDiskCache', () => phone.decodeCache.clear()),
         },
     };
 }

@@ -5,6 +5,7 @@ import path from 'node:path';
 import sharp from 'sharp';
 
 import { withPngChunk } from './decoding';
+import { jpegWithRestarts, MAKER_TRAILER, withoutLast, zeroedFrom } from './fileEdits';
 import { cutOff, cutOut, draw, file, noise, quarters } from './pictures';
 
 export const UPRIGHT = { width: 192, height: 128 };
@@ -97,6 +98,32 @@ export const opaqueKinds = async () =>
         fixture('quarters-p3.heic'),
     ]);
 
+// Every pixel is there, but the file does not end as its format says.
+export async function unfinishedKinds() {
+    const bare = async (name, making, count, trailer = Buffer.alloc(0)) => ({
+        name,
+        bytes: Buffer.concat([withoutLast(await making, count), trailer]),
+    });
+    const bytesOf = async (making) => (await making).bytes;
+    return Promise.all([
+        bare('no-end.jpg', upright().jpeg(BEST.jpeg).toBuffer(), 2),
+        bare(
+            'no-end-progressive.jpg',
+            upright()
+                .jpeg({ ...BEST.jpeg, progressive: true })
+                .toBuffer(),
+            2,
+        ),
+        bare('panorama.jpg', jpegWithRestarts(upright(), 98), 2, MAKER_TRAILER),
+        bare('no-end-turned.jpg', bytesOf(stored(6, 'jpeg')), 2, MAKER_TRAILER),
+        bare('no-end-png.png', upright().png().toBuffer(), 12),
+        bare('no-end-turned-png.png', bytesOf(withExifAtEnd()), 12),
+        bare('short-animation.webp', bytesOf(animation('webp')), 10),
+        bare('stray-byte.gif', upright().gif().toBuffer(), 1, Buffer.of(0, 0x3b)),
+        bare('short-animation-gif.gif', bytesOf(animation('gif')), 10),
+    ]);
+}
+
 export const transparentKinds = () =>
     Promise.all([
         file('rgba.png', transparent().png()),
@@ -141,12 +168,13 @@ export async function damagedKinds() {
         file('cut.webp', busy().webp()),
         file('cut.gif', busy().gif()),
     ]);
-    const jpeg = whole[0].bytes;
+    const [jpeg, , , webp] = whole.map(({ bytes }) => bytes);
     return [
         ...whole.map((picture) => cutOff(picture)),
         cutOff(fixture('quarters-p3.heic'), 0.95),
         { name: 'header-only.jpg', bytes: jpeg.subarray(0, 40) },
-        { name: 'zeroed.jpg', bytes: Buffer.from(jpeg).fill(0, jpeg.length >> 1) },
+        { name: 'zeroed.jpg', bytes: zeroedFrom(jpeg, jpeg.length >> 1) },
+        { name: 'zeroed.webp', bytes: zeroedFrom(webp, webp.length >> 1) },
         {
             name: 'garbage.jpg',
             bytes: Buffer.concat([jpeg.subarray(0, 2000), await busy().raw().toBuffer(), jpeg.subarray(-2)]),

@@ -8,7 +8,6 @@ let mockDevice;
 jest.mock('../../src/device/renderer', () => ({
     loadSource: (id) => mockDevice.stage('read', id),
     drawImage: ({ source }) => mockDevice.draw(source),
-    forgetDecodes: async () => {},
 }));
 jest.mock('../../src/device/content', () => ({
     discard: async (id) => mockDevice.files.delete(id),

@@ -1,7 +1,7 @@
 // Takes each item through read → draw → encode → save. One item at a time is the current one, and only
 // it is saved. The next two are prepared meanwhile, unseen, and are thrown away if the run is cancelled.
 import { discard } from '../../device/content';
-import { drawImage, forgetDecodes, loadSource } from '../../device/renderer';
+import { drawImage, loadSource } from '../../device/renderer';
 import { AppError, toAppError } from '../../utilities/errors';
 import { outputName } from '../../utilities/fileNames';
 import { planOutput } from '../../utilities/geometry';
@@ -24,11 +24,7 @@ const read = ({ content, header }) =>
 async function draw({ header }, source, options) {
     const { mode, target } = planOutput(header, options);
     const { format, quality } = options;
-    try {
-        return { target, ...(await drawImage({ source, header, target, mode, format, quality })) };
-    } finally {
-        await forgetDecodes().catch(() => {});
-    }
+    return { target, ...(await drawImage({ source, header, target, mode, format, quality })) };
 }
 
 // Android's encoder reports success for a short file, so the output has to prove itself.

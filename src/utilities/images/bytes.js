@@ -10,7 +10,11 @@ export const tagAt = (bytes, offset, length = 4) =>
 
 export function joined(pieces) {
     const whole = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
-    pieces.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
+    let at = 0;
+    for (const piece of pieces) {
+        whole.set(piece, at);
+        at += piece.length;
+    }
     return whole;
 }
 
@@ -55,7 +59,7 @@ export function createScanner(file, windowBytes) {
         if (++partCount > MAX_PARTS) throw damaged();
     }
 
-    return { size: file.size, from, at, copy, step, pace };
+    return { size: file.size, from, at, copy, step, pace, anew: () => createScanner(file, windowBytes) };
 }
 
 // Whether the `count` bytes before `end` are all zero, as in a download that never got that far.

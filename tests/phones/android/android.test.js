@@ -171,7 +171,7 @@ test('opaque pictures skip the flattening', async () => {
     ]);
     expect(app.phone.encodes.map(({ format, width }) => `${format} ${width}`)).toEqual([
         'jpeg 400',
-        'png 100',
+        'webp 100',
         'jpeg 400',
     ]);
 });
