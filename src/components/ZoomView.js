@@ -1,25 +1,26 @@
-import { Image } from 'expo-image';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { fitContainer, ResumableZoom } from 'react-native-zoom-toolkit';
 
+import ScaledImage from './ScaledImage';
+
 const MAX_ZOOM = 6;
-// Android cannot draw a bitmap of over 100 MB, so larger pictures are decoded at the view's size.
-const MAX_FULL_PIXELS = 16_000_000;
+// 64 MB. Android cannot draw a bitmap of over 100 MB.
+const MAX_DECODED_PIXELS = 16_000_000;
 
 export default function ZoomView({ uri, width, height, label }) {
     const [frame, setFrame] = useState(null);
+    const detail = Math.min(1, Math.sqrt(MAX_DECODED_PIXELS / (width * height)));
     return (
         <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
             {uri && frame && (
                 <ResumableZoom maxScale={MAX_ZOOM}>
-                    <Image
-                        source={{ uri }}
+                    <ScaledImage
+                        uri={uri}
                         alt={label}
-                        cachePolicy="none"
-                        contentFit="contain"
-                        allowDownscaling={width * height > MAX_FULL_PIXELS}
-                        style={fitContainer(width / height, frame)}
+                        picture={{ width, height }}
+                        longSide={Math.floor(Math.max(width, height) * detail)}
+                        {...fitContainer(width / height, frame)}
                     />
                 </ResumableZoom>
             )}

@@ -1,0 +1,196 @@
+// What decoding costs a phone and leaves behind, in the renderer and in image views.
+import sharp from 'sharp';
+
+import { launchApi } from '../simulator/api';
+import { decodedByViews } from '../simulator/imageViews';
+import { appFiles, folderOn } from '../simulator/folders';
+import { Phone } from '../simulator/phone';
+import { look } from '../support/decoding';
+import { stored, unfinishedKinds } from '../support/kinds';
+import { cutOut, draw, file, photo, photos, quarters } from '../support/pictures';
+import { expectQuarters, install } from '../support/user';
+
+const STORY = { presetId: 'story', keepAspect: true, width: 1080, height: 1920 };
+const PIXEL_RATIO = 3;
+const onAndroid = PLATFORM === 'android' ? test : () => {};
+const onIos = PLATFORM === 'ios' ? test : () => {};
+
+const phones = [];
+afterEach(() => phones.splice(0).forEach((phone) => phone.disk.dispose()));
+
+async function start() {
+    const phone = new Phone({ os: PLATFORM });
+    phones.push(phone);
+    return { phone, api: await launchApi(phone) };
+}
+
+function onlyOutput(phone) {
+    const folder = folderOn(phone, 'pictures');
+    expect(folder.names()).toHaveLength(1);
+    return folder.read(folder.names()[0]);
+}
+
+// Image views read only the header here, so a small photo can stand for a large one.
+function claiming({ name, bytes }, width, height) {
+    const copy = Buffer.from(bytes);
+    copy.writeUInt16BE(height, copy.indexOf('ffc00011', 0, 'hex') + 5);
+    copy.writeUInt16BE(width, copy.indexOf('ffc00011', 0, 'hex') + 7);
+    return { name, bytes: copy };
+}
+
+describe('image views', () => {
+    beforeEach(() => jest.spyOn(require('react-native').PixelRatio, 'get').mockReturnValue(PIXEL_RATIO));
+    afterEach(() => require('react-native').PixelRatio.get.mockRestore());
+
+    async function decodesOf(phone, componentName, props) {
+        const { act, render } = require('@testing-library/react-native/pure');
+        const Component = require(`../../src/components/${componentName}`).default;
+        const view = render(require('react').createElement(Component, props));
+        const layout = { width: 390, height: 600 };
+        await act(async () => view.root.props.onLayout?.({ nativeEvent: { layout } }));
+        const decodes = await decodedByViews(phone, PIXEL_RATIO);
+        view.unmount();
+        return decodes;
+    }
+
+    async function thumbnailOf(picture, props) {
+        const { phone, api } = await start();
+        const [subject] = await api.pick([picture]);
+        return decodesOf(phone, 'Thumbnail', {
+            subject,
+            loadPreview: async () => ({ uri: subject.content, release() {} }),
+            ...props,
+        });
+    }
+
+    test('100 queued 48 MP photos hold under 30 MB of thumbnails, and none is cached', async () => {
+        const app = await install();
+        await app.pickPhotos((await photos(100)).map((small) => claiming(small, 8064, 6048)));
+        await app.eventually(async () => (await decodedByViews(app.phone, PIXEL_RATIO)).length >= 3);
+        const decodes = await decodedByViews(app.phone, PIXEL_RATIO);
+        expect(decodes.reduce((sum, { bytes }) => sum + bytes, 0)).toBeLessThan(30_000_000);
+        expect(decodes.filter(({ isCached }) => isCached)).toEqual([]);
+    });
+
+    test.each([
+        ['cover', { side: 60 }, 180],
+        ['contain', { width: 60, height: 80 }, 180],
+        ['fill', { width: 60, height: 80 }, 180],
+    ])('a turned photo is decoded at just the size of a box it must %s', async (contentFit, box, width) => {
+        const turned = claiming(await stored(6, 'jpeg'), 4000, 3000);
+        expect(await thumbnailOf(turned, { contentFit, ...box })).toMatchObject([{ width, height: 240 }]);
+    });
+
+    test('a panorama costs no more than four boxes', async () => {
+        const [{ width }] = await thumbnailOf(claiming(await photo('wide.jpg'), 30000, 1000), { side: 60 });
+        expect(width).toBe(4 * 60 * PIXEL_RATIO);
+    });
+
+    test.each([
+        [1080, 1350, 1080],
+        [10000, 10000, 4000],
+    ])('zooming into %i×%i has it %i wide', async (width, height, decodedWidth) => {
+        const { phone, api } = await start();
+        const picture = claiming(await photo('output.jpg'), width, height);
+        const [{ content }] = await api.pick([picture]);
+        phone.photos.set('ph://output', picture);
+        for (const uri of phone.isAndroid ? [content] : [content, 'ph://output'])
+            expect(await decodesOf(phone, 'ZoomView', { uri, width, height })).toMatchObject([
+                { width: decodedWidth },
+            ]);
+    });
+});
+
+describe('bitmaps', () => {
+    // Android decodes at a half, a quarter or an eighth first, and a quarter would have to be enlarged.
+    test('a turned 48 MP photo is held at no more than the size that covers the target', async () => {
+        const { phone, api } = await start();
+        const big = quarters(80, 60).resize(8064, 6048, { kernel: 'nearest' });
+        await api.resize([await file('big.jpg', big.withMetadata({ orientation: 3 }).jpeg())], STORY);
+        const halfSize = 4032 * 3024 * 4;
+        const covering = 2560 * 1920 * 4;
+        expect(phone.bitmaps.peak).toBe(phone.isAndroid ? halfSize + covering : covering + 1080 * 1920 * 4);
+        expect(phone.calls.filter(({ name }) => name === 'resize')).toEqual([]);
+        expectQuarters(await look(await sharp(onlyOutput(phone)).rotate(180).png().toBuffer()));
+    });
+
+    onIos('a large reduction makes no bitmap between the source and the output', async () => {
+        const { phone, api } = await start();
+        await api.resize([await file('plan.png', quarters(800, 600).png())], { width: 40, height: 30 });
+        expect(phone.bitmaps.allocated).toBe((800 * 600 + 40 * 30) * 4);
+    });
+});
+
+describe('copies of a source', () => {
+    const cached = (phone, items) => [
+        ...phone.decodeCache.keys(),
+        ...appFiles(phone).temporary.filter((path) => !items.some(({ content }) => content.endsWith(path))),
+    ];
+    const sources = async () => [
+        await photo('shrunk.jpg'),
+        await file('logo.png', cutOut(60, 40).png()),
+        (await unfinishedKinds()).find(({ name }) => name === 'no-end-turned-png.png'),
+    ];
+
+    test('go with their item', async () => {
+        const { phone, api } = await start();
+        const items = await api.pick(await sources());
+        for (const item of items) {
+            expect(await api.run([item])).toMatchObject([{ status: 'done' }]);
+            expect(cached(phone, items)).toEqual([]);
+        }
+    });
+
+    test.each(['saveAsync', ...(PLATFORM === 'android' ? ['writeToCacheAsync', 'getCachePathAsync'] : [])])(
+        'go at the next start, after a kill in %s',
+        async (killedCall) => {
+            const { phone, api } = await start();
+            const items = await api.pick(await sources());
+            phone.beforeCall = (name) => {
+                if (name === killedCall) phone.fault ??= { at: phone.calls.length, kind: 'kill' };
+            };
+            await api.run(items).catch(() => {});
+            expect(cached(phone, items)).not.toEqual([]);
+            phone.beforeCall = null;
+            await launchApi(phone);
+            expect(cached(phone, [])).toEqual([]);
+        },
+    );
+
+    test.each(['before its check', 'before its decoding'])(
+        'a source purged %s is gone, not damaged',
+        async (when) => {
+            const { phone, api } = await start();
+            const items = await api.pick([await photo('one.jpg')]);
+            if (when === 'before its check') phone.purgeCache();
+            else phone.beforeCall = (name) => name === 'loadAsync' && phone.purgeCache();
+            expect(await api.run(items)).toMatchObject([{ status: 'failed', error: { kind: 'sourceGone' } }]);
+        },
+    );
+});
+
+describe('flattening onto white', () => {
+    onAndroid('matches the exact blend, with no seam between strips', async () => {
+        const { phone, api } = await start();
+        const [width, height] = [1000, 1100];
+        const picture = draw(width, height, (x, y) => [40, 90, 200, (x + y) / 9], 4);
+        await api.resize([await file('fade.png', picture.png())], { width, height, quality: 100 });
+        expect(phone.encodes.filter(({ format }) => format === 'png')).toHaveLength(3);
+        const { data } = await look(onlyOutput(phone));
+        let worst = 0;
+        for (let y = 0; y < height; y++) {
+            const alpha = Math.floor((500 + y) / 9) / 255;
+            worst = Math.max(worst, Math.abs(data[(y * width + 500) * 4 + 1] - (255 - 165 * alpha)));
+        }
+        // Premultiplying, and JPEG's colour transform each way, round once each.
+        expect(worst).toBeLessThanOrEqual(3);
+    });
+
+    onAndroid('a drawing that did not fit in the cache is never saved', async () => {
+        const { phone, api } = await start();
+        phone.cacheWriteLimit = 150;
+        const results = await api.resize([await file('logo.png', cutOut(60, 40).png())]);
+        expect(results).toMatchObject([{ status: 'failed', error: { kind: 'encodeFailed' } }]);
+        expect(phone.calls.map(({ name }) => name)).toContain('getCachePathAsync');
+    });
+});
