@@ -3,7 +3,7 @@ import keyValue from '../device/keyValue';
 import { createObservable } from '../utilities/observable';
 import { DEFAULT_SETTINGS, salvageSettings } from '../utilities/records';
 import { createLane } from '../utilities/scheduling';
-import { readStored, reportStorageFailure } from './storedValue';
+import { readStored, reportStorageFailure } from './storage';
 
 const KEY = 'settings';
 const state = createObservable(DEFAULT_SETTINGS);

@@ -1,6 +1,11 @@
 // "Content" is a file's bytes in the platform's own form: a URI here, a Blob in the browser.
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { deleteAsync, getInfoAsync } from 'expo-file-system/legacy';
+import { Directory, File, FileMode } from 'expo-file-system';
+import {
+    deleteAsync,
+    getFreeDiskStorageAsync,
+    getInfoAsync,
+    makeDirectoryAsync,
+} from 'expo-file-system/legacy';
 
 import { AppError } from '../utilities/errors';
 import { encodeName } from '../utilities/fileNames';
@@ -8,6 +13,7 @@ import { CACHE_URI, SCRATCH_URI } from './appFolders';
 import { newId } from './ids';
 
 const SPARE_BYTES = 2 * 1024 * 1024;
+const LIBRARY_CACHES = ['ImagePicker', 'DocumentPicker', 'ImageManipulator'];
 
 // Only for file:// content: a handle on a picked folder's file loses its descriptor to the collector.
 export async function withReader(content, work) {
@@ -29,10 +35,17 @@ export const readBytes = (content) => new File(content).bytes();
 
 export const readText = (content) => new File(content).text();
 
+// Android reports a missing file outside the app's own folders as one that it may not read.
+export const exists = (content) =>
+    getInfoAsync(content).then(
+        (info) => info.exists && !info.isDirectory,
+        (error) => (/isn't readable/.test(error.message) ? false : Promise.reject(error)),
+    );
+
 // The legacy call hashes on a background thread, while File.md5 blocks the screen.
 export async function fingerprint(content) {
-    const { exists, size, md5 } = await getInfoAsync(content, { md5: true });
-    if (!exists) throw new AppError('fileMissing');
+    const { size, md5 } = await getInfoAsync(content, { md5: true });
+    if (!md5) throw new AppError('fileMissing');
     return { bytes: size, digest: md5 };
 }
 
@@ -63,7 +76,7 @@ export async function namedCopy(content, name) {
     const folder = `${SCRATCH_URI}${newId()}/`;
     const copy = folder + encodeName(name);
     try {
-        new Directory(folder).create({ intermediates: true });
+        await makeDirectoryAsync(folder, { intermediates: true });
         await new File(content).copy(new File(copy));
         return { folder, copy };
     } catch (error) {
@@ -72,7 +85,8 @@ export async function namedCopy(content, name) {
     }
 }
 
-export const hasRoomFor = async (bytes) => (Paths.availableDiskSpace ?? Infinity) > bytes + SPARE_BYTES;
+// Paths.availableDiskSpace would count the blocks that Android reserves for itself.
+export const hasRoomFor = async (bytes) => (await getFreeDiskStorageAsync()) > bytes + SPARE_BYTES;
 
 export const clearTemporaryFiles = () =>
-    Promise.all([SCRATCH_URI, `${CACHE_URI}ImagePicker/`, `${CACHE_URI}ImageManipulator/`].map(discard));
+    Promise.all([SCRATCH_URI, ...LIBRARY_CACHES.map((name) => `${CACHE_URI}${name}/`)].map(discard));

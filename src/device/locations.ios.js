@@ -1,12 +1,13 @@
-import { iosFolder, OWN_DOCUMENTS, pickIosFolder } from './places/iosFolders';
-import { iosPhotos } from './places/iosPhotos';
+import { iosFolder, OWN_DOCUMENTS, pickIosFolder } from './folders/iosFolders';
+import { iosPhotos } from './folders/iosPhotos';
 
-const photos = iosPhotos();
+export const receiver = iosPhotos;
 
 export const pickFolder = (location, currentUri) => pickIosFolder(currentUri);
 
 // The folder of a location that the user does not have to pick.
 export const fixedFolderUri = (location) =>
-    ({ pictures: photos.folderUri, documents: OWN_DOCUMENTS })[location] ?? null;
+    ({ pictures: receiver.uri, documents: OWN_DOCUMENTS })[location] ?? null;
 
-export const savePlaceAt = (folderUri) => (folderUri === photos.folderUri ? photos : iosFolder(folderUri));
+// Throws for a URI that names no folder.
+export const createFolder = (uri) => (uri === receiver.uri ? receiver : iosFolder(uri));

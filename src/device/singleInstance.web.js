@@ -1,6 +1,10 @@
+import { AppError } from '../utilities/errors';
+
 // Two tabs would overwrite each other's History, so the newer takes over and the older leaves.
 // To the newer tab that is an ordinary interruption, which start-up repairs.
-export function becomeOnlyInstance() {
+export async function becomeOnlyInstance() {
+    // Browsers offer locks, folders and hashing only to secure pages.
+    if (!window.isSecureContext) throw new AppError('insecurePage');
     return new Promise((resolve) => {
         const holdForever = () => new Promise(() => resolve());
         navigator.locks.request('resizer', { steal: true }, holdForever).catch(() => {

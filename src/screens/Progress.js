@@ -4,7 +4,7 @@ import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { batch } from '../api/batch';
-import { findEntry } from '../api/history';
+import { history } from '../api/history';
 import AppText from '../components/AppText';
 import ProgressRow from '../components/ProgressRow';
 import StripedDialog from '../components/StripedDialog';
@@ -45,7 +45,7 @@ export default function Progress({ navigation }) {
                             key={id}
                             name={name}
                             status={status === 'processing' && index < position - 1 ? 'saving' : status}
-                            problem={error?.kind ?? (entryId && findEntry(entryId)?.saveError)}
+                            problem={error?.kind ?? (entryId && history.find(entryId)?.saveError)}
                         />
                     ))}
                 </ScrollView>

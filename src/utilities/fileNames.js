@@ -36,11 +36,13 @@ export function outputName(sourceName, { width, height }, format) {
 }
 
 // The name itself, or the first of name_1, name_2… whose key is not in `takenKeys`.
+// A name that has such a number counts on from it. One of four digits is more likely a year.
 export function freeName(fileName, takenKeys) {
+    const [, base, last = 0] = baseName(fileName).match(/^([^]*?)(?:_([1-9]\d{0,2}))?$/);
     let candidate = fileName;
-    for (let number = 1; takenKeys.has(nameKey(candidate)); number++) {
+    for (let number = Number(last) + 1; takenKeys.has(nameKey(candidate)); number++) {
         const ending = `_${number}.${extensionOf(fileName)}`;
-        candidate = cutToBytes(baseName(fileName), MAX_NAME_BYTES - ending.length) + ending;
+        candidate = cutToBytes(base, MAX_NAME_BYTES - ending.length) + ending;
     }
     return candidate;
 }

@@ -75,7 +75,7 @@ test.each([
         Math.ceil(width / Math.sqrt(share)) * Math.ceil(height / Math.sqrt(share)),
     );
     expect(phone.bitmaps.peak).toBeLessThan(40_000_000);
-    expect(api.entries.get()).toMatchObject([{ width: 1080, height: 1350 }]);
+    expect(api.entries()).toMatchObject([{ width: 1080, height: 1350 }]);
 });
 
 test('resizing the same source again gives the same bytes', async () => {
@@ -83,7 +83,7 @@ test('resizing the same source again gives the same bytes', async () => {
     const items = await api.pick([await file('busy.jpg', noise(400, 300).jpeg())]);
     await api.run(items);
     await api.run(items);
-    const [second, first] = api.entries.get();
+    const [second, first] = api.entries();
     expect(second.digest).toBe(first.digest);
 });
 
@@ -113,7 +113,7 @@ describe.each(VARIANTS)('%s', (variant, options) => {
             const callCounts = [];
             for (const fileCount of [0, 5000]) {
                 const { phone, api } = await start(options);
-                await api.chooseLocation(location, { asDefault: true });
+                await api.setDefault(location);
                 const folder = folderOn(phone, location);
                 folder.create();
                 folder.fill(fileCount);

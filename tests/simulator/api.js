@@ -1,47 +1,44 @@
 import { startProcess } from './launch';
 
-// The app's operations without its screens, for suites that start it hundreds of times.
+const OPTIONS = { presetId: null, keepAspect: false, format: 'jpg', quality: 80, width: 40, height: 30 };
+
+// The app's subjects without its screens, for suites that start it hundreds of times.
 export async function launchApi(phone) {
     startProcess(phone);
-    const api = {
-        ...require('../../src/api/batch/pipeline'),
-        ...require('../../src/api/deleting'),
-        ...require('../../src/api/destination'),
-        ...require('../../src/api/fileCheck'),
-        ...require('../../src/api/fileLane'),
-        ...require('../../src/api/folders'),
-        ...require('../../src/api/history'),
-        ...require('../../src/api/imports'),
-        ...require('../../src/api/outputs'),
-        ...require('../../src/api/renaming'),
-        ...require('../../src/api/saving'),
-        ...require('../../src/api/startup'),
-    };
-    await api.startApp();
-    await api.inFileLane(() => {});
+    const { runBatch } = require('../../src/api/batch/pipeline');
+    const { history } = require('../../src/api/history');
+    const { importFiles, pickFromGallery } = require('../../src/api/imports');
+    const { locations } = require('../../src/api/locations');
+    const { outputs } = require('../../src/api/outputs');
+    const { settings } = require('../../src/api/settings');
+    const { startup } = require('../../src/api/startup');
+    // The user agrees to see every picker that the app explains first.
+    locations.subscribe(() => locations.get().question?.answer(true));
+    await startup.start();
 
-    api.pick = async (photos) => {
-        phone.answers.photos = photos;
-        return (await api.importFiles(await api.pickFromGallery(100), 100)).items;
+    const api = {
+        history,
+        locations,
+        outputs,
+        settings,
+        startup,
+        entries: () => history.get().entries,
+        async setDefault(location) {
+            locations.setDefault(await locations.connect(locations.whereOf(location)));
+        },
+        async pick(photos) {
+            phone.answers.photos = photos;
+            return (await importFiles(await pickFromGallery(100), 100)).items;
+        },
+        // Resolves to the items as the run left them.
+        async run(items, options, isCancelled = () => false) {
+            const results = new Map(items.map((item) => [item.id, item]));
+            const onChange = (id, changes) => results.set(id, { ...results.get(id), ...changes });
+            const saver = await outputs.openSaver(isCancelled);
+            await runBatch(items, { ...OPTIONS, ...options }, saver, { onChange, isCancelled });
+            return [...results.values()];
+        },
+        resize: async (photos, options) => api.run(await api.pick(photos), options),
     };
-    // Resolves to the items as the run left them.
-    api.run = async (items, options) => {
-        const results = new Map(items.map((item) => [item.id, item]));
-        const onChange = (id, changes) => results.set(id, { ...results.get(id), ...changes });
-        const defaults = {
-            presetId: null,
-            keepAspect: false,
-            format: 'jpg',
-            quality: 80,
-            width: 40,
-            height: 30,
-        };
-        await api.runBatch(items, { ...defaults, ...options }, await api.outputs.openSaver(), {
-            onChange,
-            isCancelled: () => false,
-        });
-        return [...results.values()];
-    };
-    api.resize = async (photos, options) => api.run(await api.pick(photos), options);
     return api;
 }

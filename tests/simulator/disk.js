@@ -14,6 +14,8 @@ export class Disk {
     freeBytes = 2 ** 36;
     writeCount = 0;
     writesShort = false;
+    // Folders that can be read but not changed, like a locked card.
+    readOnly = new Set();
     root = fs.mkdtempSync(path.join(os.tmpdir(), 'resizer-phone-'));
 
     constructor(phone) {
@@ -71,8 +73,13 @@ export class Disk {
         fs.rmSync(this.hostPath(devicePath), { recursive: true, force: true });
     }
 
+    assertWritable(devicePath) {
+        if (this.readOnly.has(path.dirname(devicePath))) throw new Error('EROFS (Read-only file system)');
+    }
+
     // Like a real disk, it keeps what fitted before it reports being full.
     write(devicePath, bytes, { append = false } = {}) {
+        this.assertWritable(devicePath);
         this.writeCount += 1;
         const wanted = this.writesShort ? Math.floor(bytes.length / 2) : bytes.length;
         const written = Math.min(wanted, this.freeBytes);

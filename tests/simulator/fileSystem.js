@@ -2,11 +2,11 @@
 import fs from 'node:fs';
 import { posix } from 'node:path';
 
-import { allowedPath, documentUriOf, isContentUri, resolveUri, rowAt, uniquePath } from './access';
+import { allowedPath, isContentUri, resolveUri, rowAt } from './access';
 import { ICLOUD, toUri } from './disk';
 import { nativeError } from './phone';
 
-const EXTENSIONS = { 'image/jpeg': /\.jpe?g$/i, 'image/png': /\.png$/i, 'image/webp': /\.webp$/i };
+const RESERVED_BYTES = 128 * 1024 * 1024;
 
 export function createFileSystem(phone, bridge) {
     const { disk } = phone;
@@ -22,6 +22,7 @@ export function createFileSystem(phone, bridge) {
         offset = 0;
 
         constructor(path) {
+            this.path = path;
             this.descriptor = fs.openSync(disk.hostPath(path), 'r');
         }
 
@@ -37,6 +38,13 @@ export function createFileSystem(phone, bridge) {
                 phone.bytesRead += count;
                 return bytes.slice(0, count);
             });
+        }
+
+        // Writes everything or throws (FileSystemFileHandle.kt).
+        writeBytes(bytes) {
+            bridge.sync('FileHandle.writeBytes', () =>
+                disk.write(this.path, Buffer.from(bytes), { append: true }),
+            );
         }
 
         close() {
@@ -98,6 +106,7 @@ export function createFileSystem(phone, bridge) {
             bridge.sync('File.delete', () => {
                 if (!exists(this.uri, disk.isFile)) throw new Error('Unable to delete: it does not exist');
                 const path = pathOf(this.uri);
+                disk.assertWritable(path);
                 phone.mediaRows.delete(followedRow(path)?.id);
                 disk.remove(path);
             });
@@ -127,6 +136,7 @@ export function createFileSystem(phone, bridge) {
                             : 'Existiert bereits.',
                     );
                 }
+                disk.assertWritable(from);
                 Object.assign(followedRow(from) || {}, { path: to });
                 disk.move(from, to);
             });
@@ -151,21 +161,6 @@ export function createFileSystem(phone, bridge) {
                 disk.makeFolder(pathOf(this.uri));
             });
         }
-
-        // The provider adds an extension that suits the type, and dodges a clash (FileSystemDirectory.kt).
-        createFile(name, mimeType) {
-            return bridge.sync('Directory.createFile', () => {
-                if (!exists(this.uri, disk.isFolder)) throw new Error('file could not be created');
-                const { path, treeUri } = resolveUri(phone, this.uri);
-                const created = uniquePath(
-                    phone,
-                    path,
-                    EXTENSIONS[mimeType]?.test(name) ? name : `${name}.txt`,
-                );
-                disk.plant(created, '');
-                return { uri: documentUriOf(treeUri, created) };
-            });
-        }
     }
 
     return {
@@ -175,8 +170,12 @@ export function createFileSystem(phone, bridge) {
         FileSystemDownloadTask: class {},
         documentDirectory: `${toUri(disk.documents)}/`,
         cacheDirectory: `${toUri(disk.cache)}/`,
+        // File.freeSpace, which counts the blocks that Android keeps for itself (FileSystemModule.kt).
         get availableDiskSpace() {
-            return bridge.sync('availableDiskSpace', () => disk.freeBytes);
+            return bridge.sync(
+                'availableDiskSpace',
+                () => disk.freeBytes + (phone.isAndroid ? RESERVED_BYTES : 0),
+            );
         },
         // Cancelling rejects (expo-file-system/ios/FilePickingHandler.swift).
         pickDirectoryAsync: (initialUri) =>

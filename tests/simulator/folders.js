@@ -23,7 +23,14 @@ function photosApp({ photos }) {
         isAddOnly: true,
         names: () => [...photos.values()].map((photo) => photo.name).sort(),
         read: (name) => photos.get(idOf(name)).bytes,
-        write: (name, bytes) => photos.set(`ph://${name}`, { name, bytes: Buffer.from(bytes) }),
+        // Under a name that is there, this is an edit of that picture.
+        write: (name, bytes) =>
+            photos.set(idOf(name) ?? `ph://${name}`, {
+                ...photos.get(idOf(name)),
+                name,
+                bytes: Buffer.from(bytes),
+                modificationTime: Date.now(),
+            }),
         remove: (name) => photos.delete(idOf(name)),
         destroy: () => photos.clear(),
         create() {},
@@ -51,6 +58,8 @@ export function folderOn(phone, location) {
         },
         remove: (name) => disk.remove(pathOf(name)),
         destroy: () => disk.remove(folderPath(phone, location)),
+        setReadOnly: (isReadOnly = true) =>
+            disk.readOnly[isReadOnly ? 'add' : 'delete'](folderPath(phone, location)),
         create: () => disk.makeFolder(folderPath(phone, location)),
         // Straight to the disk, since a lookup for each would take minutes.
         fill(count) {

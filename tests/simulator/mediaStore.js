@@ -139,11 +139,13 @@ export function createMediaStore(phone, bridge) {
 
         // With no order given, SQLite promises none.
         exeForMetadata() {
-            return bridge.async('Query.exeForMetadata', () =>
-                rowsIn(this.folder)
+            return bridge.async('Query.exeForMetadata', () => {
+                const rows = rowsIn(this.folder);
+                phone.mediaRowsRead = (phone.mediaRowsRead ?? 0) + rows.length;
+                return rows
                     .map(({ id, path }) => ({ id, filename: posix.basename(path) }))
-                    .sort((a, b) => a.filename.localeCompare(b.filename)),
-            );
+                    .sort((a, b) => a.filename.localeCompare(b.filename));
+            });
         }
     }
 

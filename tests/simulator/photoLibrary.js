@@ -2,12 +2,36 @@
 import { randomUUID } from 'node:crypto';
 import { posix } from 'node:path';
 
+import sharp from 'sharp';
+
 import { allowedPath } from './access';
+import { toUri } from './disk';
+
+const PHOTOS_STORE = '/var/mobile/Media/DCIM';
+
+const sizes = new WeakMap();
+
+function sizeOf({ bytes }) {
+    if (!bytes) return {};
+    if (!sizes.has(bytes))
+        sizes.set(
+            bytes,
+            sharp(bytes)
+                .metadata()
+                .catch(() => ({})),
+        );
+    return sizes.get(bytes);
+}
 
 export function createPhotoLibrary(phone, bridge) {
     const isGranted = (name) => phone.permissionReply(name).granted;
     // Read access includes adding.
     const permissionFor = (writeOnly) => (writeOnly && !isGranted('photosRead') ? 'photosAdd' : 'photosRead');
+
+    // Limited access shows what the user selected, and what the app added while it had that access.
+    const isVisible = (photo) =>
+        phone.permissions.photosRead === 'granted' ||
+        (phone.permissions.photosRead === 'limited' && photo.isSelected);
 
     class Asset {
         constructor(id) {
@@ -22,7 +46,15 @@ export function createPhotoLibrary(phone, bridge) {
                 if (phone.rejectsWebp && path.endsWith('.webp'))
                     throw new Error('PHPhotosErrorDomain error 3302');
                 const id = `ph://${randomUUID()}/L0/001`;
-                phone.photos.set(id, { name: posix.basename(path), bytes: phone.disk.read(path) });
+                const bytes = phone.disk.read(path);
+                if (bytes.length > phone.disk.freeBytes) throw new Error('PHPhotosErrorDomain error 3305');
+                const isSelected = phone.permissions.photosRead === 'limited';
+                phone.photos.set(id, {
+                    name: posix.basename(path),
+                    bytes,
+                    isSelected,
+                    modificationTime: Date.now(),
+                });
                 return new Asset(id);
             });
         }
@@ -33,16 +65,49 @@ export function createPhotoLibrary(phone, bridge) {
                 if (!isGranted('photosRead')) throw new Error('Unable to grant permissions');
                 phone.prompts.push('delete');
                 if (!phone.answers.confirmsDeletion) throw new Error('PHPhotosErrorDomain error 3072');
-                assets.forEach(({ id }) => phone.photos.delete(id));
+                assets.forEach(({ id }) => isVisible(phone.photos.get(id) ?? {}) && phone.photos.delete(id));
             });
         }
 
-        // Without full access, an asset that exists is "not found" too (objects/asset/Asset.swift).
-        getFilename() {
-            return bridge.async('Asset.getFilename', () => {
-                const isVisible = phone.permissions.photosRead === 'granted' && phone.photos.has(this.id);
-                if (!isVisible) throw new Error(`Asset not found: ${this.id}`);
-                return 'IMG_0001.JPG';
+        // A picture out of sight is "not found" too (objects/asset/Asset.swift). The file is the picture as
+        // it is now, edits included (UriExtractor.swift).
+        getUri() {
+            return bridge.async('Asset.getUri', () => {
+                const photo = phone.photos.get(this.id);
+                if (!photo || !isVisible(photo)) throw new Error(`Asset not found: ${this.id}`);
+                const path = `${PHOTOS_STORE}/${this.id.replace(/\W/g, '')}`;
+                phone.disk.plant(path, photo.bytes);
+                phone.app.pickedFolders.add(path);
+                return toUri(path);
+            });
+        }
+    }
+
+    // With the default fetch options, which leave out hidden pictures (objects/Query/Query.swift).
+    class Query {
+        filters = [];
+
+        within(field, values) {
+            this.filters.push((size) => values.includes(size[field]));
+            return this;
+        }
+
+        exeForMetadata() {
+            return bridge.async('Query.exeForMetadata', async () => {
+                const rows = [];
+                for (const [id, photo] of phone.photos) {
+                    if (!isVisible(photo) || photo.isHidden) continue;
+                    const { width, height } = await sizeOf(photo);
+                    if (this.filters.every((matches) => matches({ width, height })))
+                        rows.push({
+                            id,
+                            width,
+                            height,
+                            filename: 'IMG_0001.JPG',
+                            modificationTime: photo.modificationTime,
+                        });
+                }
+                return rows;
             });
         }
     }
@@ -50,7 +115,7 @@ export function createPhotoLibrary(phone, bridge) {
     return {
         Asset,
         Album: class {},
-        Query: class {},
+        Query,
         getPermissionsAsync: (writeOnly) =>
             bridge.async('getPermissionsAsync', () => phone.permissionReply(permissionFor(writeOnly))),
         requestPermissionsAsync: (writeOnly) =>

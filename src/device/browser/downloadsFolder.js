@@ -1,13 +1,16 @@
-import { privateFolder } from '../places/privateFolder';
+import { privateFolder } from '../folders/privateFolder';
 import { download } from './download';
 
-// For a browser with no folder picker. A download is out of the app's reach, so it keeps a copy.
-export function downloadsFolder() {
-    const copies = privateFolder('downloads');
-    return {
-        ...copies,
-        location: 'downloads',
-        isInGallery: async () => false,
-        library: { add: async (name) => download(await copies.open(name), name) },
-    };
-}
+const copies = privateFolder('downloads');
+
+// For a browser with no folder picker. A download is out of the app's sight, so its copy always stays.
+export const downloadsFolder = {
+    uri: copies.uri,
+    key: copies.uri,
+    uriOf: copies.uriOf,
+    location: 'downloads',
+    copies,
+    status: async () => 'ready',
+    sight: async () => 'none',
+    send: async (content, name) => download(content, name),
+};

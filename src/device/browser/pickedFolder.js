@@ -62,8 +62,9 @@ async function stillExists(handle) {
 export function pickedFolder(folderUri) {
     const fileHandle = async (name, options) => (await handleOf(folderUri)).getFileHandle(name, options);
     return {
-        folderUri,
-        folderName: decodeURIComponent(folderUri.split('/')[3] ?? ''),
+        uri: folderUri,
+        key: folderUri,
+        name: decodeURIComponent(folderUri.split('/')[3] ?? ''),
         uriOf: (name) => folderUri + encodeName(name),
         async status() {
             const handle = await handleOf(folderUri);

@@ -60,7 +60,9 @@ async function assertNoZeroFill(scanner, start, end) {
 
 // Decoders refuse a file that lacks any item, so zeros stand in for those that were cut off.
 function paddingFor({ extents }, size) {
-    const end = [...extents.values()].flat().reduce((most, { start, length }) => Math.max(most, start + length), 0);
+    const end = [...extents.values()]
+        .flat()
+        .reduce((most, { start, length }) => Math.max(most, start + length), 0);
     if (end > MAX_SOURCE_BYTES) throw damaged();
     return end > size ? { length: size, ending: new Uint8Array(end - size) } : undefined;
 }

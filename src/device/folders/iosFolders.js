@@ -1,4 +1,5 @@
 import { Directory } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { encodeName } from '../../utilities/fileNames';
 import { DOCUMENTS_URI } from '../appFolders';
@@ -32,18 +33,23 @@ export async function pickIosFolder(currentUri) {
 
 export function iosFolder(folderUri) {
     const directoryUri = directoryOf(folderUri);
+    if (!directoryUri.startsWith('file:///')) throw new Error(`Not a folder: ${folderUri}`);
     const segments = decodeURIComponent(folderUri.replace(OWN_DOCUMENTS, '')).split('/').filter(Boolean);
     const topNames = { 'com~apple~CloudDocs': 'iCloud Drive', 'File Provider Storage': 'On My iPhone' };
     return {
         ...plainFolder(directoryUri),
-        folderUri,
-        folderName: isOwn(folderUri)
+        uri: folderUri,
+        key: withoutPrivate(folderUri),
+        name: isOwn(folderUri)
             ? ['Files', 'Offline Image Resizer', ...segments].join(' › ')
             : (topNames[segments.at(-1)] ?? segments.at(-1)),
         uriOf: (name) => folderUri + encodeName(name),
         async status() {
             if (!isOwn(folderUri) && !pickedThisLaunch.has(folderUri)) return 'confirm';
-            return new Directory(directoryUri).exists ? 'ready' : 'lost';
+            return readDirectoryAsync(directoryUri).then(
+                () => 'ready',
+                () => 'lost',
+            );
         },
     };
 }

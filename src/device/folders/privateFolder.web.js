@@ -8,11 +8,11 @@ const files = createStore('resizer-files', 'files');
 export function privateFolder(path) {
     const prefix = `${path}/`;
     const everything = () => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
+    // Stored as bytes, since a Blob read from a folder dies with its file.
+    const put = async (content, name) => set(prefix + name, await content.arrayBuffer(), files);
     return {
-        folderUri: `app:${path}`,
-        isPrivate: true,
+        uri: `app:${path}`,
         uriOf: (name) => `app:${prefix}${encodeName(name)}`,
-        status: async () => 'ready',
         async names() {
             const keys = await files('readonly', (store) => promisifyRequest(store.getAllKeys(everything())));
             return [...new Set(keys.map((key) => key.slice(prefix.length).split('/')[0]))];
@@ -21,8 +21,8 @@ export function privateFolder(path) {
             const bytes = await get(prefix + name, files);
             return bytes ? new Blob([bytes]) : null;
         },
-        // Stored as bytes, since a Blob read from a folder dies with its file.
-        put: async (content, name) => set(prefix + name, await content.arrayBuffer(), files),
+        put,
+        take: put,
         remove: (name) => del(prefix + name, files),
         removeAll: () => del(everything(), files),
     };

@@ -3,16 +3,19 @@ import { readDirectoryAsync } from 'expo-file-system/legacy';
 
 import { AppError } from '../../utilities/errors';
 import { encodeName } from '../../utilities/fileNames';
+import { exists } from '../content';
 
-// A folder reached by its path. docs/architecture.md describes what every place offers.
+// A folder reached by its path. docs/architecture.md describes what every folder offers.
 export function plainFolder(directoryUri) {
     const uriOf = (name) => directoryUri + encodeName(name);
     return {
         uriOf,
-        status: async () => 'ready',
-        names: async () => (new Directory(directoryUri).exists ? readDirectoryAsync(directoryUri) : []),
-        open: async (name) => (new File(uriOf(name)).exists ? uriOf(name) : null),
-        // Without `overwrite`, copy and rename refuse a name that is in use.
+        names: () =>
+            readDirectoryAsync(directoryUri).catch((error) =>
+                new Directory(directoryUri).exists ? Promise.reject(error) : [],
+            ),
+        open: async (name) => ((await exists(uriOf(name))) ? uriOf(name) : null),
+        // These refuse a name that is in use, where the legacy calls would replace its file.
         put: (content, name) => new File(content).copy(new File(uriOf(name))),
         remove: async (name) => new File(uriOf(name)).delete(),
         async rename(name, newName) {

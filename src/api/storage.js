@@ -20,15 +20,15 @@ export async function readStored(key, salvage) {
     let value = salvage(undefined).value;
     try {
         const text = await keyValue.getItem(key).catch(() => keyValue.getItem(key));
-        if (text === null) return { value, isWritable: true };
+        if (text === null) return { value, isWhole: true, isWritable: true };
         const salvaged = salvage(parseJson(text));
         value = salvaged.value;
         if (!salvaged.isWhole) {
             await keyValue.setItem(`${key}.unreadable.${Date.now()}`, text);
             await keyValue.setItem(key, JSON.stringify(value));
         }
-        return { value, isWritable: true };
+        return { ...salvaged, isWritable: true };
     } catch {
-        return { value, isWritable: false };
+        return { value, isWhole: false, isWritable: false };
     }
 }

@@ -1,0 +1,32 @@
+import { deleteAsync, makeDirectoryAsync, moveAsync } from 'expo-file-system/legacy';
+
+import { encodeName } from '../../utilities/fileNames';
+import { PRIVATE_URI } from '../appFolders';
+import { discard, namedCopy } from '../content';
+import { plainFolder } from './plainFolder';
+
+// A folder in durable app storage, made on first use. Files arrive by a move, so none is ever partial.
+export function privateFolder(path) {
+    const directoryUri = `${PRIVATE_URI}${path}/`;
+    const { names, open, uriOf } = plainFolder(directoryUri);
+
+    // Uses up `content`, which must be one of the app's temporary files.
+    async function take(content, name) {
+        await makeDirectoryAsync(directoryUri, { intermediates: true });
+        await moveAsync({ from: content, to: uriOf(name) });
+    }
+
+    return {
+        uri: `app:${path}`,
+        uriOf: (name) => `app:${path}/${encodeName(name)}`,
+        names,
+        open,
+        take,
+        async put(content, name) {
+            const { folder, copy } = await namedCopy(content, name);
+            await take(copy, name).finally(() => discard(folder));
+        },
+        remove: (name) => deleteAsync(uriOf(name), { idempotent: true }),
+        removeAll: () => deleteAsync(directoryUri, { idempotent: true }),
+    };
+}
