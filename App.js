@@ -12,24 +12,33 @@ import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { startApp } from './src/api/startup';
-import { storageFailures } from './src/api/storedValue';
+import { startup } from './src/api/startup';
+import { storageFailures } from './src/api/storage';
 import AppToast from './src/components/AppToast';
+import FailurePage from './src/components/FailurePage';
+import RenderGuard from './src/components/RenderGuard';
 import TabBar from './src/components/TabBar';
 import { TapPatch } from './src/components/Tappable';
+import ChooseAgain from './src/screens/ChooseAgain';
+import ClearHistory from './src/screens/ClearHistory';
+import DefaultLocation from './src/screens/DefaultLocation';
 import Delete from './src/screens/Delete';
 import History from './src/screens/History';
+import PickerQuestion from './src/screens/PickerQuestion';
 import PresetPicker from './src/screens/PresetPicker';
 import Preview from './src/screens/Preview';
 import Progress from './src/screens/Progress';
 import Rename from './src/screens/Rename';
 import Resize from './src/screens/Resize';
 import Results from './src/screens/Results';
+import SaveCopy from './src/screens/SaveCopy';
+import SaveElsewhere from './src/screens/SaveElsewhere';
 import SaveLocation from './src/screens/SaveLocation';
 import Settings from './src/screens/Settings';
 import Share from './src/screens/Share';
 import UrlImport from './src/screens/UrlImport';
 import { showError } from './src/state/toast';
+import useObservable from './src/state/useObservable';
 import { MAX_PAGE_WIDTH } from './src/styles/tokens';
 
 SplashScreen.preventAutoHideAsync();
@@ -37,9 +46,33 @@ SplashScreen.preventAutoHideAsync();
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
 
+// From iOS 26 a swipe anywhere goes back, which would end Results by accident and fight Preview's pan.
+const PAGE = { headerShown: false, fullScreenGestureEnabled: false };
 // Contained, so that toasts stay above them on iOS.
 const OVERLAY = { presentation: 'containedTransparentModal', animation: 'fade' };
 const ROOT_STYLE = { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, marginHorizontal: 'auto' };
+
+const OVERLAYS = {
+    PresetPicker,
+    UrlImport,
+    Progress,
+    SaveLocation,
+    DefaultLocation,
+    SaveCopy,
+    SaveElsewhere,
+    ChooseAgain,
+    Rename,
+    Delete,
+    ClearHistory,
+    Share,
+};
+
+// The pages to reopen when Android recreates the Activity. A dialog's unconfirmed state goes with it.
+let openPages;
+function rememberPages(state) {
+    const routes = state?.routes.filter(({ name }) => !(name in OVERLAYS));
+    openPages = routes && { routes };
+}
 
 function Tabs() {
     return (
@@ -53,19 +86,20 @@ function Tabs() {
 
 function Screens() {
     return (
-        <NavigationContainer documentTitle={{ enabled: false }} onReady={SplashScreen.hide}>
-            <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <NavigationContainer
+            documentTitle={{ enabled: false }}
+            initialState={openPages}
+            onStateChange={rememberPages}
+            onReady={SplashScreen.hide}
+        >
+            <Stack.Navigator screenOptions={PAGE}>
                 <Stack.Screen name="Tabs" component={Tabs} />
                 <Stack.Screen name="Results" component={Results} />
                 <Stack.Screen name="Preview" component={Preview} />
                 <Stack.Group screenOptions={OVERLAY}>
-                    <Stack.Screen name="PresetPicker" component={PresetPicker} />
-                    <Stack.Screen name="SaveLocation" component={SaveLocation} />
-                    <Stack.Screen name="UrlImport" component={UrlImport} />
-                    <Stack.Screen name="Progress" component={Progress} />
-                    <Stack.Screen name="Rename" component={Rename} />
-                    <Stack.Screen name="Delete" component={Delete} />
-                    <Stack.Screen name="Share" component={Share} />
+                    {Object.entries(OVERLAYS).map(([name, component]) => (
+                        <Stack.Screen key={name} name={name} component={component} />
+                    ))}
                 </Stack.Group>
             </Stack.Navigator>
         </NavigationContainer>
@@ -78,21 +112,32 @@ export default function App() {
         DMSans_700Bold,
         ...MaterialIcons.font,
     });
-    const [isStarted, setIsStarted] = useState(false);
+    const { isReady, error } = useObservable(startup);
+    // Stays up while the start is tried again, since the splash screen is gone by then.
+    const [failure, setFailure] = useState(null);
+    if (error && error !== failure) setFailure(error);
 
     useEffect(() => {
-        startApp().then(() => setIsStarted(true));
+        startup.start();
         return storageFailures.subscribe(() => showError({ kind: 'storageFailed' }));
     }, []);
 
-    if (!isStarted || !(areFontsLoaded || fontError)) return null;
+    if (!(isReady || failure) || !(areFontsLoaded || fontError)) return null;
     return (
         <>
             <GestureHandlerRootView style={ROOT_STYLE}>
                 <ActionSheetProvider>
                     <SafeAreaProvider>
                         <StatusBar style="light" />
-                        <Screens />
+                        {isReady ? (
+                            <RenderGuard onRetry={() => rememberPages(null)}>
+                                <PickerQuestion>
+                                    <Screens />
+                                </PickerQuestion>
+                            </RenderGuard>
+                        ) : (
+                            <FailurePage error={failure} isBusy={!error} onRetry={startup.start} />
+                        )}
                         <AppToast />
                     </SafeAreaProvider>
                 </ActionSheetProvider>

@@ -16,6 +16,19 @@
             #root {
                 display: flex;
             }
+            /* Seen only when the app's script is slow or never arrives. */
+            #root:empty::before {
+                content: 'Loading Offline Image Resizer. If nothing appears, reload the page.';
+                margin: auto;
+                padding: 24px;
+                font: 16px/1.5 sans-serif;
+                animation: wait 2s step-end;
+            }
+            @keyframes wait {
+                from {
+                    opacity: 0;
+                }
+            }
             /* FileName. The whole name stays in the page, unseen, for search and screen readers. */
             #root [data-name-end] {
                 display: grid;
@@ -43,9 +56,5 @@
     <body>
         <noscript>Offline Image Resizer needs JavaScript.</noscript>
         <div id="root"></div>
-        <script>
-            // Browsers offer folders, locks and hashing only to secure pages.
-            if (!isSecureContext) document.body.prepend('Offline Image Resizer needs HTTPS or localhost.');
-        </script>
     </body>
 </html>

@@ -4,9 +4,16 @@ import Toast from 'react-native-toast-message';
 
 import AppText from './AppText';
 
+// It covers the title and leaves the header's buttons free.
 const config = {
-    notice: ({ text1 }) => (
-        <View role="alert" aria-live="polite" className="mx-4 rounded-[10px] bg-charcoal px-4 py-3">
+    notice: ({ text1, isVisible }) => (
+        <View
+            role="alert"
+            aria-live="polite"
+            aria-hidden={!isVisible}
+            testID="toast"
+            className="mx-14 rounded-[10px] bg-charcoal px-4 py-3"
+        >
             <AppText tone="white">{text1}</AppText>
         </View>
     ),
@@ -14,5 +21,5 @@ const config = {
 
 export default function AppToast() {
     const { top } = useSafeAreaInsets();
-    return <Toast config={config} type="notice" topOffset={top + 8} />;
+    return <Toast config={config} type="notice" topOffset={top + 6} />;
 }

@@ -4,20 +4,23 @@ import AppText from './AppText';
 import Button from './Button';
 import IconButton from './IconButton';
 
-// Each notice is `{ message, action, onDismiss }`, and stays until its cause is gone or it is dismissed.
+// Each notice is `{ message, action, otherAction, onDismiss }`, and stays until its cause is gone or it is dismissed.
 export default function Banners({ notices }) {
-    return notices.map(({ message, action, onDismiss }) => (
+    return notices.map(({ message, action, otherAction, onDismiss }) => (
         <View
             key={message}
             role="alert"
             testID="banner"
             className="flex-row border-b border-divider bg-blush pl-4"
         >
-            <View className={`flex-1 items-start justify-center pr-2 pt-3 ${action ? '' : 'pb-3'}`}>
-                <AppText size="small" tone="charcoal" className="max-w-full">
+            <View className={`flex-1 justify-center pr-2 pt-3 ${action ? '' : 'pb-3'}`}>
+                <AppText size="small" tone="charcoal">
                     {message}
                 </AppText>
-                {action && <Button look="link" className="-ml-2" {...action} />}
+                <View className="-ml-2 flex-row flex-wrap gap-x-2">
+                    {action && <Button look="link" {...action} />}
+                    {otherAction && <Button look="link" {...otherAction} />}
+                </View>
             </View>
             {onDismiss && <IconButton icon="close" label="Dismiss" color="charcoal" onPress={onDismiss} />}
         </View>

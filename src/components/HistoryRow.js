@@ -1,8 +1,8 @@
-import { memo } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { describeFile, describeTime } from '../utilities/display';
-import { describeLocation, isUnsaved } from '../utilities/locations';
+import { describeWhereabouts, isOutOfReach, isUnsaved } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
 import AppText from './AppText';
 import Button from './Button';
@@ -11,7 +11,8 @@ import IconButton from './IconButton';
 import OutputCard from './OutputCard';
 
 // `isSelected` is undefined unless rows are being selected. `day` heads the first row of each day.
-function HistoryRow({ entry, day, problem, isSelected, loadPreview, onAction }) {
+function HistoryRow({ entry, day, problem, isSelected, isRetrying, loadPreview, onShown, onAction }) {
+    useEffect(() => onShown(entry.id), [onShown, entry.id]);
     const on = (action) => () => onAction(action, entry);
     const isSelecting = isSelected !== undefined;
     const shownProblem = problem ?? (isUnsaved(entry) && entry.saveError);
@@ -21,7 +22,13 @@ function HistoryRow({ entry, day, problem, isSelected, loadPreview, onAction }) 
             icon: 'folder-open',
             onPress: on('reconnect'),
         }) ||
-        (!problem && isUnsaved(entry) && { label: 'Retry', icon: 'refresh', onPress: on('retry') });
+        (!problem &&
+            isUnsaved(entry) && {
+                label: 'Retry',
+                icon: 'refresh',
+                isBusy: isRetrying,
+                onPress: on('retry'),
+            });
 
     return (
         <>
@@ -33,10 +40,10 @@ function HistoryRow({ entry, day, problem, isSelected, loadPreview, onAction }) 
             <OutputCard
                 testID="history-row"
                 name={entry.fileName}
-                thumbnail={problem ? { icon: 'broken-image' } : { subject: entry, loadPreview }}
+                thumbnail={isOutOfReach(problem) ? { icon: 'broken-image' } : { subject: entry, loadPreview }}
                 details={[
                     describeFile(entry),
-                    `${describeTime(entry.createdAt)} · ${describeLocation(entry)}`,
+                    `${describeTime(entry.createdAt)} · ${describeWhereabouts(entry)}`,
                 ]}
                 problem={shownProblem && messageFor({ kind: shownProblem })}
                 isSelected={isSelected}
@@ -47,9 +54,13 @@ function HistoryRow({ entry, day, problem, isSelected, loadPreview, onAction }) 
                     onPress: on(isSelecting ? 'select' : 'open'),
                     onLongPress: on('select'),
                 }}
-                trailing={
+                icons={[
                     isSelecting ? (
-                        <View className="w-12 items-center">
+                        <View
+                            key="tick"
+                            pointerEvents="none"
+                            className="h-12 w-12 items-center justify-center"
+                        >
                             <Icon
                                 name={isSelected ? 'check-circle' : 'radio-button-unchecked'}
                                 color={isSelected ? 'berry' : 'muted'}
@@ -57,22 +68,18 @@ function HistoryRow({ entry, day, problem, isSelected, loadPreview, onAction }) 
                         </View>
                     ) : (
                         <IconButton
+                            key="menu"
                             icon="more-vert"
                             label={`Actions for ${entry.fileName}`}
                             testID="history-menu"
                             onPress={on('menu')}
                         />
-                    )
-                }
-                actions={
+                    ),
+                ]}
+                action={
                     repair &&
                     !isSelecting && (
-                        <Button
-                            look="link"
-                            className="flex-1"
-                            aria-label={`${repair.label} ${entry.fileName}`}
-                            {...repair}
-                        />
+                        <Button look="link" aria-label={`${repair.label} ${entry.fileName}`} {...repair} />
                     )
                 }
             />

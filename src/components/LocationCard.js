@@ -3,11 +3,11 @@ import AppText from './AppText';
 import Button from './Button';
 import ChoiceCard from './ChoiceCard';
 import Icon from './Icon';
+import IconButton from './IconButton';
 
 const ICONS = { pictures: 'photo-library', documents: 'description', custom: 'folder' };
 
 const STATUS_TEXT = {
-    ready: 'Ready',
     unset: 'Tap to choose a folder',
     ask: 'Needs access. Tap to allow it',
     blocked: 'Needs access, which is turned off in the system settings',
@@ -15,43 +15,48 @@ const STATUS_TEXT = {
     lost: 'Folder unavailable. Tap to reconnect',
 };
 
-// `folder` is undefined until its status is known.
-export default function LocationCard({
-    location,
-    folder,
-    isSelected,
-    onChoose,
-    onPickAnother,
-    onOpenSettings,
-}) {
-    const { status, canPick, folderName } = folder ?? {};
-    const name = LOCATION_NAMES[location];
+// A custom folder goes by its own name, over its path. Pictures and Documents show theirs beneath.
+function namesOf({ location, folderName, isDownload }) {
+    if (isDownload)
+        return [LOCATION_NAMES[location], "This browser can't open folders, so files are downloaded"];
+    const title = (location === 'custom' && folderName?.split(' › ').at(-1)) || LOCATION_NAMES[location];
+    return [title, folderName !== title && folderName];
+}
+
+// `onPickAnother` and `onForget` are given only where they are on offer.
+export default function LocationCard({ row, onPickAnother, onForget, onOpenSettings, ...props }) {
+    const [title, path] = namesOf(row);
     const action =
-        (status === 'blocked' && { label: 'Open settings', onPress: onOpenSettings }) ||
-        (canPick &&
-            status !== 'unset' && {
-                label: 'Change folder',
-                'aria-label': `Change folder for ${name}`,
-                onPress: onPickAnother,
-            });
-    const realFolder =
-        folder?.location === 'downloads'
-            ? "This browser can't open folders, so files are downloaded"
-            : folderName;
+        (row.status === 'blocked' && { label: 'Open settings', onPress: onOpenSettings }) ||
+        (onPickAnother && {
+            label: 'Change folder',
+            'aria-label': `Change folder for ${title}`,
+            onPress: onPickAnother,
+        });
 
     return (
         <ChoiceCard
-            title={name}
-            leading={<Icon name={ICONS[location]} size={28} />}
-            isSelected={isSelected}
-            testID={`location-${location}`}
-            onPress={onChoose}
+            title={title}
+            leading={<Icon name={ICONS[row.location]} size={28} />}
+            isSelected={row.isSelected}
+            trailing={
+                onForget && (
+                    <IconButton icon="close" label={`Forget ${title}`} color="muted" onPress={onForget} />
+                )
+            }
             footer={action && <Button look="link" className="border-t border-divider" {...action} />}
+            {...props}
         >
-            {realFolder && <AppText size="small">{realFolder}</AppText>}
-            <AppText size="small" tone={{ ready: 'success', unset: 'muted' }[status] ?? 'berry'}>
-                {STATUS_TEXT[status] ?? ' '}
-            </AppText>
+            {Boolean(path) && (
+                <AppText size="small" tone="muted">
+                    {path}
+                </AppText>
+            )}
+            {STATUS_TEXT[row.status] && (
+                <AppText size="small" tone={row.status === 'unset' ? 'muted' : 'berry'}>
+                    {STATUS_TEXT[row.status]}
+                </AppText>
+            )}
         </ChoiceCard>
     );
 }

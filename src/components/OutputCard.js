@@ -6,15 +6,18 @@ import FileName from './FileName';
 import Tappable from './Tappable';
 import Thumbnail from './Thumbnail';
 
-// A file in Results or History. `press` makes its main part a button; `trailing` sits beside it.
+const BUTTON_SIDE = 48;
+
+// A file in Results or History. `press` makes the card a button. The name has the whole width, and
+// `icons`, an array of 48-point buttons, lie beside the details. `action` is a row beneath.
 export default function OutputCard({
     name,
     thumbnail,
     details,
     problem,
     press,
-    trailing,
-    actions,
+    icons = [],
+    action,
     isSelected,
     testID,
 }) {
@@ -24,25 +27,29 @@ export default function OutputCard({
             testID={testID}
             className={`mx-2.5 mt-2.5 rounded-[10px] border ${isSelected ? 'border-raspberry bg-blush' : 'border-divider bg-white'}`}
         >
-            <View className="flex-row items-center">
+            <View>
                 <Main
-                    className={`flex-1 flex-row items-center gap-2.5 py-2.5 pl-2.5 ${press ? 'active:opacity-70' : ''} ${trailing ? '' : 'pr-2.5'}`}
+                    className={`flex-row items-center gap-2.5 py-1.5 pl-2.5 ${press ? 'active:opacity-70' : ''}`}
                     {...press}
                 >
-                    <Thumbnail side={56} {...thumbnail} />
+                    <Thumbnail side={48} {...thumbnail} />
                     <View className="flex-1">
-                        <FileName strong name={name} />
-                        {details.map((detail) => (
-                            <AppText key={detail} size="small" tone="muted">
-                                {detail}
-                            </AppText>
-                        ))}
-                        <ErrorText>{problem}</ErrorText>
+                        <FileName strong name={name} className="mr-2.5" />
+                        <View className="min-h-10" style={{ marginRight: icons.length * BUTTON_SIDE || 10 }}>
+                            {details.map((detail) => (
+                                <AppText key={detail} size="small" tone="muted">
+                                    {detail}
+                                </AppText>
+                            ))}
+                            <ErrorText>{problem}</ErrorText>
+                        </View>
                     </View>
                 </Main>
-                {trailing}
+                <View pointerEvents="box-none" className="absolute bottom-0 right-0 flex-row">
+                    {icons}
+                </View>
             </View>
-            {actions && <View className="flex-row border-t border-divider">{actions}</View>}
+            {action && <View className="border-t border-divider">{action}</View>}
         </View>
     );
 }

@@ -1,55 +1,57 @@
+import { memo, useEffect } from 'react';
+
 import { describeSaving, describeSize } from '../utilities/display';
-import { isUnsaved } from '../utilities/locations';
+import { isOutOfReach, isUnsaved } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
 import Button from './Button';
+import IconButton from './IconButton';
 import OutputCard from './OutputCard';
 
-const Action = ({ label, name, ...props }) => (
-    <Button look="link" label={label} aria-label={`${label} ${name}`} className="flex-1" {...props} />
+const Retry = ({ name, ...props }) => (
+    <Button look="link" label="Retry" icon="refresh" aria-label={`Retry ${name}`} {...props} />
 );
 
-// A queue item after the run. `entry` is its output, if it got that far.
-export default function ResultRow({ item, entry, loadPreview, onRetry, onSave, onShare }) {
-    if (!entry) {
-        return (
-            <OutputCard
-                testID="result-failed"
-                name={item.name}
-                thumbnail={{ icon: 'broken-image' }}
-                details={[]}
-                problem={item.error && messageFor(item.error)}
-                actions={
-                    <Action
-                        label="Retry"
-                        name={item.name}
-                        icon="refresh"
-                        isBusy={item.status === 'processing'}
-                        onPress={onRetry}
-                    />
-                }
-            />
-        );
-    }
+// A queue item that gave no output.
+export function FailedRow({ item, onRetry }) {
+    const isRetrying = item.status === 'processing';
+    const tries = item.retryCount ? [`Tried ${item.retryCount + 1} times`] : [];
+    return (
+        <OutputCard
+            testID="result-failed"
+            name={item.name}
+            thumbnail={{ icon: 'broken-image' }}
+            details={isRetrying ? ['Trying again…'] : tries}
+            problem={item.error && messageFor(item.error)}
+            action={<Retry name={item.name} isBusy={isRetrying} onPress={onRetry} />}
+        />
+    );
+}
+
+function ResultRow({ entry, problem, isRetrying, loadPreview, onShown, onAction }) {
+    useEffect(() => onShown(entry.id), [onShown, entry.id]);
+    const on = (action) => () => onAction(action, entry);
     const name = entry.fileName;
     const isSaved = !isUnsaved(entry);
+    const shownProblem = problem ?? (!isSaved && entry.saveError);
+    const icon = (action, label, glyph) => (
+        <IconButton key={action} icon={glyph} label={`${label} ${name}`} color="berry" onPress={on(action)} />
+    );
+
     return (
         <OutputCard
             testID={isSaved ? 'result-ok' : 'result-failed'}
             name={name}
-            thumbnail={{ subject: entry, loadPreview }}
+            thumbnail={isOutOfReach(problem) ? { icon: 'broken-image' } : { subject: entry, loadPreview }}
             details={[describeSize(entry), describeSaving(entry.sourceBytes, entry.bytes)]}
-            problem={!isSaved && messageFor({ kind: entry.saveError })}
-            actions={
-                <>
-                    <Action
-                        label={isSaved ? 'Save' : 'Retry'}
-                        name={name}
-                        icon={isSaved ? 'save-alt' : 'refresh'}
-                        onPress={onSave}
-                    />
-                    <Action label="Share" name={name} icon="share" onPress={onShare} />
-                </>
-            }
+            problem={shownProblem && messageFor({ kind: shownProblem })}
+            press={{ role: 'button', testID: 'result-open', onPress: on('open') }}
+            icons={[
+                isSaved && !problem && icon('copy', 'Save', 'save-alt'),
+                !isOutOfReach(problem) && icon('share', 'Share', 'share'),
+            ].filter(Boolean)}
+            action={!isSaved && !problem && <Retry name={name} isBusy={isRetrying} onPress={on('retry')} />}
         />
     );
 }
+
+export default memo(ResultRow);

@@ -1,24 +1,21 @@
 import { View } from 'react-native';
 
-import { describeLocation, isUnsaved } from '../utilities/locations';
+import { isUnsaved } from '../utilities/locations';
+import { describeSaved } from '../utilities/messages/outcomes';
 import AppText from './AppText';
 
-export default function ResultsSummary({ outputs, processedCount, totalCount }) {
-    const places = outputs.filter((entry) => !isUnsaved(entry)).map(describeLocation);
-    const headlines = [...new Set(places)].map(
-        (place) => `${places.filter((other) => other === place).length} saved to ${place}`,
-    );
+export default function ResultsSummary({ entries, failedCount, processedCount, totalCount }) {
+    const saved = entries.filter((entry) => !isUnsaved(entry));
     const notes = [
-        [outputs.length - places.length, 'kept in the app until saved'],
-        [processedCount - outputs.length, 'failed'],
+        [entries.length - saved.length, 'kept in the app until saved'],
+        [failedCount, 'failed'],
+        [processedCount - failedCount - entries.length, 'deleted'],
         [totalCount - processedCount, 'left in the queue'],
     ].flatMap(([count, what]) => (count > 0 ? `${count} ${what}` : []));
 
     return (
-        <View aria-live="polite" testID="results-summary" className="gap-1 p-4">
-            <AppText strong size="large">
-                {headlines.join('\n') || 'Nothing saved'}
-            </AppText>
+        <View aria-live="polite" testID="results-summary" className="px-4 py-2.5">
+            <AppText strong>{describeSaved(saved).join('\n') || 'Nothing saved'}</AppText>
             <AppText size="small" tone="muted">
                 {[`${processedCount} of ${totalCount} processed`, ...notes].join(' · ')}
             </AppText>

@@ -1,72 +1,32 @@
 import { useState } from 'react';
 
-import { deleteEntries, willDeleteFile } from '../api/deleting';
-import { entries } from '../api/history';
-import AppText from '../components/AppText';
-import ErrorText from '../components/ErrorText';
-import StripedDialog from '../components/StripedDialog';
-import useAction from '../state/useAction';
-import useClose from '../state/useClose';
+import { history } from '../api/history';
+import { outputs } from '../api/outputs';
+import FileName from '../components/FileName';
+import PlanDialog from '../components/PlanDialog';
+import usePlan from '../state/usePlan';
 import useSettings from '../state/useSettings';
 import { countOf } from '../utilities/display';
-import { isUnsaved } from '../utilities/locations';
-import { describeFailures } from '../utilities/messages';
 
-function describeEffect(chosen, alsoFiles) {
-    const fileCount = alsoFiles ? chosen.filter(willDeleteFile).length : 0;
-    if (fileCount > 0)
-        return `${countOf(fileCount, 'file')} will also be deleted from storage. This can't be undone.`;
-    return 'Only History changes. No saved file is deleted.';
-}
+export default function Delete({ route }) {
+    const { ids } = route.params;
+    const alsoFiles = useSettings().deleteFileWithEntry;
+    const [onlyName] = useState(() => ids.length === 1 && history.find(ids[0])?.fileName);
+    const { run, ...dialog } = usePlan(() => outputs.planDelete(ids, { alsoFiles }), outputs.delete);
 
-// Confirms deleting the entries in `ids`. With none it is Clear history, which keeps every saved file.
-export default function Delete({ navigation, route }) {
-    const ids = route.params?.ids;
-    const alsoFiles = useSettings().deleteFileWithEntry && Boolean(ids);
-    const [chosen] = useState(() => entries.get().filter((entry) => !ids || ids.includes(entry.id)));
-    const [failures, setFailures] = useState(null);
-    const close = useClose();
-
-    const [confirm, isDeleting] = useAction(async () => {
-        const failed = await deleteEntries(
-            chosen.map((entry) => entry.id),
-            { alsoFiles },
-        );
-        if (failed.length > 0) setFailures(failed);
-        else navigation.popToTop();
-    });
-
-    if (failures) {
-        return (
-            <StripedDialog
-                title={`${countOf(failures.length, 'file')} not deleted`}
-                onClose={close}
-                cancel={{ label: 'Close' }}
-            >
-                <ErrorText>{describeFailures(failures)}</ErrorText>
-            </StripedDialog>
-        );
+    async function removeEntries() {
+        const failedIds = dialog.failures.map(({ id }) => id);
+        return outputs.delete(await outputs.planDelete(failedIds, { alsoFiles: false }));
     }
 
-    const unsavedCount = chosen.filter((entry) => isUnsaved(entry) && entry.fileExists).length;
     return (
-        <StripedDialog
-            title={ids ? `Delete ${countOf(chosen.length, 'image')}?` : 'Clear history?'}
-            // Closing part-way would hide the list of failures.
-            onClose={() => !isDeleting && close()}
-            confirm={{ label: ids ? 'Delete' : 'Clear', isBusy: isDeleting, onPress: confirm }}
+        <PlanDialog
+            title={`Delete ${countOf(ids.length, 'image')}?`}
+            confirmLabel="Delete"
+            onRemoveEntries={() => run(removeEntries)}
+            {...dialog}
         >
-            {ids?.length === 1 && (
-                <AppText strong className="text-center">
-                    {chosen[0]?.fileName}
-                </AppText>
-            )}
-            <AppText className="text-center">{describeEffect(chosen, alsoFiles)}</AppText>
-            {unsavedCount > 0 && (
-                <AppText strong tone="berry" className="text-center">
-                    {`${countOf(unsavedCount, 'image')} not saved yet will be lost: the only copy is in this app.`}
-                </AppText>
-            )}
-        </StripedDialog>
+            {onlyName && <FileName strong name={onlyName} className="self-center" />}
+        </PlanDialog>
     );
 }

@@ -2,8 +2,7 @@ import { useActionSheet } from '@expo/react-native-action-sheet';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { checkFiles } from '../api/fileCheck';
-import { previewOfEntry } from '../api/previews';
+import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
@@ -12,13 +11,16 @@ import HistoryRow from '../components/HistoryRow';
 import IconButton from '../components/IconButton';
 import Page from '../components/Page';
 import useEntryActions from '../state/useEntryActions';
+import useFileCheck from '../state/useFileCheck';
 import useHistory from '../state/useHistory';
-import useOnReturn from '../state/useOnReturn';
 import useSaveNotices from '../state/useSaveNotices';
 import useSelection from '../state/useSelection';
 import useStableCallback from '../state/useStableCallback';
+import useToday from '../state/useToday';
+import useUnsaved from '../state/useUnsaved';
 import { colors, fonts } from '../styles/tokens';
-import { describeDay, isSameDay } from '../utilities/display';
+import { describeDay, isSameDay, shortenName } from '../utilities/display';
+import { isOutOfReach } from '../utilities/locations';
 
 const MENU = {
     options: ['Rename', 'Share', 'Delete', 'Cancel'],
@@ -29,16 +31,23 @@ const MENU = {
     titleTextStyle: { fontFamily: fonts.strong, color: colors.muted },
 };
 
-export default function History({ navigation }) {
-    const { entries, problemOf } = useHistory();
+const PART_UNREADABLE = {
+    message: "Part of History couldn't be read. The rest is here, and no file was touched.",
+};
+
+export default function History() {
+    const { entries, isLoaded, isWhole } = useHistory();
     const selection = useSelection(entries);
+    const unsaved = useUnsaved(entries);
+    const saveNotices = useSaveNotices();
     const actions = useEntryActions();
-    const notices = useSaveNotices(entries);
+    const onRowShown = useFileCheck();
+    const today = useToday();
     const { showActionSheetWithOptions } = useActionSheet();
     const { bottom } = useSafeAreaInsets();
-    useOnReturn(checkFiles);
 
     function openMenu(entry) {
+        const problem = outputs.problemOf(entry);
         const handlers = [
             () => actions.rename(entry.id),
             () => actions.share([entry.id]),
@@ -47,8 +56,8 @@ export default function History({ navigation }) {
         showActionSheetWithOptions(
             {
                 ...MENU,
-                title: entry.fileName,
-                disabledButtonIndices: problemOf(entry) ? [0, 1] : [],
+                title: shortenName(entry.fileName),
+                disabledButtonIndices: [...(problem ? [0] : []), ...(isOutOfReach(problem) ? [1] : [])],
                 containerStyle: { paddingBottom: bottom },
             },
             (index) => handlers[index]?.(),
@@ -56,9 +65,9 @@ export default function History({ navigation }) {
     }
 
     const rowActions = {
-        open: ({ id }) => navigation.navigate('Preview', { id }),
+        open: ({ id }) => actions.open(id),
         select: ({ id }) => selection.toggle(id),
-        retry: ({ id }) => actions.retrySave([id]),
+        retry: ({ id }) => unsaved.retry([id]),
         reconnect: actions.reconnect,
         menu: openMenu,
     };
@@ -69,44 +78,73 @@ export default function History({ navigation }) {
             entry={entry}
             day={
                 (index === 0 || !isSameDay(entry.createdAt, entries[index - 1].createdAt)) &&
-                describeDay(entry.createdAt)
+                describeDay(entry.createdAt, today)
             }
-            problem={problemOf(entry)}
+            problem={outputs.problemOf(entry)}
             isSelected={selection.has(entry.id)}
-            loadPreview={previewOfEntry}
+            isRetrying={unsaved.isRetrying(entry.id)}
+            loadPreview={outputs.preview}
+            onShown={onRowShown}
             onAction={onRowAction}
         />
     );
 
-    const selectedIds = selection.selected.map((entry) => entry.id);
+    function shareSelected() {
+        actions.share(selection.ids);
+        selection.end();
+    }
+
+    const header = selection.isActive
+        ? {
+              title: `${selection.ids.length} selected`,
+              left: <IconButton icon="close" label="Stop selecting" color="white" onPress={selection.end} />,
+              right: (
+                  <IconButton
+                      icon={selection.isAll ? 'deselect' : 'select-all'}
+                      label={selection.isAll ? 'Select none' : 'Select all'}
+                      color="white"
+                      testID="select-all"
+                      onPress={selection.toggleAll}
+                  />
+              ),
+          }
+        : {
+              title: 'History',
+              right: entries.length > 0 && (
+                  <IconButton
+                      icon="checklist"
+                      label="Select"
+                      color="white"
+                      testID="history-select"
+                      onPress={selection.begin}
+                  />
+              ),
+          };
+
     return (
-        <Page
-            title={selection.isActive ? `${selectedIds.length} selected` : 'History'}
-            left={
-                selection.isActive && (
-                    <IconButton icon="close" label="Stop selecting" color="white" onPress={selection.end} />
-                )
-            }
-            right={
-                !selection.isActive &&
-                entries.length > 0 && (
-                    <IconButton icon="checklist" label="Select" color="white" onPress={selection.begin} />
-                )
-            }
-        >
+        <Page {...header}>
             <FlatList
                 data={entries}
                 keyExtractor={(entry) => entry.id}
                 renderItem={renderRow}
+                // Few rows at a time: each has a file to read, and selecting redraws them all.
+                windowSize={5}
+                maxToRenderPerBatch={5}
                 contentContainerClassName="grow pb-2.5"
-                ListHeaderComponent={<Banners notices={notices} />}
+                ListHeaderComponent={
+                    <Banners
+                        notices={[...(isWhole ? [] : [PART_UNREADABLE]), ...saveNotices, ...unsaved.notices]}
+                    />
+                }
                 ListEmptyComponent={
-                    <View className="flex-1 justify-center">
-                        <EmptyState
-                            title="No resized images yet"
-                            hint="Images you resize appear here, to rename, share or delete."
-                        />
-                    </View>
+                    isLoaded && (
+                        <View className="flex-1 justify-center">
+                            <EmptyState
+                                title="No resized images yet"
+                                hint="Images you resize appear here, to rename, share or delete."
+                            />
+                        </View>
+                    )
                 }
             />
             {selection.isActive && (
@@ -116,16 +154,16 @@ export default function History({ navigation }) {
                         icon="share"
                         testID="selection-share"
                         className="flex-1"
-                        disabled={selection.selected.every(problemOf)}
-                        onPress={() => actions.share(selectedIds)}
+                        disabled={!selection.ids.some(actions.canShare)}
+                        onPress={shareSelected}
                     />
                     <Button
                         label="Delete"
                         icon="delete"
                         testID="selection-delete"
                         className="flex-1"
-                        disabled={selectedIds.length === 0}
-                        onPress={() => actions.remove(selectedIds)}
+                        disabled={selection.ids.length === 0}
+                        onPress={() => actions.remove(selection.ids)}
                     />
                 </ActionBar>
             )}

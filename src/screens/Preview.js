@@ -1,32 +1,39 @@
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
 import { View } from 'react-native';
 
-import { checkFile } from '../api/fileCheck';
-import { previewOfEntry } from '../api/previews';
+import { history } from '../api/history';
+import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import EmptyState from '../components/EmptyState';
+import ErrorText from '../components/ErrorText';
+import FileName from '../components/FileName';
 import IconButton from '../components/IconButton';
 import Page from '../components/Page';
 import usePreview from '../components/usePreview';
 import ZoomView from '../components/ZoomView';
 import useEntryActions from '../state/useEntryActions';
 import useHistory from '../state/useHistory';
+import useOnReturn from '../state/useOnReturn';
 import { describeFile } from '../utilities/display';
-import { describeLocation } from '../utilities/locations';
+import { describeWhereabouts, isOutOfReach } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
 
 export default function Preview({ navigation, route }) {
     const { id } = route.params;
-    const { find, problemOf } = useHistory();
+    useHistory();
     const actions = useEntryActions();
-    const entry = find(id);
-    const problem = entry && problemOf(entry);
-    const uri = usePreview(entry && !problem ? entry.fileUri : null, () => previewOfEntry(entry));
-    useEffect(() => void checkFile(id), [id]);
+    const entry = history.find(id);
+    const problem = entry && outputs.problemOf(entry);
+    const canShow = Boolean(entry) && !isOutOfReach(problem);
+    const uri = usePreview(canShow ? `${entry.fileUri} ${problem}` : null, () => outputs.preview(entry));
+    useOnReturn(useCallback(() => outputs.verify([id]), [id]));
 
-    // Deleted from here: the Delete dialog closes this screen with itself.
+    const isDeleted = useIsFocused() && !entry;
+    useEffect(() => void (isDeleted && navigation.goBack()), [isDeleted, navigation]);
+
     if (!entry) return <Page title="Preview" />;
     return (
         <Page
@@ -40,23 +47,30 @@ export default function Preview({ navigation, route }) {
                 />
             }
         >
-            {problem ? (
-                <View className="flex-1 justify-center">
+            {canShow ? (
+                <ZoomView uri={uri} width={entry.width} height={entry.height} label={entry.fileName} />
+            ) : (
+                <View className="flex-1 items-center justify-center">
                     <EmptyState
                         title={messageFor({ kind: problem })}
                         hint="There is nothing to show for this entry."
                     />
+                    {problem === 'folderUnavailable' && (
+                        <Button
+                            label="Reconnect"
+                            icon="folder-open"
+                            look="link"
+                            onPress={() => actions.reconnect(entry)}
+                        />
+                    )}
                 </View>
-            ) : (
-                <ZoomView uri={uri} width={entry.width} height={entry.height} label={entry.fileName} />
             )}
             <View testID="preview-details" className="px-4 py-2">
-                <AppText strong numberOfLines={3}>
-                    {entry.fileName}
-                </AppText>
+                <FileName strong name={entry.fileName} />
                 <AppText size="small" tone="muted">
-                    {`${describeFile(entry)}\n${describeLocation(entry)}`}
+                    {`${describeFile(entry)}\n${describeWhereabouts(entry)}`}
                 </AppText>
+                <ErrorText>{canShow && problem && messageFor({ kind: problem })}</ErrorText>
             </View>
             <ActionBar isAtScreenEdge>
                 <Button
@@ -70,7 +84,7 @@ export default function Preview({ navigation, route }) {
                     label="Share"
                     look="pill"
                     className="grow"
-                    disabled={Boolean(problem)}
+                    disabled={!canShow}
                     onPress={() => actions.share([id])}
                 />
                 <Button label="Delete" look="pill" className="grow" onPress={() => actions.remove([id])} />

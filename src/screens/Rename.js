@@ -1,26 +1,36 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { findEntry } from '../api/history';
-import { isLibraryCopy, renameEntry } from '../api/renaming';
+import { history } from '../api/history';
+import { outputs } from '../api/outputs';
 import AppText from '../components/AppText';
 import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
-import useAction from '../state/useAction';
+import { showError } from '../state/toast';
 import useClose from '../state/useClose';
+import useDialogWork from '../state/useDialogWork';
 import { baseName } from '../utilities/fileNames';
 import { messageFor } from '../utilities/messages';
 
+// After these the file has another name than the dialog opened with, so "Cancel" would mislead.
+const PARTLY_DONE = ['renameStopped', 'renameLeftOld'];
+
 export default function Rename({ route }) {
-    const [entry] = useState(() => findEntry(route.params.id));
-    const { control, handleSubmit, setError } = useForm({
-        defaultValues: { name: baseName(entry.fileName) },
-    });
+    const [entry] = useState(() => history.find(route.params.id));
+    const oldName = baseName(entry.fileName);
+    const { control, handleSubmit, setError } = useForm({ defaultValues: { name: oldName } });
     const close = useClose();
 
-    const [rename, isRenaming] = useAction(
-        ({ name }) => renameEntry(entry.id, name).then(close),
-        (error) => setError('name', { message: messageFor(error) }),
+    const [rename, isRenaming] = useDialogWork(
+        async ({ name }) => {
+            if (name !== oldName) await outputs.rename(entry.id, name);
+            return true;
+        },
+        (error) => {
+            if (!PARTLY_DONE.includes(error.kind)) return setError('name', { message: messageFor(error) });
+            showError(error);
+            close();
+        },
     );
     const submit = handleSubmit(rename);
 
@@ -28,6 +38,7 @@ export default function Rename({ route }) {
         <StripedDialog
             title="Rename"
             onClose={close}
+            cancel={{ disabled: isRenaming }}
             confirm={{ label: 'Save', isBusy: isRenaming, onPress: submit }}
         >
             <FormField
@@ -40,7 +51,7 @@ export default function Rename({ route }) {
                 testID="rename-input"
                 onSubmitEditing={submit}
             />
-            {isLibraryCopy(entry) && (
+            {outputs.isHandedOver(entry) && (
                 <AppText size="small" tone="muted">
                     {`No app can rename what is in ${entry.folderName ?? 'Downloads'}. The new name applies in History and when you share.`}
                 </AppText>

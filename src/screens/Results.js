@@ -1,104 +1,124 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { batch } from '../api/batch';
-import { previewOfEntry } from '../api/previews';
+import { history } from '../api/history';
+import { locations } from '../api/locations';
+import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
 import Page from '../components/Page';
-import ResultRow from '../components/ResultRow';
+import ResultRow, { FailedRow } from '../components/ResultRow';
 import ResultsSummary from '../components/ResultsSummary';
-import useAction from '../state/useAction';
+import { reportOutcome, showError } from '../state/toast';
 import useBatch from '../state/useBatch';
 import useEntryActions from '../state/useEntryActions';
+import useFileCheck from '../state/useFileCheck';
 import useHistory from '../state/useHistory';
 import useSaveNotices from '../state/useSaveNotices';
-import { isUnsaved } from '../utilities/locations';
+import useStableCallback from '../state/useStableCallback';
+import useUnsaved from '../state/useUnsaved';
+import { isDownload, isUnsaved } from '../utilities/locations';
 
 export default function Results({ navigation }) {
     const { items } = useBatch();
-    const history = useHistory();
+    useHistory();
+    const processed = items.filter((item) => item.status !== 'queued');
+    const failed = processed.filter((item) => !item.entryId);
+    // An output may since have been deleted in Preview.
+    const entries = processed.map((item) => history.find(item.entryId)).filter(Boolean);
+    const ids = entries.map((entry) => entry.id);
+    const unsaved = useUnsaved(entries);
+    const saveNotices = useSaveNotices();
     const actions = useEntryActions();
-    const [retry, isRetrying] = useAction(batch.retry);
+    const onRowShown = useFileCheck();
 
-    // Leaving by any way is "Done", but not while a retry still needs its source.
-    usePreventRemove(isRetrying, () => {});
-    useEffect(
-        () => navigation.addListener('beforeRemove', () => !isRetrying && batch.close()),
-        [navigation, isRetrying],
-    );
+    // Leaving by any way is "Done".
+    useEffect(() => navigation.addListener('beforeRemove', () => batch.close()), [navigation]);
 
-    const rows = items
-        .filter((item) => item.status !== 'queued')
-        .map((item) => ({ item, entry: item.entryId && history.find(item.entryId) }));
-    const outputs = rows.map((row) => row.entry).filter(Boolean);
-    const notices = useSaveNotices(outputs);
-    const needsAttention = ({ entry }) => !entry || isUnsaved(entry);
-    const idsOf = (chosen) => chosen.map((entry) => entry.id);
+    // A browser that can only download has no folder to choose.
+    const canOnlyDownload = entries.some(isDownload);
+    const copy = (chosenIds) =>
+        canOnlyDownload
+            ? reportOutcome(outputs.copy(chosenIds, locations.get().current), 'copied')
+            : navigation.navigate('SaveCopy', { ids: chosenIds });
+    const saveAll =
+        unsaved.ids.length > 0
+            ? { label: 'Save all unsaved', onPress: () => unsaved.retry(unsaved.ids) }
+            : { label: canOnlyDownload ? 'Save all again' : 'Save all as copies', onPress: () => copy(ids) };
 
-    // Unsaved outputs are tried again; saved ones are copied only to a place the user picks.
-    function save(chosen) {
-        const unsaved = chosen.filter(isUnsaved);
-        if (unsaved.length > 0) actions.retrySave(idsOf(unsaved));
-        else navigation.navigate('SaveLocation', { copyIds: idsOf(chosen) });
-    }
+    const rowActions = {
+        open: actions.open,
+        retry: (id) => unsaved.retry([id]),
+        copy: (id) => copy([id]),
+        share: (id) => actions.share([id]),
+    };
+    const onRowAction = useStableCallback((action, entry) => rowActions[action](entry.id));
+
+    const renderRow = ({ item: row }) =>
+        failed.includes(row) ? (
+            <FailedRow item={row} onRetry={() => batch.retry(row.id).catch(showError)} />
+        ) : (
+            <ResultRow
+                entry={row}
+                problem={outputs.problemOf(row)}
+                isRetrying={unsaved.isRetrying(row.id)}
+                loadPreview={outputs.preview}
+                onShown={onRowShown}
+                onAction={onRowAction}
+            />
+        );
 
     return (
         <Page title="Results">
             <FlatList
-                data={[...rows.filter(needsAttention), ...rows.filter((row) => !needsAttention(row))]}
-                keyExtractor={({ item }) => item.id}
+                data={[
+                    ...failed,
+                    ...entries.filter(isUnsaved),
+                    ...entries.filter((entry) => !isUnsaved(entry)),
+                ]}
+                keyExtractor={({ id }) => id}
+                renderItem={renderRow}
                 // At most 100 rows: they fill in by batches, and then all stay for fast scrolling.
                 windowSize={61}
+                maxToRenderPerBatch={5}
                 contentContainerClassName="pb-2.5"
                 ListHeaderComponent={
                     <>
-                        <Banners notices={notices} />
+                        <Banners notices={[...saveNotices, ...unsaved.notices]} />
                         <ResultsSummary
-                            outputs={outputs}
-                            processedCount={rows.length}
+                            entries={entries}
+                            failedCount={failed.length}
+                            processedCount={processed.length}
                             totalCount={items.length}
                         />
                         <View className="flex-row gap-2.5 px-2.5">
                             <Button
-                                label="Save all"
                                 icon="save-alt"
                                 look="tinted"
-                                className="flex-1"
-                                disabled={outputs.length === 0}
-                                isBusy={actions.isSaving}
-                                onPress={() => save(outputs)}
+                                testID="save-all"
+                                className="grow"
+                                disabled={entries.length === 0}
+                                {...saveAll}
                             />
                             <Button
                                 label="Share all"
                                 icon="share"
                                 look="tinted"
-                                className="flex-1"
-                                disabled={outputs.length === 0}
-                                onPress={() => actions.share(idsOf(outputs))}
+                                className="grow"
+                                disabled={!ids.some(actions.canShare)}
+                                onPress={() => actions.share(ids)}
                             />
                         </View>
                     </>
                 }
-                renderItem={({ item: { item, entry } }) => (
-                    <ResultRow
-                        item={item}
-                        entry={entry}
-                        loadPreview={previewOfEntry}
-                        onRetry={() => retry(item.id)}
-                        onSave={() => save([entry])}
-                        onShare={() => actions.share([entry.id])}
-                    />
-                )}
             />
             <ActionBar isAtScreenEdge>
                 <Button
                     label="Done"
                     testID="results-done"
                     className="flex-1"
-                    disabled={isRetrying}
                     onPress={() => navigation.goBack()}
                 />
             </ActionBar>

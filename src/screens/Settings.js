@@ -8,7 +8,7 @@ import Page from '../components/Page';
 import SettingRow from '../components/SettingRow';
 import SwitchRow from '../components/SwitchRow';
 import useHistory from '../state/useHistory';
-import useSaveLocation from '../state/useSaveLocation';
+import useLocations from '../state/useLocations';
 import useSettings from '../state/useSettings';
 
 const Heading = ({ children }) => (
@@ -19,8 +19,8 @@ const Heading = ({ children }) => (
 
 export default function Settings({ navigation }) {
     const values = useSettings();
-    const location = useSaveLocation({ ofDefault: true });
-    const { entries } = useHistory();
+    const { standard, labelOf } = useLocations();
+    const { entries, isWhole } = useHistory();
     const bind = (name) => ({
         value: values[name],
         onChange: (value) => settings.change({ [name]: value }),
@@ -37,13 +37,13 @@ export default function Settings({ navigation }) {
                     testID="default-keep-aspect"
                     {...bind('defaultKeepAspect')}
                 />
-                <SettingRow label="Default save location" detail={location.label}>
+                <SettingRow label="Default save location" detail={labelOf(standard)}>
                     <Button
                         label="Change"
                         aria-label="Change default save location"
                         look="link"
                         testID="default-location"
-                        onPress={() => navigation.navigate('SaveLocation', { asDefault: true })}
+                        onPress={() => navigation.navigate('DefaultLocation')}
                     />
                 </SettingRow>
 
@@ -60,8 +60,8 @@ export default function Settings({ navigation }) {
                     look="tinted"
                     testID="clear-history"
                     className="mt-4"
-                    disabled={entries.length === 0}
-                    onPress={() => navigation.navigate('Delete')}
+                    disabled={entries.length === 0 && isWhole}
+                    onPress={() => navigation.navigate('ClearHistory')}
                 />
             </ScrollView>
         </Page>

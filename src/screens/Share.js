@@ -1,50 +1,81 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
-import { findEntry } from '../api/history';
-import { shareEntry } from '../api/sharing';
+import { history } from '../api/history';
+import { outputs } from '../api/outputs';
 import AppText from '../components/AppText';
-import ErrorText from '../components/ErrorText';
+import FailureList from '../components/FailureList';
+import FileName from '../components/FileName';
 import StripedDialog from '../components/StripedDialog';
-import useAction from '../state/useAction';
+import { showToast } from '../state/toast';
 import useClose from '../state/useClose';
-import { describeFailures } from '../utilities/messages';
+import useEntryActions from '../state/useEntryActions';
+import useHistory from '../state/useHistory';
+import { countOf } from '../utilities/display';
+import { isOutOfReach } from '../utilities/locations';
 
 // iOS cannot open a sheet over a dialog that is still appearing.
 const APPEAR_MS = 500;
 
 // The system shares one file at a time, so this steps through them and can stop between sheets.
+// Files that are out of reach are skipped, also those that go while it is open.
 export default function Share({ route }) {
     const { ids } = route.params;
-    const [sharedCount, setSharedCount] = useState(0);
-    const [failures, setFailures] = useState([]);
+    useHistory();
+    const { canShare } = useEntryActions();
     const close = useClose();
-    const entry = findEntry(ids[sharedCount]);
+    // By id: null once shared, or the failure.
+    const [results, setResults] = useState(new Map());
+    const hasBegun = useRef(false);
 
-    const [shareNext, isSharing] = useAction(async () => {
-        const failure = await shareEntry(entry.id).then(
-            () => null,
-            (error) => ({ name: entry.fileName, error }),
+    const waiting = ids.filter((id) => !results.has(id) && canShare(id));
+    const next = history.find(waiting[0]);
+    const total = results.size + waiting.length;
+    const failures = [...results.values()].filter(Boolean);
+    const skipped = total < ids.length && `${countOf(ids.length - total, 'missing file')} skipped`;
+
+    // Share stays live meanwhile, since a sheet that failed to appear never answers.
+    function shareNext() {
+        hasBegun.current = true;
+        const record = (result) => setResults((before) => new Map(before).set(next.id, result));
+        outputs.share(next.id).then(
+            (wasShared) => wasShared && record(null),
+            (error) => !isOutOfReach(error.kind) && record({ name: next.fileName, error }),
         );
-        if (failure) setFailures([...failures, failure]);
-        if (sharedCount + 1 === ids.length && !failure && failures.length === 0) close();
-        else setSharedCount(sharedCount + 1);
-    });
+    }
 
-    const shareFirst = useEffectEvent(() => sharedCount === 0 && shareNext());
+    const shareFirst = useEffectEvent(() => next && !hasBegun.current && shareNext());
     useEffect(() => {
+        outputs.check();
         const timer = setTimeout(() => shareFirst(), APPEAR_MS);
         return () => clearTimeout(timer);
     }, []);
 
+    const isDone = !next && failures.length === 0;
+    const finish = useEffectEvent(() => {
+        if (skipped) showToast(skipped);
+        close();
+    });
+    useEffect(() => void (isDone && finish()), [isDone]);
+
+    if (isDone) return null;
     return (
         <StripedDialog
-            title={entry ? `Share ${sharedCount + 1} of ${ids.length}` : 'Some files were not shared'}
+            title={
+                next
+                    ? `Share ${results.size + 1} of ${total}`
+                    : `${countOf(failures.length, 'file')} not shared`
+            }
             onClose={close}
-            cancel={{ label: entry ? 'Stop' : 'Close' }}
-            confirm={entry && { label: 'Share', isBusy: isSharing, onPress: shareNext }}
+            cancel={{ label: next ? 'Stop' : 'Close' }}
+            confirm={next && { label: 'Share', onPress: shareNext }}
         >
-            {entry && <AppText className="text-center">{entry.fileName}</AppText>}
-            <ErrorText>{describeFailures(failures)}</ErrorText>
+            {next && <FileName name={next.fileName} className="self-center" />}
+            {skipped && (
+                <AppText size="small" tone="muted" className="text-center">
+                    {skipped}
+                </AppText>
+            )}
+            <FailureList failures={failures} />
         </StripedDialog>
     );
 }

@@ -1,20 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
 
-import { unreachableFolders } from '../api/fileCheck';
-import { entries } from '../api/history';
+import { history } from '../api/history';
+import { outputs } from '../api/outputs';
 import useObservable from './useObservable';
 
+// Redraws when entries or their files change, so `history.find` and `outputs.problemOf` are current too.
 export default function useHistory() {
     // A screen in the background need not redraw for every file of a run.
-    const all = useObservable(entries, useIsFocused());
-    const unreachable = useObservable(unreachableFolders);
-    const find = (id) => all.find((entry) => entry.id === id);
-
-    // Why an entry's file cannot be used, as an error kind, or null.
-    function problemOf(entry) {
-        if (unreachable.has(entry.folderUri)) return 'folderUnavailable';
-        return entry.fileExists && entry.folderUri ? null : 'fileMissing';
-    }
-
-    return { entries: all, find, problemOf };
+    const isFocused = useIsFocused();
+    useObservable(outputs, isFocused);
+    return useObservable(history, isFocused);
 }

@@ -1,12 +1,8 @@
-import { currentChoice, defaultChoice, describeFolder, makeDefault, temporaryChoice } from '../api/folders';
-import { describeLocation } from '../utilities/locations';
-import useObservable from './useObservable';
-import useSettings from './useSettings';
+import { locations } from '../api/locations';
+import useLocations from './useLocations';
 
-export default function useSaveLocation({ ofDefault = false } = {}) {
-    useSettings();
-    const temporary = useObservable(temporaryChoice);
-    const choice = ofDefault ? defaultChoice() : currentChoice();
-    const label = describeLocation(describeFolder(choice.location, choice));
-    return { choice, label, isTemporary: temporary !== null, makeDefault: () => makeDefault(choice) };
+// Where the next run goes.
+export default function useSaveLocation() {
+    const { current, isTemporary, labelOf } = useLocations();
+    return { label: labelOf(current), isTemporary, makeDefault: () => locations.setDefault(current) };
 }

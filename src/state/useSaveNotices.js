@@ -1,41 +1,28 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
 
-import { detourNotice } from '../api/destination';
-import { isPicturesBlocked } from '../api/folders';
-import { openSystemSettings } from '../api/system';
-import { describeLocation } from '../utilities/locations';
-import useObservable from './useObservable';
+import { locations } from '../api/locations';
+import { describeFallback } from '../utilities/messages/outcomes';
+import useLocations from './useLocations';
 import useOnReturn from './useOnReturn';
 
-// Banner props for what went wrong with saving. `shownEntries` are the outputs on the screen.
-export default function useSaveNotices(shownEntries = []) {
+// The banner that says outputs went somewhere other than the chosen folder.
+export default function useSaveNotices() {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
-    const detour = useObservable(detourNotice);
-    const [isBlocked, setIsBlocked] = useState(false);
-    // A new object after each refusal, and a refusal is when the system may stop asking.
-    const denied = shownEntries.find((entry) => entry.saveError === 'permissionDenied');
-    useOnReturn(
-        useCallback(async () => setIsBlocked(Boolean(denied) && (await isPicturesBlocked())), [denied]),
-    );
+    const { notice, labelOf } = useLocations();
+    useOnReturn(locations.refresh);
 
-    // Three screens show these, and a screen reader should meet each alert once.
-    if (!isFocused) return [];
-    const onDismiss = () => detourNotice.set(null);
+    // Three screens show it, and a screen reader should meet it once.
+    if (!notice || !isFocused) return [];
+    const { kind, ...lost } = notice;
     return [
-        detour?.kind === 'folderLost' && {
-            message: `${describeLocation(detour)} is unavailable, so images went to Pictures instead.`,
-            action: { label: 'Choose again', onPress: () => navigation.navigate('SaveLocation') },
-            onDismiss,
+        {
+            message: describeFallback(kind, labelOf(lost)),
+            action: kind !== 'photosRejected' && {
+                label: 'Choose again',
+                onPress: () => navigation.navigate('ChooseAgain', { lost }),
+            },
+            onDismiss: locations.dismissNotice,
         },
-        detour?.kind === 'photosRejected' && {
-            message: "Photos didn't accept WEBP, so those images went to Documents instead.",
-            onDismiss,
-        },
-        isBlocked && {
-            message: 'Saving to Pictures is turned off for this app in the system settings.',
-            action: { label: 'Open settings', onPress: openSystemSettings },
-        },
-    ].filter(Boolean);
+    ];
 }

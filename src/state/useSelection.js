@@ -1,35 +1,39 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
+import { startTransition, useMemo, useState } from 'react';
 
-// Multi-select over `entries`. It ends on Android's back button, and when all it held is deleted.
+import useAndroidBack from './useAndroidBack';
+
+// Multi-select over `entries`. It ends with Android's back button, on another tab, and when all it held is gone.
 export default function useSelection(entries) {
-    const [ids, setIds] = useState(null);
-    const selected = ids ? entries.filter((entry) => ids.has(entry.id)) : [];
-    if (ids?.size > 0 && selected.length === 0) setIds(null);
-    const isActive = ids !== null;
-
-    useFocusEffect(
-        useCallback(() => {
-            if (!isActive || Platform.OS !== 'android') return undefined;
-            const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-                setIds(null);
-                return true;
-            });
-            return () => subscription.remove();
-        }, [isActive]),
+    const { key } = useRoute();
+    const isOnTab = useNavigationState(({ routes, index }) => routes[index].key === key);
+    const [chosen, setChosen] = useState(null);
+    const ids = useMemo(
+        () => (chosen ? entries.filter((entry) => chosen.has(entry.id)).map((entry) => entry.id) : []),
+        [entries, chosen],
     );
+    const isActive = chosen !== null;
+    if (isActive && (!isOnTab || (chosen.size > 0 && ids.length === 0))) setChosen(null);
 
+    // These redraw every row, which a transition lets React spread over frames.
+    const replace = (next) => startTransition(() => setChosen(next));
+    const end = () => replace(null);
+    useAndroidBack(useIsFocused() && isActive, end);
+
+    const isAll = ids.length === entries.length;
     return {
         isActive,
-        selected,
-        has: (id) => ids?.has(id),
-        begin: () => setIds(new Set()),
-        end: () => setIds(null),
-        toggle(id) {
-            const next = new Set(ids);
-            if (!next.delete(id)) next.add(id);
-            setIds(next);
-        },
+        isAll,
+        ids,
+        has: (id) => chosen?.has(id),
+        begin: () => replace(new Set()),
+        end,
+        toggleAll: () => replace(new Set(isAll ? [] : entries.map((entry) => entry.id))),
+        toggle: (id) =>
+            setChosen((before) => {
+                const next = new Set(before);
+                if (!next.delete(id)) next.add(id);
+                return next;
+            }),
     };
 }

@@ -29,3 +29,10 @@ export function describeDay(moment, now = new Date()) {
 
 export const describeFile = (entry) =>
     [describeSize(entry), entry.format.toUpperCase(), describeBytes(entry.bytes)].join(' · ');
+
+// For a name inside a sentence or a system menu, where FileName cannot draw it.
+export function shortenName(name, limit = 32) {
+    const characters = [...name];
+    if (characters.length <= limit) return name;
+    return [...characters.slice(0, limit / 2 - 1), '…', ...characters.slice(-limit / 2)].join('');
+}

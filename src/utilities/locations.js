@@ -12,11 +12,24 @@ export const LOCATION_NAMES = {
     [UNSAVED]: 'Not saved yet',
 };
 
-// The chosen location and the real folder, or the folder alone when its path starts with the location.
+// On iOS these name the app in which the user finds the location.
+const SYSTEM_APP = /^(Photos$|Files › )/;
+
+// The real folder first, then the location that it stands for unless the folder's path says so.
 export function describeLocation({ location, folderName }) {
     const name = LOCATION_NAMES[location] ?? location;
-    if (!folderName || folderName.toLowerCase() === name.toLowerCase()) return name;
-    return folderName.startsWith(`${name} › `) ? folderName : `${name} (${folderName})`;
+    if (!folderName || location === UNSAVED || folderName.toLowerCase() === name.toLowerCase()) return name;
+    if (location === 'custom' || folderName.startsWith(`${name} › `)) return folderName;
+    return SYSTEM_APP.test(folderName) ? `${name} (${folderName})` : `${folderName} (${name})`;
 }
 
+// A browser cannot know that a download arrived, so its outputs are "sent" and never "saved".
+export const isDownload = ({ location }) => location === 'downloads';
+
+export const describeWhereabouts = (entry) =>
+    isDownload(entry) ? 'Sent to Downloads' : describeLocation(entry);
+
 export const isUnsaved = (entry) => entry.location === UNSAVED;
+
+// A file that was changed elsewhere can still be previewed and shared.
+export const isOutOfReach = (problem) => problem === 'fileMissing' || problem === 'folderUnavailable';

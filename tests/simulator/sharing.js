@@ -1,19 +1,30 @@
-// The native half of the share sheet.
+// The native half of the share sheet. The receiver sees the path's name, and a dismissed sheet resolves
+// like any other. To keep a sheet open, stall 'shareAsync'.
 import { posix } from 'node:path';
 
 import { allowedPath } from './access';
+import { nativeError } from './phone';
 
-// Only file:// URIs, and one sheet at a time (SharingModule.kt). The receiver sees the path's name.
 export function createSharing(phone, bridge) {
     let isOpen = false;
     return {
         async shareAsync(uri, { mimeType }) {
-            if (isOpen) throw new Error('Another share request is being processed now');
+            if (isOpen && phone.isAndroid) {
+                throw nativeError('ERR_SHARING_IN_PROGRESS', 'Another share request is being processed now.');
+            }
+            // Only the sheet's own handler settles the call (SharingModule.swift), and UIKit does not
+            // present one during another transition.
+            if (isOpen || phone.isInTransition) {
+                phone.lostSheets = (phone.lostSheets ?? 0) + 1;
+                return new Promise(() => {});
+            }
             isOpen = true;
             await bridge
                 .async('shareAsync', () => {
+                    // SharingModule.kt
                     if (!uri.startsWith('file://')) throw new Error('Only local file URLs are supported');
                     const path = allowedPath(phone, uri);
+                    if (phone.answers.dismissesShare) return;
                     phone.shared.push({ name: posix.basename(path), mimeType, bytes: phone.disk.read(path) });
                 })
                 .finally(() => (isOpen = false));
