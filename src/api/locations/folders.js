@@ -2,7 +2,19 @@ import { createFolder, receiver } from '../../device/locations';
 import { withinTime } from '../timeLimit';
 
 // Calls that wait for the user, such as `ask`, have no time limit.
-const TIMED = ['status', 'names', 'open', 'put', 'remove', 'rename', 'sight', 'send', 'openSent', 'listSent'];
+const TIMED = [
+    'status',
+    'names',
+    'open',
+    'dodgesOf',
+    'put',
+    'remove',
+    'rename',
+    'sight',
+    'send',
+    'openSent',
+    'listSent',
+];
 const folders = new Map();
 
 function build(uri) {

@@ -61,7 +61,9 @@ export async function dropCopies(onlyOf) {
         (entry) => names.has(entry.keptAs) && (onlyOf?.includes(entry.id) ?? true),
     );
     const { seen } = await lookForSent(keeping, folder);
-    const spare = keeping.filter((entry) => seen.has(entry.assetId)).map((entry) => entry.keptAs);
+    const spare = keeping
+        .filter(({ assetId, isChanged }) => seen.has(assetId) || (assetId && isChanged))
+        .map((entry) => entry.keptAs);
     for (const entry of entries) {
         names.delete(isUnsaved(entry) ? copyName(entry) : entry.keptAs);
         entry.writes?.forEach((write) => names.delete(write.fileName));

@@ -60,7 +60,7 @@ function fieldsFor({ folderUri, location, fileName }, found) {
     return {
         ...file,
         ...locations.describe({ ...file, location }),
-        fileUri: folderOf(file).uriOf(fileName),
+        fileUri: folderOf(file).uriOf(file.fileName),
         fileExists: true,
         ...{ isChanged: undefined, isReplaced: undefined, isRemoved: undefined },
         ...{ saveError: undefined, meantFor: undefined },
@@ -97,8 +97,19 @@ async function isBeginningOf(part, whole) {
     return true;
 }
 
-const isClaimed = (write, id) =>
-    history.get().entries.some((other) => other.id !== id && other.fileExists && isSameFile(other, write));
+const isClaimed = (file, { digest }) =>
+    history
+        .get()
+        .entries.some((other) => other.digest === digest && other.fileExists && isSameFile(other, file));
+
+// A whole file that the system put under another name than the one asked for.
+async function findDodged(entry, write, folder) {
+    for (const fileName of (write.mayList && (await folder.dodgesOf?.(write.fileName))) || []) {
+        if (isClaimed({ ...write, fileName }, entry)) continue;
+        if (await hasSameBytes(await folder.open(fileName), entry)) return { fileName };
+    }
+    return null;
+}
 
 // Removes a half file, and resolves to the fields of a whole one, or null. Throws if it cannot tell.
 async function clearUp(entry, write) {
@@ -107,9 +118,9 @@ async function clearUp(entry, write) {
     if (isUnsaved(write)) return null;
     const content = await folder.open(write.fileName);
     if (!content && (await folder.status()) !== 'ready') throw new AppError('folderUnavailable');
-    if (!content) return null;
+    if (!content) return findDodged(entry, write, folder);
     if (await hasSameBytes(content, entry)) return {};
-    if (!write.mayRemove || isClaimed(write, entry.id)) return null;
+    if (!write.mayRemove) return null;
     const whole = (await stagedContent(entry.id)) ?? (await locate(entry)).content;
     if (whole && (await isBeginningOf(content, whole))) await folder.remove(write.fileName);
     return null;
@@ -118,8 +129,7 @@ async function clearUp(entry, write) {
 async function settleWrite(id, write) {
     const entry = history.record(id);
     const found = await clearUp(entry, write);
-    const isOwn = !isUnsaved(entry) && isSameFile(entry, write);
-    if (!found || isOwn || (!found.keptAs && isClaimed(write, id))) return dropWrite(id, write);
+    if (!found || (!found.keptAs && isClaimed({ ...write, ...found }, entry))) return dropWrite(id, write);
     if (entry.isRemoved && !write.mayList) return dropWrite(id, write);
 
     const { problem } = isUnsaved(entry) || found.keptAs ? { problem: 'fileMissing' } : await locate(entry);

@@ -23,6 +23,9 @@ export const galleryFolderUri = () => albumUri;
 const rowsOf = (album) => new Query().album(album).exeForMetadata();
 const rowNumber = ({ id }) => Number(id.split('/').pop());
 
+// The system dodges a file that the app cannot see with a name like "photo (1).jpg".
+const isDodgeOf = (given, name) => given !== name && given.replace(/ \(\d+\)(?=\.\w+$)/, '') === name;
+
 // An album stops existing when its last picture is deleted.
 const survivingAlbum = () =>
     knownAlbum?.getTitle().then(
@@ -32,12 +35,16 @@ const survivingAlbum = () =>
 
 // With no album a picture lands in DCIM, and Album.get matches a folder of that name anywhere.
 // Album.create always writes under Pictures, so it makes the first save of a launch.
-async function addToAlbum(fileUri) {
+async function addToAlbum(fileUri, name) {
     const album = await survivingAlbum();
     if (album) return Asset.create(fileUri, album);
     knownAlbum = await Album.create(ALBUM_TITLE, [fileUri]);
-    const newest = (await rowsOf(knownAlbum)).reduce((a, b) => (rowNumber(a) > rowNumber(b) ? a : b));
-    return new Asset(newest.id);
+    // It does not say which row is new, and the scanner reuses the row of a file that was deleted.
+    const rows = (await rowsOf(knownAlbum)).sort((a, b) => rowNumber(b) - rowNumber(a));
+    const row =
+        rows.find(({ filename }) => filename === name) ??
+        rows.find(({ filename }) => isDodgeOf(filename, name));
+    return new Asset(row.id);
 }
 
 async function readRows() {
@@ -74,13 +81,12 @@ async function put(content, name) {
     // A write that runs out of space leaves a hidden row that the app cannot reach.
     if (!(await hasRoomFor(2 * (await fingerprint(content)).bytes))) throw new AppError('noSpace');
     const { folder: scratch, copy } = await namedCopy(content, name);
-    const asset = await addToAlbum(copy).finally(() => discard(scratch));
+    const asset = await addToAlbum(copy, name).finally(() => discard(scratch));
     const savedUri = await asset.getUri();
     const nameStart = savedUri.lastIndexOf('/') + 1;
     const savedName = decodeURIComponent(savedUri.slice(nameStart));
     albumUri = savedUri.slice(0, nameStart);
     if (savedName === name) return albumUri;
-    // The system dodged a file that the app cannot see, with a name like "photo (1).jpg".
     await androidGallery(albumUri).remove(savedName);
     throw new AppError('nameTaken');
 }
@@ -95,6 +101,7 @@ export function androidGallery(uri) {
         name: `Pictures › ${ALBUM_TITLE}`,
         status: async () => 'ready',
         put,
+        dodgesOf: async (name) => (await folder.names()).filter((given) => isDodgeOf(given, name)),
         ...(hasScopedStorage ? {} : beforeScopedStorage(folder)),
     };
 }

@@ -1,0 +1,140 @@
+// Who made each file in the user's folders, judged from the disk alone, and what the app may do to it.
+import { createHash } from 'node:crypto';
+
+import { appFiles } from '../../simulator/folders';
+
+export const PHOTOS = 'photos';
+
+export const digestOf = (bytes) => createHash('md5').update(bytes).digest('hex');
+
+// Every output here is a JPEG.
+const isWhole = (bytes) => bytes.length > 2 && bytes.readUInt16BE(bytes.length - 2) === 0xffd9;
+
+function fault(message) {
+    throw new Error(message);
+}
+
+export class Ledger {
+    // By path: `{ bytes, digest, isApps, isReleased }`. A released file is one whose entry the user removed.
+    files = new Map();
+    // By digest: how many more whole files the app has been asked for.
+    allowance = new Map();
+
+    constructor(world) {
+        this.world = world;
+    }
+
+    #read() {
+        const { phone, folders, placeOf } = this.world;
+        const onDisk = folders.flatMap((folder) =>
+            phone.disk
+                .list(placeOf(folder))
+                .filter((name) => name !== '.resizer')
+                .map((name) => [`${folder}/${name}`, phone.disk.read(`${placeOf(folder)}/${name}`)]),
+        );
+        return new Map([
+            ...onDisk,
+            ...[...phone.photos].map(([id, { bytes }]) => [`${PHOTOS}/${id}`, bytes]),
+        ]);
+    }
+
+    pathOf = (entry) => `${this.world.pathOf(entry.folderUri)}/${entry.assetId ?? entry.fileName}`;
+
+    allow(digest, count = 1) {
+        this.allowance.set(digest, (this.allowance.get(digest) ?? 0) + count);
+    }
+
+    // Whatever changed since the last step was the user's doing.
+    noteUserChanges() {
+        const now = this.#read();
+        for (const path of this.files.keys()) if (!now.has(path)) this.files.delete(path);
+        for (const [path, bytes] of now) {
+            if (!this.files.get(path)?.bytes.equals(bytes))
+                this.files.set(path, { bytes, digest: digestOf(bytes) });
+        }
+    }
+
+    // The step fills in what the user confirmed: `plan`, or the entry being `renamed`.
+    open(mishap) {
+        this.noteUserChanges();
+        return { mishap, entries: this.world.api?.entries() ?? [] };
+    }
+
+    close({ plan, renamed, mishap, entries }) {
+        const now = this.#read();
+        const confirmed = new Map(plan?.files.map((entry) => [this.pathOf(entry), entry.digest]));
+        const isRenamed = (path) => renamed && this.pathOf(renamed).toLowerCase() === path.toLowerCase();
+        const hasMoved = (file) =>
+            [...now].some(([path, bytes]) => !this.files.has(path) && bytes.equals(file.bytes));
+        let moved = null;
+
+        for (const [path, file] of [...this.files]) {
+            if (now.get(path)?.equals(file.bytes)) continue;
+            if (isRenamed(path) && file.digest === renamed.digest && hasMoved(file)) moved = file;
+            else if (confirmed.get(path) !== file.digest && !(file.isApps && !isWhole(file.bytes)))
+                fault(
+                    `The app deleted or changed ${file.isApps ? 'its whole file' : "the user's file"} ${path}`,
+                );
+            this.files.delete(path);
+        }
+        for (const [path, bytes] of now) {
+            if (this.files.has(path)) continue;
+            const digest = digestOf(bytes);
+            this.files.set(path, { bytes, digest, isApps: true });
+            if (!isWhole(bytes)) continue;
+            if (moved?.digest === digest) moved = null;
+            else if (this.allowance.get(digest) > 0) this.allow(digest, -1);
+            else if (!(mishap && renamed?.digest === digest)) fault(`Nobody asked for ${path}`);
+        }
+
+        const left = new Set(this.world.api.entries().map(({ id }) => id));
+        const removed = entries.filter(({ id }) => !left.has(id));
+        for (const entry of removed) {
+            if (!plan?.entries.some(({ id }) => id === entry.id)) fault(`History lost ${entry.fileName}`);
+            for (const file of [entry, ...(entry.writes ?? [])])
+                Object.assign(this.files.get(this.pathOf(file)) ?? {}, { isReleased: true });
+        }
+    }
+
+    // With every folder in reach and History checked, History and the disk must tell the same story.
+    assertSettled() {
+        const { api, phone } = this.world;
+        const entries = api.entries();
+        const { temporary, staged, photoCopies } = appFiles(phone);
+        const seesPhotos = phone.permissions.photosRead === 'granted';
+        const claimed = new Set();
+
+        for (const entry of entries) {
+            const problem = api.outputs.problemOf(entry);
+            const path = this.pathOf(entry);
+            if (entry.location === 'app') {
+                const file = staged.find((candidate) => candidate.includes(entry.id));
+                if (problem || !file || digestOf(phone.disk.read(file)) !== entry.digest)
+                    fault(`The unsaved ${entry.fileName} is lost`);
+                continue;
+            }
+            if (!problem && claimed.has(path)) fault(`Two entries claim ${path}`);
+            if (!problem) claimed.add(path);
+            if (entry.isReplaced || (entry.assetId && !seesPhotos)) continue;
+            const file = [...this.files].find(
+                ([other]) =>
+                    other === path || (phone.isAndroid && other.toLowerCase() === path.toLowerCase()),
+            )?.[1];
+            const truth = file ? (file.digest === entry.digest ? null : 'fileChanged') : 'fileMissing';
+            if (problem !== truth) fault(`History says ${problem} of ${path}, and the disk says ${truth}`);
+        }
+        for (const [path, { bytes, isApps, isReleased }] of this.files) {
+            if (isApps && !isWhole(bytes)) fault(`${path} is left half written`);
+            const isUnseen = path.startsWith(PHOTOS) && !seesPhotos;
+            if (isApps && !isReleased && !claimed.has(path) && !isUnseen) fault(`${path} is not in History`);
+        }
+
+        const needsCopy = (entry) => entry.assetId && !(seesPhotos && phone.photos.has(entry.assetId));
+        const keepers = entries.filter((entry) => entry.location === 'app' || needsCopy(entry));
+        const spare = [...temporary, ...staged, ...photoCopies].filter(
+            (path) => !keepers.some(({ id }) => path.includes(id)),
+        );
+        if (spare.length > 0) fault(`App storage keeps ${spare.join(', ')}`);
+        if (api.history.records().some((entry) => entry.writes)) fault('A write is still open');
+    }
+}
