@@ -1,11 +1,10 @@
-import { getInfoAsync } from 'expo-file-system/legacy';
 import { Platform } from 'react-native';
 
 import { AppError, toAppError } from '../utilities/errors';
 import { planResize } from '../utilities/geometry';
 import { planDecode } from '../utilities/images/decodeSize';
 import { partsWithoutExif, uprightTurn, WEBP_START_BYTES } from '../utilities/images/orientation';
-import { withReader } from './content';
+import { exists, withReader } from './content';
 import { emptyImageCache, removeImageLeftovers } from './imageCache';
 import { cropTo, decodeWithin, resizeTo, transform, withImage } from './imageSteps';
 import { editedCopy, withFile } from './scratchFiles';
@@ -41,8 +40,8 @@ async function decode({ content, mend }, header, shrink) {
 
 // Sources wait in the cache, which the system may empty at any time. No decoder says so.
 async function sourceFailure(content, error, kind) {
-    const { exists } = await getInfoAsync(content).catch(() => ({ exists: true }));
-    return exists ? toAppError(error, kind) : new AppError('sourceGone', { cause: error });
+    const isThere = await exists(content).catch(() => true);
+    return isThere ? toAppError(error, kind) : new AppError('sourceGone', { cause: error });
 }
 
 function decodeFailureKind({ type, width, height }) {

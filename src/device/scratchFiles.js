@@ -1,10 +1,13 @@
-import { File } from 'expo-file-system';
+import { File, FileMode } from 'expo-file-system';
 
 import { AppError } from '../utilities/errors';
 import { createPacer } from '../utilities/scheduling';
 import { discard, hasRoomFor, scratchUri, withReader } from './content';
 
 const PIECE_BYTES = 512 * 1024;
+
+export const explainWrite = async (error) =>
+    (await hasRoomFor(0).catch(() => true)) ? error : new AppError('noSpace', { cause: error });
 
 // Calls `work` with a temporary file once it has been made, then deletes it.
 export async function withFile(making, work) {
@@ -16,21 +19,20 @@ export async function withFile(making, work) {
     }
 }
 
-// A temporary file of the bytes or ASCII text that `fill` hands to `append`.
+// A temporary file of the bytes that `fill` hands to `append`.
+// A handle reports a full disk, where File.write loses bytes on Android and crashes an append on iOS.
 export async function buildFile(extension, fill) {
     const file = new File(scratchUri(extension));
-    let expected = 0;
     try {
-        await fill((piece) => {
-            file.write(piece, { append: true });
-            expected += piece.length;
-        });
-        // Android writes once and ignores how much was taken.
-        if (file.size !== expected) throw new AppError('noSpace');
+        file.write('');
+        const handle = file.open(FileMode.WriteOnly);
+        await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
         return file.uri;
     } catch (error) {
+        // iOS describes the error in the phone's language, so the disk is asked while it is still full.
+        const failure = await explainWrite(error);
         await discard(file.uri);
-        throw error;
+        throw failure;
     }
 }
 
@@ -39,8 +41,6 @@ export async function buildFile(extension, fill) {
 export const editedCopy = (content, extension, partsOf) =>
     buildFile(extension, (append) =>
         withReader(content, async (file) => {
-            // On iOS an append that does not fit raises an exception that JavaScript cannot catch.
-            if (!(await hasRoomFor(file.size))) throw new AppError('noSpace');
             const pace = createPacer();
             for (const part of await partsOf(file)) {
                 const { start, end } = ArrayBuffer.isView(part) ? { start: 0, end: part.length } : part;

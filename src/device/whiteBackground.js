@@ -7,7 +7,7 @@ import { assertFinished, readHeader } from '../utilities/images/inspect';
 import { withReader } from './content';
 import { withCachedPng } from './imageCache';
 import { cropTo, resizeTo, transform, withImage } from './imageSteps';
-import { buildFile, withFile } from './scratchFiles';
+import { buildFile, explainWrite, withFile } from './scratchFiles';
 
 // Each strip crosses to JavaScript as one string, of under 3 MB.
 const STRIP_PIXELS = 500_000;
@@ -18,7 +18,7 @@ const readFinished = (uri) =>
         const header = await readHeader(file);
         await assertFinished(file, header);
         return header;
-    });
+    }).catch(async (error) => Promise.reject(await explainWrite(error)));
 
 const save = (loading, options) => withImage(loading, async (image) => (await image.saveAsync(options)).uri);
 
@@ -40,7 +40,8 @@ function svgOnWhite(image) {
     const { width, height } = image;
     const size = `width="${width}" height="${height}"`;
     const rowsPerStrip = Math.ceil(STRIP_PIXELS / width);
-    return buildFile('svg', async (append) => {
+    return buildFile('svg', async (appendBytes) => {
+        const append = (text) => appendBytes(new TextEncoder().encode(text));
         append(
             `<svg xmlns="http://www.w3.org/2000/svg" xmlns:xlink="http://www.w3.org/1999/xlink" ${size}>` +
                 `<rect ${size} fill="#fff"/>`,

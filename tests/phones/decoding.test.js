@@ -6,8 +6,9 @@ import { decodedByViews } from '../simulator/imageViews';
 import { appFiles, folderOn } from '../simulator/folders';
 import { Phone } from '../simulator/phone';
 import { look } from '../support/decoding';
+import { withoutLast } from '../support/fileEdits';
 import { stored, unfinishedKinds } from '../support/kinds';
-import { cutOut, draw, file, photo, photos, quarters } from '../support/pictures';
+import { cutOut, draw, file, noise, photo, photos, quarters } from '../support/pictures';
 import { expectQuarters, install } from '../support/user';
 
 const STORY = { presetId: 'story', keepAspect: true, width: 1080, height: 1920 };
@@ -167,6 +168,26 @@ describe('copies of a source', () => {
             expect(await api.run(items)).toMatchObject([{ status: 'failed', error: { kind: 'sourceGone' } }]);
         },
     );
+});
+
+test('a disk that fills during a mend or a flattening is named', async () => {
+    const picture = await file('grain.png', noise(1000, 1000, 4).png({ compressionLevel: 1 }));
+    const sources = [
+        {
+            name: 'no-end.jpg',
+            bytes: withoutLast(
+                await noise(1500, 1200).jpeg({ quality: 100, chromaSubsampling: '4:4:4' }).toBuffer(),
+                2,
+            ),
+        },
+    ];
+    for (const source of PLATFORM === 'android' ? [...sources, picture] : sources) {
+        const { phone, api } = await start();
+        const items = await api.pick([source]);
+        phone.disk.freeBytes = 3_000_000;
+        const results = await api.run(items, { width: 1000, height: 1000 });
+        expect(results).toMatchObject([{ status: 'failed', error: { kind: 'noSpace' } }]);
+    }
 });
 
 describe('flattening onto white', () => {
