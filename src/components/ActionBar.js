@@ -4,14 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 const PADDING = 8;
 
 // The mint bar for a screen's main actions. With no tab bar below, it clears the home indicator itself.
-export default function ActionBar({ isAtScreenEdge = false, children }) {
+export default function ActionBar({ isAtScreenEdge = false, above, children }) {
     const { bottom } = useSafeAreaInsets();
     return (
         <View
-            className="flex-row gap-2 bg-mint"
+            className="bg-mint"
             style={{ padding: PADDING, paddingBottom: PADDING + (isAtScreenEdge ? bottom : 0) }}
         >
-            {children}
+            {above}
+            <View className="flex-row gap-2">{children}</View>
         </View>
     );
 }

@@ -11,6 +11,7 @@ const LOOKS = {
     tinted: { box: 'rounded-[10px] bg-blush', tone: 'berry' },
     grey: { box: 'rounded-[10px] bg-divider', tone: 'charcoal' },
     link: { box: '', tone: 'berry' },
+    header: { box: '', tone: 'white' },
 };
 const DISABLED = { box: 'rounded-[10px] bg-divider', tone: 'muted' };
 
@@ -20,10 +21,12 @@ export default function Button({
     icon,
     isBusy,
     disabled,
+    maxTextScale,
     className = '',
     ...props
 }) {
-    const { box, tone } = disabled ? { ...DISABLED, ...(look === 'link' && { box: '' }) } : LOOKS[look];
+    const { box, tone } =
+        disabled && !isBusy ? { ...DISABLED, ...(LOOKS[look].box === '' && { box: '' }) } : LOOKS[look];
     return (
         <Tappable
             role="button"
@@ -38,7 +41,7 @@ export default function Button({
             ) : (
                 icon && <Icon name={icon} size={20} color={tone} />
             )}
-            <AppText strong tone={tone} className="shrink text-center">
+            <AppText strong tone={tone} maxFontSizeMultiplier={maxTextScale} className="shrink text-center">
                 {label}
             </AppText>
         </Tappable>

@@ -2,12 +2,16 @@ import { useController } from 'react-hook-form';
 
 import TextField from './TextField';
 
-export default function FormField({ control, name, rules, ...props }) {
+// `onTyped` hears the user's typing only, not values that the form sets.
+export default function FormField({ control, name, rules, onTyped, ...props }) {
     const { field, fieldState } = useController({ control, name, rules });
     return (
         <TextField
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={(text) => {
+                field.onChange(text);
+                onTyped?.(text);
+            }}
             onBlur={field.onBlur}
             error={fieldState.error?.message}
             {...props}

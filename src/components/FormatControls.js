@@ -4,33 +4,18 @@ import Slider from '../device/Slider';
 import { colors } from '../styles/tokens';
 import { OUTPUT_FORMATS } from '../utilities/formats';
 import AppText from './AppText';
-import Tappable from './Tappable';
+import Segments from './Segments';
 
 export function FormatPicker({ label, value, onChange, idPrefix = '' }) {
+    const choices = OUTPUT_FORMATS.map((format) => ({
+        value: format,
+        label: format.toUpperCase(),
+        testID: `${idPrefix}format-${format}`,
+    }));
     return (
         <View className="flex-row flex-wrap items-center justify-between gap-x-3 border-b border-divider py-2">
             <AppText strong>{label}</AppText>
-            <View
-                role="radiogroup"
-                aria-label={label}
-                className="flex-row overflow-hidden rounded-[10px] bg-field"
-            >
-                {OUTPUT_FORMATS.map((format) => (
-                    <Tappable
-                        key={format}
-                        role="radio"
-                        aria-label={format.toUpperCase()}
-                        aria-checked={format === value}
-                        testID={`${idPrefix}format-${format}`}
-                        onPress={() => onChange(format)}
-                        className={`min-h-12 min-w-16 items-center justify-center px-2 active:opacity-70 ${format === value ? 'bg-raspberry' : 'bg-field'}`}
-                    >
-                        <AppText strong tone={format === value ? 'white' : 'charcoal'}>
-                            {format.toUpperCase()}
-                        </AppText>
-                    </Tappable>
-                ))}
-            </View>
+            <Segments label={label} choices={choices} value={value} onChange={onChange} />
         </View>
     );
 }

@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { messageFor } from '../utilities/messages';
 import AppText from './AppText';
+import FileName from './FileName';
 import Icon from './Icon';
 
 const MARKS = {
     processing: ['autorenew', 'charcoal', 'resizing'],
-    saving: ['save-alt', 'charcoal', 'saving'],
     done: ['check-circle', 'success', 'saved'],
     failed: ['error', 'berry', 'failed'],
 };
@@ -24,9 +24,7 @@ function ProgressRow({ name, status, problem }) {
         >
             <Icon name={icon} color={color} size={20} />
             <View className="flex-1">
-                <AppText size="small" numberOfLines={1} ellipsizeMode="middle">
-                    {name}
-                </AppText>
+                <FileName name={name} size="small" />
                 {reason && (
                     <AppText size="small" tone="berry">
                         {reason}

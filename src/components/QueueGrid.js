@@ -1,52 +1,51 @@
-import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { memo, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
-import QueueTile from './QueueTile';
+import QueueTile, { TileGauge } from './QueueTile';
 
-const GAP = 10;
-const COLUMNS_KEPT_READY = 5;
+const GAP = 8;
+const MAX_PICTURE_HEIGHT = 170;
+const USUAL_CAPTION_HEIGHT = 50;
 
-// Two columns of tiles. Past four images it scrolls sideways, so the options stay within reach below.
-export default function QueueGrid({ items, width, loadPreview, onRemove }) {
-    const [firstColumn, setFirstColumn] = useState(0);
-    const overflows = items.length > 4;
-    // Part of a third column shows that there is more.
-    const side = Math.floor((width - 3 * GAP) / (overflows ? 2.4 : 2));
-    const rowCount = items.length > 2 ? 2 : 1;
+// The queue in reading order. Only tiles near `scrollTop` hold a picture.
+function QueueGrid({ items, sizing, width, scrollTop, loadPreview, onRemove }) {
+    const { height: screenHeight } = useWindowDimensions();
+    const [narrowestTile, setNarrowestTile] = useState(0);
+    const widthIn = (columnCount) => Math.floor((width - GAP) / columnCount) - GAP;
+    const columns = Math.min(items.length, widthIn(3) >= narrowestTile ? 3 : 2);
+    const tileWidth = widthIn(columns);
+    const pictureHeight = Math.min(tileWidth, MAX_PICTURE_HEIGHT);
+    const rowCount = Math.ceil(items.length / columns);
+    const [captionHeight, setCaptionHeight] = useState(USUAL_CAPTION_HEIGHT);
+    const rowHeight = pictureHeight + captionHeight + GAP;
 
     return (
-        <ScrollView
-            horizontal
-            scrollEventThrottle={50}
-            onScroll={({ nativeEvent }) =>
-                setFirstColumn(Math.floor(nativeEvent.contentOffset.x / (side + GAP)))
+        <View
+            className="flex-row flex-wrap"
+            style={{ gap: GAP, padding: GAP }}
+            onLayout={({ nativeEvent: { layout } }) =>
+                layout.height > 0 && setCaptionHeight((layout.height - GAP) / rowCount - GAP - pictureHeight)
             }
-            contentContainerStyle={{ padding: GAP }}
         >
-            <View
-                className="flex-wrap"
-                style={{
-                    flexDirection: overflows ? 'column' : 'row',
-                    gap: GAP,
-                    height: rowCount * (side + GAP) - GAP,
-                    width: Math.max(2, Math.ceil(items.length / 2)) * (side + GAP) - GAP,
-                }}
-            >
-                {items.map((item, index) => {
-                    const column = Math.floor(index / 2) - (overflows ? firstColumn : 0);
-                    return (
-                        <QueueTile
-                            key={item.id}
-                            item={item}
-                            number={index + 1}
-                            side={side}
-                            isNearView={column >= -1 && column < COLUMNS_KEPT_READY - 1}
-                            loadPreview={loadPreview}
-                            onRemove={onRemove}
-                        />
-                    );
-                })}
-            </View>
-        </ScrollView>
+            <TileGauge onMeasure={setNarrowestTile} />
+            {items.map((item, index) => {
+                const top = Math.floor(index / columns) * rowHeight - scrollTop;
+                return (
+                    <QueueTile
+                        key={item.id}
+                        item={item}
+                        sizing={sizing}
+                        number={index + 1}
+                        width={tileWidth}
+                        pictureHeight={pictureHeight}
+                        isNearView={top > -screenHeight / 2 - rowHeight && top < screenHeight * 1.25}
+                        loadPreview={loadPreview}
+                        onRemove={onRemove}
+                    />
+                );
+            })}
+        </View>
     );
 }
+
+export default memo(QueueGrid);

@@ -2,48 +2,98 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { describeBytes, describeSize } from '../utilities/display';
+import { planOutput } from '../utilities/geometry';
 import AppText from './AppText';
+import CropPreview from './CropPreview';
 import Icon from './Icon';
 import Tappable from './Tappable';
-import Thumbnail from './Thumbnail';
 
-function QueueTile({ item, number, side, isNearView, loadPreview, onRemove }) {
-    const size = item.width ? describeSize(item) : 'Size unknown';
+// Keeps a picture's corners clear of the tile's round ones.
+const INSET = 5;
+
+const Caption = (props) => <AppText size="tiny" tone="muted" maxFontSizeMultiplier={1.5} {...props} />;
+
+const OutputLine = ({ icon, ...props }) => (
+    <View className="max-w-full flex-row flex-wrap items-center justify-center gap-x-0.5">
+        {icon && <Icon name={icon} size={13} color="berry" />}
+        <AppText
+            strong
+            size="small"
+            tone="berry"
+            maxFontSizeMultiplier={1.5}
+            className="max-w-full"
+            {...props}
+        />
+    </View>
+);
+
+// Unseen. It measures how wide a tile must be for its output size at the user's text size.
+export const TileGauge = ({ onMeasure }) => (
+    <View
+        aria-hidden
+        className="absolute px-0.5 opacity-0"
+        onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && onMeasure(nativeEvent.layout.width)}
+    >
+        <OutputLine icon="arrow-forward">0001×0001</OutputLine>
+    </View>
+);
+
+function QueueTile({ item, sizing, number, width, pictureHeight, isNearView, loadPreview, onRemove }) {
+    const plan = item.width > 0 ? planOutput(item, sizing) : null;
+    const sourceSize = plan ? describeSize(item) : 'Size unknown';
+    const outputSize = plan ? describeSize(plan.target) : 'Damaged';
+    const fileSize = describeBytes(item.bytes);
     return (
-        <View
-            testID="queue-item"
-            className="overflow-hidden rounded-[20px]"
-            style={{ width: side, height: side }}
-        >
-            <Thumbnail subject={isNearView ? item : null} loadPreview={loadPreview} side={side} radius={20} />
+        <View testID="queue-item" className="overflow-hidden rounded-[14px] bg-field" style={{ width }}>
             <View
-                aria-hidden
-                className="absolute left-2 top-2 h-[30px] min-w-[30px] items-center justify-center rounded-full bg-mint px-1"
+                className="items-center justify-center"
+                style={{ height: pictureHeight, paddingTop: INSET }}
             >
-                <AppText strong size="small" tone="charcoal" allowFontScaling={false}>
-                    {number}
-                </AppText>
+                {plan ? (
+                    <CropPreview
+                        source={item}
+                        kept={plan.kept}
+                        box={{ width: width - 2 * INSET, height: pictureHeight - INSET }}
+                        isNearView={isNearView}
+                        loadPreview={loadPreview}
+                    />
+                ) : (
+                    <Icon name="broken-image" color="muted" />
+                )}
             </View>
             <View
                 accessible
-                aria-label={`${item.name}, ${size}, ${describeBytes(item.bytes)}`}
-                className="absolute inset-x-0 bottom-0 flex-row flex-wrap justify-center gap-x-2 bg-black/70 px-1 py-1"
+                aria-label={`${item.name}, ${sourceSize}, ${fileSize}. Output: ${outputSize}${plan?.isEnlarged ? ', enlarged' : ''}`}
+                className="items-center px-0.5 pb-1.5 pt-1"
             >
-                <AppText strong size="small" tone="white" maxFontSizeMultiplier={1.4}>
-                    {size}
-                </AppText>
-                <AppText size="small" tone="white" maxFontSizeMultiplier={1.4}>
-                    {describeBytes(item.bytes)}
+                <View className="flex-row flex-wrap justify-center gap-x-1.5">
+                    <Caption>{sourceSize}</Caption>
+                    <Caption>{fileSize}</Caption>
+                </View>
+                <OutputLine
+                    icon={plan && (plan.isEnlarged ? 'open-in-full' : 'arrow-forward')}
+                    testID="queue-output"
+                >
+                    {outputSize}
+                </OutputLine>
+            </View>
+            <View
+                aria-hidden
+                className="absolute left-1 top-1 h-6 min-w-6 items-center justify-center rounded-full bg-mint px-1"
+            >
+                <AppText strong size="tiny" tone="charcoal" allowFontScaling={false}>
+                    {number}
                 </AppText>
             </View>
             <Tappable
                 role="button"
                 aria-label={`Remove ${item.name}`}
+                testID="queue-remove"
                 onPress={() => onRemove(item.id)}
-                className="absolute right-0 top-0 h-12 w-12 items-center justify-center active:opacity-70"
+                className="absolute right-0 top-0 h-12 w-12 items-end p-1 active:opacity-70"
             >
-                <View className="h-[30px] w-[30px] items-center justify-center rounded-full bg-black/70">
-                    <Icon name="close" size={20} color="white" />
+                <View className="h-6 w-6 items-center justify-center rounded-full bg-charcoal">
+                    <Icon name="close" size={16} color="white" />
                 </View>
             </Tappable>
         </View>

@@ -1,7 +1,72 @@
+// The system's pickers. A picked file is `{ name, bytes, take, drop }`: `take()` resolves to content that
+// the app owns, `drop()` lets the file go unread, and `bytes` is set where the size is known before copying.
+import * as DocumentPicker from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { readDirectoryAsync } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
-const toFiles = (result) =>
-    (result?.assets ?? []).map(({ uri, fileName }) => ({ content: uri, name: fileName }));
+import { AppError } from '../utilities/errors';
+import { MAX_QUEUE_LENGTH } from '../utilities/limits';
+import { CACHE_URI } from './appFolders';
+import { discard, scratchUri } from './content';
+
+const IS_ANDROID = Platform.OS === 'android';
+const GALLERY_COPIES_URI = `${CACHE_URI}ImagePicker/`;
+const IOS_TEMPORARY_URI = CACHE_URI.replace(/Library\/Caches\/$/, 'tmp/');
+
+const GALLERY_OPTIONS = {
+    mediaTypes: ['images'],
+    // These two copy the original bytes.
+    quality: 1,
+    preferredAssetRepresentationMode: 'current',
+    allowsMultipleSelection: true,
+    orderedSelection: true,
+    // Older Android pickers cannot show a limit, and the module then drops the extras unseen. 0 is none.
+    selectionLimit: IS_ANDROID ? 0 : MAX_QUEUE_LENGTH,
+};
+
+const deliveredNames = new Set();
+// Follows the module's own flag, which makes Android answer one further launch with "cancelled".
+let isGalleryOpen = false;
+let endOpenPick = null;
+
+async function discardIn(folder, isUnwanted) {
+    const names = await readDirectoryAsync(folder).catch(() => []);
+    await Promise.all(names.filter(isUnwanted).map((name) => discard(folder + name)));
+}
+
+// A content:// URI is the user's own file. A file:// one is a copy that iOS put in the app's inbox.
+function documentAt(uri, name, bytes) {
+    const drop = async () => uri.startsWith('file:') && discard(uri);
+    async function take() {
+        const copy = scratchUri('source');
+        try {
+            await new File(uri).copy(new File(copy));
+            return copy;
+        } catch (error) {
+            await discard(copy);
+            throw error;
+        } finally {
+            await drop();
+        }
+    }
+    return { name, bytes, take, drop };
+}
+
+// The module copies each photo into the cache, except one of unknown type on Android.
+const filesOf = (result) =>
+    (result?.assets ?? []).map(({ uri, fileName: name }) => {
+        if (!uri.startsWith('file:')) return documentAt(uri, name);
+        deliveredNames.add(uri.split('/').pop());
+        return { name, take: async () => uri, drop: () => discard(uri) };
+    });
+
+// One photo that cannot be loaded fails the selection, and the copies made before it stay behind.
+async function failSelection(error) {
+    await discardIn(GALLERY_COPIES_URI, (name) => !deliveredNames.has(name));
+    throw error;
+}
 
 export const isGalleryAllowed = async () => (await ImagePicker.getMediaLibraryPermissionsAsync()).granted;
 
@@ -13,18 +78,39 @@ export async function askForGalleryOnce() {
         : granted;
 }
 
-// `limit` must be at least 1, since 0 means no limit. These options copy the original bytes.
-export const pickFromGallery = async (limit) =>
-    toFiles(
-        await ImagePicker.launchImageLibraryAsync({
-            mediaTypes: ['images'],
-            quality: 1,
-            preferredAssetRepresentationMode: 'current',
-            allowsMultipleSelection: true,
-            orderedSelection: true,
-            selectionLimit: limit,
-        }),
-    );
+function launchGallery() {
+    isGalleryOpen = true;
+    return ImagePicker.launchImageLibraryAsync(GALLERY_OPTIONS).finally(() => (isGalleryOpen = false));
+}
 
-// Android may close the app behind the picker, and hands over that selection on the next start.
-export const takeInterruptedPick = async () => toFiles(await ImagePicker.getPendingResultAsync());
+export async function pickFromGallery() {
+    if (IS_ANDROID && isGalleryOpen) await launchGallery();
+    const picking = launchGallery().then(filesOf, failSelection);
+    const interruption = await Promise.race([
+        picking.then(() => null),
+        new Promise((resolve) => (endOpenPick = resolve)),
+    ]);
+    if (!interruption) return picking;
+    picking.then((late) => late.forEach((file) => file.drop())).catch(() => {});
+    throw interruption;
+}
+
+// Android may end the app behind the picker, and hands over that selection on the next start. If it only
+// recreates the Activity, the open pick never settles and its selection is lost.
+export async function takeInterruptedPick() {
+    endOpenPick?.(new AppError('pickInterrupted'));
+    if (!IS_ANDROID) await discardIn(IOS_TEMPORARY_URI, (name) => name.endsWith('-Inbox'));
+    return ImagePicker.getPendingResultAsync().then(filesOf, failSelection);
+}
+
+export const hasFilePicker = true;
+
+// The module's own copying would hold Android's main thread, and fail every file over one.
+export async function pickFiles() {
+    const { assets } = await DocumentPicker.getDocumentAsync({
+        type: 'image/*',
+        multiple: true,
+        copyToCacheDirectory: false,
+    });
+    return (assets ?? []).map(({ uri, name, size }) => documentAt(uri, name, size));
+}

@@ -9,9 +9,13 @@ export function pickFromGallery() {
     document.body.append(input);
     return new Promise((resolve) => {
         input.onchange = input.oncancel = () => {
-            resolve([...input.files].map((file) => ({ content: file, name: file.name })));
+            resolve([...input.files].map((file) => ({ name: file.name, take: async () => file, drop() {} })));
             input.remove();
         };
         input.click();
     });
 }
+
+// A browser has one picker, so there is no second way in.
+export const hasFilePicker = false;
+export const pickFiles = pickFromGallery;

@@ -11,46 +11,37 @@ import useBatch from '../state/useBatch';
 import useClose from '../state/useClose';
 import useResizeOptions from '../state/useResizeOptions';
 import { describeSize } from '../utilities/display';
-import { fitMode, hasRatioOf, linkedHeight, outputSize } from '../utilities/geometry';
-import { FIT_DESCRIPTIONS } from '../utilities/messages';
+import { outputSize } from '../utilities/geometry';
 import { searchPresets } from '../utilities/presets';
 
 const SHAPE_BOX = { width: 30, height: 30 };
 
 export default function PresetPicker() {
     const { items } = useBatch();
-    const { options, size, setSize } = useResizeOptions();
+    const { sizing, setSize, setIsSizeFormInvalid } = useResizeOptions();
     const [query, setQuery] = useState('');
     const [isCustom, setIsCustom] = useState(false);
     const close = useClose();
 
+    function choose(size) {
+        setSize(size);
+        close();
+    }
+
     if (isCustom) {
-        const linkedSource = options.keepAspect && items.length === 1 && items[0].width ? items[0] : null;
-        const typed = size.presetId ? options : size;
-        const needsLinking = linkedSource && options.width && !hasRatioOf(linkedSource, options);
-        const height = needsLinking ? linkedHeight(linkedSource, options.width) : typed.height;
         return (
             <Sheet title="Custom size" onClose={close} onBack={() => setIsCustom(false)}>
                 <CustomSizeForm
-                    initial={{ width: String(typed.width), height: String(height) }}
-                    linkedSource={linkedSource}
-                    hint={
-                        linkedSource
-                            ? "Linked to the image's ratio"
-                            : FIT_DESCRIPTIONS[fitMode({ ...options, presetId: null })]
-                    }
-                    onChange={setSize}
-                    onApply={close}
+                    sizing={sizing}
+                    onlySource={items.length === 1 && items[0].width > 0 ? items[0] : null}
+                    onInvalidChange={setIsSizeFormInvalid}
+                    onApply={choose}
                 />
             </Sheet>
         );
     }
 
     const groups = searchPresets(query);
-    const choose = (presetId) => {
-        setSize({ presetId });
-        close();
-    };
     return (
         <Sheet title="Size" onClose={close}>
             <TextField
@@ -63,14 +54,14 @@ export default function PresetPicker() {
             />
             <ChoiceCard
                 title="Custom"
-                value="Any width and height"
+                value={sizing.presetId ? 'Any width and height' : describeSize(sizing)}
                 leading={<Icon name="edit" />}
-                isSelected={!options.presetId}
+                isSelected={!sizing.presetId}
                 testID="size-custom"
                 onPress={() => setIsCustom(true)}
             />
             {groups.length === 0 && (
-                <AppText tone="muted">No preset has that name. Choose Custom for any size.</AppText>
+                <AppText tone="muted">No preset matches. Choose Custom for any size.</AppText>
             )}
             {groups.map(({ platform, presets }) => (
                 <View key={platform} className="gap-1.5">
@@ -88,9 +79,9 @@ export default function PresetPicker() {
                                     style={outputSize(preset, SHAPE_BOX, 'fit')}
                                 />
                             }
-                            isSelected={preset.id === options.presetId}
+                            isSelected={preset.id === sizing.presetId}
                             testID={`preset-${preset.id}`}
-                            onPress={() => choose(preset.id)}
+                            onPress={() => choose({ presetId: preset.id })}
                         />
                     ))}
                 </View>

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { batch } from '../api/batch';
 import { history } from '../api/history';
 import AppText from '../components/AppText';
+import FileName from '../components/FileName';
 import ProgressRow from '../components/ProgressRow';
 import StripedDialog from '../components/StripedDialog';
 import useBatch from '../state/useBatch';
@@ -13,7 +14,8 @@ import useBatch from '../state/useBatch';
 export default function Progress({ navigation }) {
     const { items, phase } = useBatch();
     const list = useRef(null);
-    useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+    // One tag, since Android cannot release the last one while it recreates the Activity.
+    useKeepAwake('run', { suppressDeactivateWarnings: true });
 
     // Android's back button acts as Cancel.
     usePreventRemove(phase !== 'finished', batch.cancel);
@@ -40,11 +42,11 @@ export default function Progress({ navigation }) {
                     className="mt-2 h-36 grow-0 px-4"
                     onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
                 >
-                    {reached.map(({ id, name, status, error, entryId }, index) => (
+                    {reached.map(({ id, name, status, error, entryId }) => (
                         <ProgressRow
                             key={id}
                             name={name}
-                            status={status === 'processing' && index < position - 1 ? 'saving' : status}
+                            status={status}
                             problem={error?.kind ?? (entryId && history.find(entryId)?.saveError)}
                         />
                     ))}
@@ -68,15 +70,12 @@ export default function Progress({ navigation }) {
                     style={{ width: `${(100 * finishedCount) / items.length}%` }}
                 />
             </View>
-            <AppText
+            <FileName
+                name={items[position - 1]?.name ?? ''}
                 size="small"
                 tone="muted"
-                numberOfLines={1}
-                ellipsizeMode="middle"
-                className="text-center"
-            >
-                {items[position - 1]?.name}
-            </AppText>
+                className="max-w-full self-center"
+            />
         </StripedDialog>
     );
 }

@@ -1,40 +1,41 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useEffect, useMemo, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 
 import { batch } from '../api/batch';
 import ActionBar from '../components/ActionBar';
+import AddButtons from '../components/AddButtons';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
-import EmptyState from '../components/EmptyState';
-import ErrorText from '../components/ErrorText';
 import { FormatPicker, QualitySlider } from '../components/FormatControls';
-import MintCorner from '../components/MintCorner';
+import LeftOutNotice from '../components/LeftOutNotice';
 import Page from '../components/Page';
-import QueueGrid from '../components/QueueGrid';
+import PinnedSummary from '../components/PinnedSummary';
+import QueueScroller from '../components/QueueScroller';
 import SettingRow from '../components/SettingRow';
 import SwitchRow from '../components/SwitchRow';
 import useAction from '../state/useAction';
+import useAdding from '../state/useAdding';
 import useBatch from '../state/useBatch';
-import useGalleryImport from '../state/useGalleryImport';
 import useResizeOptions from '../state/useResizeOptions';
 import useSaveLocation from '../state/useSaveLocation';
 import useSaveNotices from '../state/useSaveNotices';
 import { MAX_PAGE_WIDTH } from '../styles/tokens';
 import { countOf, describeSize } from '../utilities/display';
 import { usesQuality } from '../utilities/formats';
-import { fitMode } from '../utilities/geometry';
-import { FIT_DESCRIPTIONS, messageFor } from '../utilities/messages';
+import { fitMode, optionsForQueue, planQueue } from '../utilities/geometry';
+import { FIT_DESCRIPTIONS } from '../utilities/messages';
 import { findPreset } from '../utilities/presets';
 
 export default function Resize({ navigation }) {
     const width = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH);
     const isFocused = useIsFocused();
-    const { items, phase } = useBatch();
-    const { options, isValid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
-    const gallery = useGalleryImport();
+    const { items, phase, isAdding, leftOut } = useBatch();
+    const { options, sizing, isSizeFormInvalid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
+    const adding = useAdding();
     const location = useSaveLocation();
     const saveNotices = useSaveNotices();
+    const scroller = useRef(null);
 
     const [start] = useAction(() => batch.run(options));
     // Also brings back a run's screens after Android has recreated them.
@@ -42,62 +43,59 @@ export default function Resize({ navigation }) {
     useEffect(() => {
         if (hasRun && isFocused) navigation.navigate('Progress');
     }, [hasRun, isFocused, navigation]);
+
+    const count = items.length;
+    const queueSizing = useMemo(() => optionsForQueue(sizing, count), [sizing, count]);
+    const plan = useMemo(() => planQueue(items, queueSizing), [items, queueSizing]);
+    const size = `${plan.isExact ? '' : 'up to '}${describeSize(plan.size)}`;
     const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
+    const startLabel = count > 0 ? `Resize ${countOf(count, 'image')}` : 'Resize';
+
+    const headerAction = isAdding ? (
+        <Button
+            key="stop"
+            label="Stop"
+            aria-label="Stop adding"
+            look="header"
+            maxTextScale={1.3}
+            testID="add-stop"
+            onPress={batch.stopAdding}
+        />
+    ) : (
+        count > 0 && (
+            <Button
+                key="clear"
+                label="Clear"
+                aria-label="Clear the queue"
+                look="header"
+                maxTextScale={1.3}
+                testID="queue-clear"
+                onPress={batch.clear}
+            />
+        )
+    );
 
     return (
-        <Page title="Resize">
-            <ScrollView>
-                <Banners notices={[...gallery.notices, ...saveNotices]} />
-
-                {/* Queue */}
-                <View>
-                    <MintCorner width={width} />
-                    {items.length > 0 ? (
-                        <QueueGrid
-                            items={items}
-                            width={width}
-                            loadPreview={batch.preview}
-                            onRemove={batch.remove}
-                        />
-                    ) : (
-                        <EmptyState
-                            title="Add images to start"
-                            hint="Up to 100 at a time. They never leave this device."
-                        />
-                    )}
-                </View>
-                <View className="flex-row gap-2.5 px-2.5">
-                    <Button
-                        label="Add from gallery"
-                        icon="photo-library"
-                        look="tinted"
-                        testID="add-gallery"
-                        className="flex-1"
-                        isBusy={gallery.isAdding}
-                        onPress={gallery.add}
-                    />
-                    <Button
-                        label="Add from URL"
-                        icon="link"
-                        look="tinted"
-                        testID="add-url"
-                        className="flex-1"
-                        onPress={() => navigation.navigate('UrlImport')}
-                    />
-                </View>
+        <Page title="Resize" right={headerAction}>
+            <QueueScroller
+                ref={scroller}
+                header={<Banners notices={[...adding.notices, ...saveNotices]} />}
+                items={items}
+                sizing={queueSizing}
+                width={width}
+                loadPreview={batch.preview}
+                onRemove={batch.remove}
+            >
+                <AddButtons
+                    disabled={isAdding}
+                    onGallery={adding.addFromGallery}
+                    onUrl={() => navigation.navigate('UrlImport')}
+                    onFiles={adding.addFromFiles}
+                />
 
                 {/* Options */}
-                <View className="px-4 pb-2 pt-1">
-                    <SettingRow
-                        label="Size"
-                        detail={
-                            isValid
-                                ? describeSize(options)
-                                : isFocused && (
-                                      <ErrorText>{messageFor({ kind: 'invalidDimension' })}</ErrorText>
-                                  )
-                        }
-                    >
+                <View className="px-4 pb-2">
+                    <SettingRow label="Size" detail={size}>
                         <Button
                             label={sizeName}
                             aria-label={`Size: ${sizeName}`}
@@ -119,32 +117,39 @@ export default function Resize({ navigation }) {
                     {usesQuality(options.format) && (
                         <QualitySlider label="Quality" value={options.quality} onChange={setQuality} />
                     )}
-                    <SettingRow label="Save to" detail={location.label}>
-                        <Button
-                            label="Change"
-                            aria-label="Change save location"
-                            look="link"
-                            testID="location-change"
-                            onPress={() => navigation.navigate('SaveLocation')}
-                        />
-                    </SettingRow>
                     {location.isTemporary && (
-                        <Button
-                            label="Make default"
-                            look="link"
-                            className="self-end"
-                            onPress={location.makeDefault}
-                        />
+                        <SettingRow label="Save location" detail="Lasts until the app closes">
+                            <Button
+                                label="Make default"
+                                look="link"
+                                className="max-w-[50%]"
+                                onPress={location.makeDefault}
+                            />
+                        </SettingRow>
                     )}
                 </View>
-            </ScrollView>
+            </QueueScroller>
 
-            <ActionBar>
+            {/* Pinned */}
+            {leftOut && <LeftOutNotice {...leftOut} onDismiss={batch.dismissLeftOut} />}
+            <ActionBar
+                above={
+                    <PinnedSummary
+                        size={size}
+                        format={options.format}
+                        enlargedCount={plan.enlargedCount}
+                        folder={location.label}
+                        onPress={() => scroller.current.showOptions()}
+                        onChangeFolder={() => navigation.navigate('SaveLocation')}
+                    />
+                }
+            >
                 <Button
-                    label={items.length > 0 ? `Resize ${countOf(items.length, 'image')}` : 'Resize'}
+                    label={isAdding ? 'Adding…' : startLabel}
                     testID="resize-start"
                     className="flex-1"
-                    disabled={items.length === 0 || !isValid || gallery.isAdding}
+                    isBusy={isAdding}
+                    disabled={count === 0 || isSizeFormInvalid || isAdding}
                     onPress={start}
                 />
             </ActionBar>

@@ -1,9 +1,9 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { batch } from '../api/batch';
-import { fetchImage } from '../api/imports';
+import { imports } from '../api/imports';
 import { readClipboard } from '../api/system';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -11,12 +11,9 @@ import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
 import useAction from '../state/useAction';
 import useClose from '../state/useClose';
-import { AppError } from '../utilities/errors';
-import { nameFromLink, parseLink } from '../utilities/links';
+import { parseLink } from '../utilities/links';
 import { messageFor } from '../utilities/messages';
-
-// A network error looks the same for a mistyped host, and in a browser for a site that forbids the download.
-const OFFLINE_HINT = `If you are online, check the link.${Platform.OS === 'web' ? ' Some sites also block downloads from web apps.' : ''}`;
+import { hintForLink } from '../utilities/messages/adding';
 
 export default function UrlImport() {
     const close = useClose();
@@ -26,17 +23,16 @@ export default function UrlImport() {
     const download = useRef(null);
     useEffect(() => () => download.current?.abort(), []);
 
-    const showError = (error) => setError('url', { type: error.kind, message: messageFor(error) });
+    const [hint, setHint] = useState(null);
+    function showError(error) {
+        setError('url', { message: messageFor(error) });
+        setHint(hintForLink(error, Platform.OS === 'web'));
+    }
 
     const [add, isAdding] = useAction(async ({ url }) => {
-        const sourceUrl = parseLink(url);
-        if (batch.freeSlots() === 0) throw new AppError('queueFull');
+        const link = parseLink(url);
         download.current = new AbortController();
-        const { content } = await fetchImage(sourceUrl, download.current.signal);
-        const {
-            refusals: [refusal],
-        } = await batch.add([{ content, sourceUrl, name: nameFromLink(sourceUrl) }]);
-        if (refusal) throw refusal.error;
+        await batch.add(() => imports.fromUrl(link, download.current.signal));
         close();
     }, showError);
     const submit = () => handleSubmit((values) => void add(values))();
@@ -64,9 +60,9 @@ export default function UrlImport() {
                 testID="url-input"
                 onSubmitEditing={submit}
             />
-            {formState.errors.url?.type === 'offline' && (
+            {formState.errors.url && hint && (
                 <AppText size="small" tone="muted">
-                    {OFFLINE_HINT}
+                    {hint}
                 </AppText>
             )}
             <Button label="Paste" icon="content-paste" look="tinted" onPress={paste} />

@@ -1,41 +1,48 @@
 import { useMemo } from 'react';
 
-import { parseDimension } from '../utilities/limits';
+import { settings } from '../api/settings';
 import { createObservable } from '../utilities/observable';
-import { findPreset, PRESETS } from '../utilities/presets';
+import { readSize } from '../utilities/presets';
 import useObservable from './useObservable';
 import useSettings from './useSettings';
 
-const chosen = createObservable({ size: { presetId: PRESETS[0].id } });
-const choose = (fields) => chosen.set({ ...chosen.get(), ...fields });
+// Outside React, like the queue, so that a remount loses no choice. Keyed by the default they override.
+const overrides = createObservable({});
+const sizeFormInvalid = createObservable(false);
 
-// Follows a default from Settings, until the user overrides it. A new default ends the override.
-const overridable = (name, defaultValue) => [
-    chosen.get()[name]?.defaultValue === defaultValue ? chosen.get()[name].value : defaultValue,
-    (value) => choose({ [name]: { value, defaultValue } }),
-];
+// A new default ends the override.
+settings.subscribe(() => {
+    const standing = Object.entries(overrides.get()).filter(
+        ([name, { over }]) => settings.get()[name] === over,
+    );
+    overrides.set(Object.fromEntries(standing));
+});
 
+const override = (name) => (value) =>
+    overrides.set({ ...overrides.get(), [name]: { value, over: settings.get()[name] } });
+
+const SETTERS = {
+    setKeepAspect: override('defaultKeepAspect'),
+    setFormat: override('defaultFormat'),
+    setQuality: override('defaultQuality'),
+    // `{ presetId }`, or `{ width, height, cropsToFill }`.
+    setSize: (lastSize) => settings.change({ lastSize }),
+    setIsSizeFormInvalid: sizeFormInvalid.set,
+};
+
+// `sizing` is the part of `options` that decides an output's size, and keeps its identity while that is unchanged.
 export default function useResizeOptions() {
-    const settings = useSettings();
-    const { size } = useObservable(chosen);
-    const [keepAspect, setKeepAspect] = overridable('keepAspect', settings.defaultKeepAspect);
-    const [format, setFormat] = overridable('format', settings.defaultFormat);
-    const [quality, setQuality] = overridable('quality', settings.defaultQuality);
+    const stored = useSettings();
+    const chosen = useObservable(overrides);
+    const isSizeFormInvalid = useObservable(sizeFormInvalid);
+    const valueOf = (name) => chosen[name]?.value ?? stored[name];
 
-    const options = useMemo(() => {
-        const { width, height } = findPreset(size.presetId) ?? size;
-        const presetId = size.presetId ?? null;
-        return {
-            presetId,
-            width: parseDimension(width),
-            height: parseDimension(height),
-            keepAspect,
-            format,
-            quality,
-        };
-    }, [size, keepAspect, format, quality]);
-    const isValid = options.width !== null && options.height !== null;
-    const setSize = (typed) => choose({ size: typed });
+    const keepAspect = valueOf('defaultKeepAspect');
+    const sizing = useMemo(
+        () => ({ ...readSize(stored.lastSize), keepAspect }),
+        [stored.lastSize, keepAspect],
+    );
+    const options = { ...sizing, format: valueOf('defaultFormat'), quality: valueOf('defaultQuality') };
 
-    return { options, isValid, size, setSize, setKeepAspect, setFormat, setQuality };
+    return { options, sizing, isSizeFormInvalid, ...SETTERS };
 }

@@ -10,7 +10,7 @@ export const linkedHeight = (source, width) => roundToPixel((width * source.heig
 
 export const linkedWidth = (source, height) => roundToPixel((height * source.width) / source.height);
 
-export const hasRatioOf = (source, { width, height }) =>
+const hasRatioOf = (source, { width, height }) =>
     height === linkedHeight(source, width) || width === linkedWidth(source, height);
 
 // With linked fields the user has seen both numbers, so rounding must not change either.
@@ -92,5 +92,18 @@ export function planOutput(source, options) {
     return { mode, target, kept, isEnlarged: target.width > source.width || target.height > source.height };
 }
 
+// The queue as a whole: the size that every output has, or else the box that they all fit in.
+// A source whose header could not be read has no size, and gives no output.
+export function planQueue(sources, options) {
+    const plans = sources.filter((source) => source.width > 0).map((source) => planOutput(source, options));
+    const sizes = new Set(plans.map(({ target }) => `${target.width} ${target.height}`));
+    const { width, height } = sizes.size === 1 ? plans[0].target : options;
+    return {
+        size: { width, height },
+        isExact: sizes.size === 1 || fitMode(options) !== 'fit',
+        enlargedCount: plans.filter((plan) => plan.isEnlarged).length,
+    };
+}
+
 // The custom fields follow one image's ratio. For several they are a box.
-export const optionsForQueue = (options, sources) => ({ ...options, fieldsAreLinked: sources.length === 1 });
+export const optionsForQueue = (options, sourceCount) => ({ ...options, fieldsAreLinked: sourceCount === 1 });

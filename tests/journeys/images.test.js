@@ -260,7 +260,7 @@ describe('bad files', () => {
         const app = await install();
         const refused = await unsupportedKinds();
         await app.addPhotos([...refused, await photo('good.jpg')], 1);
-        for (const { name } of refused) await app.see(`${name}: Not a supported image`);
+        for (const { name } of refused) await app.see(`${name}\nNot a supported image`);
     });
 
     test('the limits of 50 MB and 100 megapixels are exact', async () => {
@@ -277,7 +277,7 @@ describe('bad files', () => {
             ],
             2,
         );
-        await app.see('over.jpg: Image too large\nover.png: Image too large');
+        await app.see('over.jpg\nImage too large\nover.png\nImage too large');
     });
 
     test('damaged files fail in the run, and nothing of them is saved', async () => {

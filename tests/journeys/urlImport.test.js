@@ -38,7 +38,9 @@ test('each failure has its message, and adds nothing', async () => {
         ['ftp://127.0.0.1/a.jpg', 'Enter a link that starts with http:// or https://'],
         [`${server.origin}/404`, "Couldn't download (HTTP 404)"],
         [`${server.origin}/500`, "Couldn't download (HTTP 500)"],
-        [`${server.origin}/page`, 'Link is not an image'],
+        [`${server.origin}/page`, 'Link is not an image\nThe server sent text/html.'],
+        [`${server.origin}/download.bin`, 'Link is not an image\nThe server sent application/octet-stream.'],
+        [`${server.origin}/untyped`, 'Link is not an image\nThe server sent no content type.'],
         [`${server.origin}/fake.jpg`, 'Not a supported image'],
         [`${server.origin}/huge`, 'Image too large'],
         [`${server.origin}/empty.jpg`, 'Not a supported image'],
@@ -53,7 +55,8 @@ test('each failure has its message, and adds nothing', async () => {
 
 test.each([
     ['/endless', 'Image too large'],
-    ['/film', 'Link is not an image'],
+    ['/endless-page', 'Link is not an image'],
+    ['/endless-error', "Couldn't download (HTTP 503)"],
 ])('%s, a body with no length, is cut off', async (path, message) => {
     const app = await online();
     await app.importLink(server.origin + path);

@@ -7,7 +7,7 @@ export async function launchApi(phone) {
     startProcess(phone);
     const { runBatch } = require('../../src/api/batch/pipeline');
     const { history } = require('../../src/api/history');
-    const { importFiles, pickFromGallery } = require('../../src/api/imports');
+    const { imports } = require('../../src/api/imports');
     const { locations } = require('../../src/api/locations');
     const { outputs } = require('../../src/api/outputs');
     const { settings } = require('../../src/api/settings');
@@ -28,7 +28,7 @@ export async function launchApi(phone) {
         },
         async pick(photos) {
             phone.answers.photos = photos;
-            return (await importFiles(await pickFromGallery(100), 100)).items;
+            return (await imports.fromGallery(100)).items;
         },
         // Resolves to the items as the run left them.
         async run(items, options, isCancelled = () => false) {

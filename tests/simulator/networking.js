@@ -1,64 +1,91 @@
-// What lies under React Native's XMLHttpRequest (NetworkingModule.kt), on real loopback sockets.
-// It follows redirects, has no size limit, returns bodies as base64, and gives every failure one form.
+// What lies under Expo's fetch (NativeResponse.kt and .swift), on real loopback sockets. It follows
+// redirects, has no limit on size or time, keeps the body until asked to stream it, and never slows the sender.
 import { EventEmitter } from 'node:events';
 import http from 'node:http';
+import { Headers, Request, Response } from 'whatwg-fetch';
 
-export function createNetworking(phone) {
-    const events = new EventEmitter();
-    const requests = new Map();
+// React Native's own, which have no streams. axios chooses its ways by them.
+Object.assign(global, { Headers, Request, Response });
 
-    function fetchInto(id, url, headers, reportsProgress) {
-        const complete = (error) =>
-            requests.delete(id) && events.emit('didCompleteNetworkResponse', [id, error, false]);
-        if (!phone.isOnline || new URL(url).hostname !== '127.0.0.1') {
-            setTimeout(() => complete('Unable to resolve host'));
-            return;
+export function createNetworking(phone, bridge) {
+    class NativeResponse extends EventEmitter {
+        native = { state: 'started', queued: [], head: null };
+
+        get status() {
+            return this.native.head.statusCode;
         }
-        const request = http.get(url, { headers, agent: false }, (response) => {
-            if (response.headers.location) {
-                response.resume();
-                return fetchInto(id, new URL(response.headers.location, url).href, headers, reportsProgress);
-            }
-            const chunks = [];
-            let loaded = 0;
-            events.emit('didReceiveNetworkResponse', [id, response.statusCode, response.headers, url]);
-            response.on('data', (chunk) => {
-                chunks.push(chunk);
-                loaded += chunk.length;
-                const total = Number(response.headers['content-length'] ?? -1);
-                if (reportsProgress) events.emit('didReceiveNetworkDataProgress', [id, loaded, total]);
+        get statusText() {
+            return this.native.head.statusMessage;
+        }
+        get _rawHeaders() {
+            return Object.entries(this.native.head.headers);
+        }
+
+        startStreaming() {
+            return bridge.async('startStreaming', () => {
+                const queued = new Uint8Array(Buffer.concat(this.native.queued.splice(0)));
+                if (this.native.state === 'completed') return queued;
+                if (this.native.state !== 'received') return null;
+                this.native.state = 'streaming';
+                this.emit('didReceiveResponseData', queued);
+                return null;
             });
-            response.on('error', ({ message }) => complete(message));
-            response.on('end', () => {
-                events.emit('didReceiveNetworkData', [id, Buffer.concat(chunks).toString('base64')]);
-                complete(null);
-            });
-        });
-        request.on('error', ({ message }) => complete(message));
-        requests.set(id, request);
+        }
+
+        cancelStreaming() {}
     }
 
-    let lastId = 0;
-    return {
-        addListener(name, listener) {
-            events.on(name, listener);
-            return { remove: () => events.off(name, listener) };
-        },
-        sendRequest(method, name, url, headers, body, type, reportsProgress, timeout, onId, withCredentials) {
-            const id = ++lastId;
-            requests.set(id, null);
-            onId(id);
-            // The app's cookie jar goes along unless the caller opts out (XMLHttpRequest.js).
-            fetchInto(
-                id,
-                url,
-                withCredentials ? { ...headers, cookie: 'session=1' } : headers,
-                reportsProgress,
+    class NativeRequest {
+        constructor(response) {
+            this.response = response;
+        }
+
+        start(url, { headers, credentials }) {
+            // The app's cookie jar goes along unless the caller opts out.
+            const sent = {
+                ...Object.fromEntries(headers),
+                ...(credentials === 'include' && { cookie: 'session=1' }),
+            };
+            return bridge.async(
+                'fetch',
+                () => new Promise((resolve, reject) => this.get(url, sent, resolve, reject)),
             );
-        },
-        abortRequest(id) {
-            requests.get(id)?.destroy();
-            requests.delete(id);
-        },
-    };
+        }
+
+        get(url, headers, resolve, reject) {
+            const { response } = this;
+            const { native } = response;
+            const end = (state, ...event) => {
+                if (native.state === 'streaming') response.emit(...event);
+                native.state = state;
+                response.emit('readyForJSFinalization');
+            };
+            if (!phone.isOnline || new URL(url).hostname !== '127.0.0.1')
+                return reject(new Error('Unable to resolve host'));
+            if (this.isCancelled) return reject(new Error('Fetch request has been canceled'));
+            this.socket = http.get(url, { headers, agent: false }, (head) => {
+                if (head.headers.location) {
+                    head.resume();
+                    return this.get(new URL(head.headers.location, url).href, headers, resolve, reject);
+                }
+                Object.assign(native, { state: 'received', head });
+                head.on('data', (chunk) => {
+                    if (native.state === 'streaming')
+                        response.emit('didReceiveResponseData', new Uint8Array(chunk));
+                    else native.queued.push(chunk);
+                });
+                head.on('error', ({ message }) => end('failed', 'didFailWithError', message));
+                head.on('end', () => end('completed', 'didComplete'));
+                resolve();
+            });
+            this.socket.on('error', reject);
+        }
+
+        cancel() {
+            this.isCancelled = true;
+            this.socket?.destroy();
+        }
+    }
+
+    return { NativeResponse, NativeRequest };
 }

@@ -1,4 +1,7 @@
 // The links that URL import is tried against.
+// Not the global timers, which a simulated phone holds while the app is in the background.
+import { clearInterval, clearTimeout, setInterval, setTimeout } from 'node:timers';
+
 import { photo } from './pictures';
 import { listen } from './server';
 
@@ -16,7 +19,7 @@ export async function startImageServer() {
         response.on('close', () => (record.isClosed = true));
         const reply = (status, type, headers) =>
             response.writeHead(status, {
-                'content-type': type,
+                ...(type && { 'content-type': type }),
                 'access-control-allow-origin': '*',
                 ...headers,
             });
@@ -30,6 +33,14 @@ export async function startImageServer() {
             }, 10);
         }
 
+        function drip(status, type) {
+            reply(status, type);
+            const timer = setInterval(
+                () => (record.isClosed ? clearInterval(timer) : response.write('.')),
+                50,
+            );
+        }
+
         const routes = {
             '/redirect': () => reply(302, 'text/plain', { location: '/beach.jpg' }).end(),
             '/404': () => reply(404, 'text/html').end('Not found'),
@@ -38,6 +49,9 @@ export async function startImageServer() {
             '/fake.jpg': () => reply(200, 'image/jpeg').end('not a picture at all'),
             '/empty.jpg': () => reply(200, 'image/jpeg').end(),
             '/shouting.jpg': () => reply(200, 'IMAGE/JPEG; q=1').end(bytes),
+            '/download.bin': () => reply(200, 'application/octet-stream').end(bytes),
+            '/untyped': () => reply(200, null).end(bytes),
+            '/long.jpg': () => reply(200, 'image/jpeg').end(Buffer.concat([bytes, MEGABYTE, MEGABYTE])),
             '/stall': () => {},
             '/held.jpg': () => {
                 const answer = () =>
@@ -45,15 +59,10 @@ export async function startImageServer() {
                 const timer = setTimeout(answer, 25_000);
                 response.on('close', () => clearTimeout(timer));
             },
-            '/drip': () => {
-                reply(200, 'image/jpeg');
-                const timer = setInterval(
-                    () => (record.isClosed ? clearInterval(timer) : response.write('.')),
-                    50,
-                );
-            },
+            '/drip': () => drip(200, 'image/jpeg'),
+            '/endless-page': () => drip(200, 'text/html'),
+            '/endless-error': () => drip(503, 'image/jpeg'),
             '/endless': () => pour('image/jpeg'),
-            '/film': () => pour('video/mp4'),
             '/huge': () => reply(200, 'image/jpeg', { 'content-length': 60 * 1024 * 1024 }).write(MEGABYTE),
         };
         (routes[request.url] ?? (() => reply(200, 'image/jpeg').end(bytes)))();

@@ -4,10 +4,12 @@ import {
     decodeFactor,
     linkedHeight,
     outputSize,
+    planOutput,
+    planQueue,
     planResize,
     resizeSteps,
 } from '../../src/utilities/geometry';
-import { PRESETS } from '../../src/utilities/presets';
+import { PRESETS, readSize, searchPresets } from '../../src/utilities/presets';
 
 const RUNS = { seed: 20270106, numRuns: 20000 };
 // Small sides are where rounding goes wrong, so they get their own share of the runs.
@@ -103,3 +105,64 @@ test('in a batch the formula stands, even where linked fields would differ', () 
         height: 376,
     });
 });
+
+test("the part shown as kept is the centred window of the output's shape, to a source pixel", () =>
+    holds(sources, targets, (source, size) => {
+        const { kept } = planOutput(source, { ...size, keepAspect: true, cropsToFill: true });
+        const scale = Math.max(size.width / source.width, size.height / source.height);
+        return ['width', 'height'].every((side, axis) => {
+            const margin = (source[side] - size[side] / scale) / 2;
+            return (
+                Math.abs([kept.x, kept.y][axis] - margin) <= 1 &&
+                Math.abs(kept[side] - size[side] / scale) <= 1
+            );
+        });
+    }));
+
+test.each([
+    ['no images', [], { size: { width: 100, height: 100 }, isExact: false, enlargedCount: 0 }],
+    [
+        'one ratio',
+        [
+            [400, 200],
+            [40, 20],
+            [0, 0],
+        ],
+        { size: { width: 100, height: 50 }, isExact: true, enlargedCount: 1 },
+    ],
+    [
+        'two ratios',
+        [
+            [400, 200],
+            [100, 100],
+        ],
+        { size: { width: 100, height: 100 }, isExact: false, enlargedCount: 0 },
+    ],
+])('a fitted queue of %s', (name, sizes, summary) => {
+    const queue = sizes.map(([width, height]) => ({ width, height }));
+    expect(planQueue(queue, { width: 100, height: 100, keepAspect: true })).toEqual(summary);
+});
+
+test.each([
+    ['reels', ['story-reel']],
+    ['Instagram stories', ['story-reel']],
+    ['thumbnails', ['youtube-thumbnail']],
+    ['twitter', ['x-post', 'x-header']],
+    ['1080', ['instagram-post', 'instagram-square', 'story-reel', 'tiktok']],
+    ['1080x1920', ['story-reel', 'tiktok']],
+    ['851 × 315 px', ['facebook-cover']],
+])('searching for "%s"', (query, ids) => {
+    expect(searchPresets(query).flatMap(({ presets }) => presets.map(({ id }) => id))).toEqual(ids);
+});
+
+test('any stored size reads as a valid one', () =>
+    fc.assert(
+        fc.property(
+            fc.record({ presetId: fc.jsonValue(), width: fc.jsonValue(), height: fc.jsonValue() }),
+            (stored) => {
+                const { width, height } = readSize(stored);
+                return [width, height].every((side) => Number.isInteger(side) && side >= 1 && side <= 10000);
+            },
+        ),
+        { ...RUNS, numRuns: 500 },
+    ));

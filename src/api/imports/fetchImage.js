@@ -1,58 +1,66 @@
-import axios from 'axios';
+import { create } from 'axios';
 
-import { createContent } from '../../device/content';
+import { fetchAsStream, storeChunks } from '../../device/download';
 import { AppError } from '../../utilities/errors';
 import { DOWNLOAD_TIMEOUT_MS, MAX_SOURCE_BYTES } from '../../utilities/limits';
 import { explain } from '../failures';
 
-const isImageType = (contentType) => /^\s*image\//i.test(contentType ?? '');
+const client = create({
+    adapter: 'fetch',
+    env: { fetch: fetchAsStream },
+    responseType: 'stream',
+    headers: {
+        Accept: 'image/jpeg, image/png, image/webp, image/gif, image/heic, */*;q=0.1',
+        // Leaves the system's own, since some image hosts turn away scripts.
+        'User-Agent': false,
+    },
+});
 
-async function download(url, cancelSignal) {
-    const controller = new AbortController();
-    let stoppedFor = null;
-    let request = null;
-    const stop = (kind) => {
-        stoppedFor ??= kind;
-        controller.abort();
-    };
-    const onCancel = () => stop('cancelled');
-    cancelSignal?.addEventListener('abort', onCancel);
-    // axios's own timeout reaches Android apps as a network error, and on iOS counts only idle time.
-    const timer = setTimeout(() => stop('timeout'), DOWNLOAD_TIMEOUT_MS);
-    try {
-        return await axios.get(url, {
-            responseType: 'arraybuffer',
-            headers: { Accept: 'image/jpeg, image/png, image/webp, image/gif, image/heic, */*;q=0.1' },
-            withCredentials: false,
-            signal: controller.signal,
-            // axios ignores maxContentLength on phones and in browsers.
-            onDownloadProgress({ loaded, total = 0, event }) {
-                request ??= event?.target;
-                if (Math.max(loaded, total) <= MAX_SOURCE_BYTES) return;
-                const isOtherType = request && !isImageType(request.getResponseHeader('content-type'));
-                stop(isOtherType ? 'notImageLink' : 'tooLarge');
-            },
-        });
-    } catch (cause) {
-        const status = cause.response?.status;
-        throw new AppError(stoppedFor ?? (status ? 'http' : 'offline'), { cause, status });
-    } finally {
-        clearTimeout(timer);
-        cancelSignal?.removeEventListener('abort', onCancel);
-    }
+function assertImage(headers) {
+    const [type] = (headers['content-type'] ?? '').split(';');
+    if (!/^\s*image\//i.test(type)) throw new AppError('notImageLink', { detail: type.trim() });
+    if (Number(headers['content-length']) > MAX_SOURCE_BYTES) throw new AppError('tooLarge');
 }
 
-// The app's only use of the network. `content` is a temporary file on phones and a Blob in the browser.
+// The app's only use of the network. Resolves to content: a temporary file on phones, a Blob in the browser.
+// The limits are kept here, since axios applies neither of its own to a streamed body on phones.
 export async function fetchImage(url, cancelSignal) {
-    const { data, headers } = await download(url, cancelSignal);
-    const mime = headers['content-type'];
-    if (!isImageType(mime)) throw new AppError('notImageLink');
-    const bytes = data?.byteLength ?? 0;
-    if (bytes > MAX_SOURCE_BYTES) throw new AppError('tooLarge');
-    if (bytes === 0) throw new AppError('unsupported');
+    const controller = new AbortController();
+    const stop = () => controller.abort();
+    const deadline = Date.now() + DOWNLOAD_TIMEOUT_MS;
+    let isLate = false;
+    const timer = setTimeout(() => {
+        isLate = true;
+        stop();
+    }, DOWNLOAD_TIMEOUT_MS);
+    cancelSignal.addEventListener('abort', stop);
+
+    function failNetwork(cause) {
+        const status = cause.response?.status;
+        if (cancelSignal.aborted) throw new AppError('cancelled');
+        if (isLate || Date.now() >= deadline) throw new AppError('timeout');
+        throw new AppError(status ? 'http' : 'offline', { cause, status });
+    }
+
+    let received = 0;
     try {
-        return { content: await createContent(new Uint8Array(data), 'download'), mime, bytes };
+        const fetchOptions = { stopSignal: controller.signal };
+        const { data, headers } = await client.get(url, { fetchOptions }).catch(failNetwork);
+        assertImage(headers);
+        const reader = data?.getReader();
+        return await storeChunks(async () => {
+            const chunk = (await reader?.read().catch(failNetwork))?.value;
+            // Android holds the timer while the app is in the background, but bytes still arrive.
+            if (Date.now() >= deadline) throw new AppError('timeout');
+            received += chunk?.length ?? 0;
+            if (received > MAX_SOURCE_BYTES) throw new AppError('tooLarge');
+            return chunk;
+        });
     } catch (error) {
-        throw await explain(error, 'downloadFailed', bytes);
+        stop();
+        throw await explain(error, 'downloadFailed', received);
+    } finally {
+        clearTimeout(timer);
+        cancelSignal.removeEventListener('abort', stop);
     }
 }

@@ -1,63 +1,66 @@
-import { discard, withReader } from '../../device/content';
-import { newId } from '../../device/ids';
-import { AppError, toAppError } from '../../utilities/errors';
-import { mimeOf } from '../../utilities/formats';
-import { readHeader } from '../../utilities/images/inspect';
-import { MAX_SOURCE_BYTES, MAX_SOURCE_PIXELS } from '../../utilities/limits';
+// The ways in. Each resolves to `{ items, refusals, overLimitCount }` and stores nothing.
+//
+// An item is `{ id, content, name, origin, sourceUrl, header, width, height, bytes, mime, status, error }`.
+// Its content is the app's own copy, which the caller gives back to `discard`. A refusal is
+// `{ name, error }`: one bad file costs only itself. Files beyond `room` are counted and not read.
+import { discard } from '../../device/content';
+import * as pickers from '../../device/gallery';
+import { AppError } from '../../utilities/errors';
+import { MAX_SOURCE_BYTES } from '../../utilities/limits';
+import { nameFromLink } from '../../utilities/links';
 import { createPacer } from '../../utilities/scheduling';
+import { explain } from '../failures';
+import { fetchImage } from './fetchImage';
+import { toQueueItem } from './queueItem';
 
-export {
-    askForGalleryOnce,
-    isGalleryAllowed,
-    pickFromGallery,
-    takeInterruptedPick,
-} from '../../device/gallery';
-
-export { fetchImage } from './fetchImage';
-
-async function inspectSource(file) {
-    const header = await readHeader(file);
-    if (file.size > MAX_SOURCE_BYTES || header.width * header.height > MAX_SOURCE_PIXELS) {
-        throw new AppError('tooLarge');
-    }
-    return {
-        header,
-        bytes: file.size,
-        width: header.width,
-        height: header.height,
-        mime: mimeOf(header.type),
-    };
+// What is picked is copied, so a full disk can be the cause of any failure.
+async function explainCopy(error, fallbackKind) {
+    const failure = await explain(error, 'downloadFailed');
+    return failure.kind === 'downloadFailed' ? new AppError(fallbackKind, { cause: error }) : failure;
 }
 
-export const discardSources = (items) => Promise.all(items.map((item) => discard(item.content)));
-
-// Turns picked or downloaded files into queue items, from their headers alone. One bad file costs only itself.
-export async function importFiles(files, freeSlots) {
-    const outcome = { items: [], refusals: [], isOverLimit: false };
+async function fromPicker(pick, origin, room, failureKind) {
+    const files = await pick().catch(async (error) => {
+        throw await explainCopy(error, failureKind);
+    });
+    const outcome = { items: [], refusals: [], overLimitCount: 0 };
     const pace = createPacer();
     for (const file of files) {
-        const { content, sourceUrl = null } = file;
         const name = file.name || 'image';
-        try {
-            if (outcome.items.length >= freeSlots) throw new AppError('queueFull');
-            const source = await withReader(content, inspectSource);
-            const origin = sourceUrl ? 'url' : 'gallery';
-            outcome.items.push({
-                id: newId(),
-                content,
-                name,
-                origin,
-                sourceUrl,
-                ...source,
-                status: 'queued',
-                error: null,
-            });
-        } catch (error) {
-            if (error.kind === 'queueFull') outcome.isOverLimit = true;
-            else outcome.refusals.push({ name, error: toAppError(error, 'unreadable') });
-            await discard(content);
+        const refuse = (error) => outcome.refusals.push({ name, error });
+        if (outcome.items.length >= room) {
+            outcome.overLimitCount += 1;
+            await file.drop();
+        } else if (file.bytes > MAX_SOURCE_BYTES) {
+            refuse(new AppError('tooLarge'));
+            await file.drop();
+        } else {
+            try {
+                outcome.items.push(await toQueueItem(await file.take(), { name, origin }));
+            } catch (error) {
+                refuse(await explainCopy(error, 'unreadable'));
+            }
         }
         await pace();
     }
     return outcome;
 }
+
+export const imports = {
+    hasFilePicker: pickers.hasFilePicker,
+    askForGallery: pickers.askForGalleryOnce,
+    isGalleryAllowed: pickers.isGalleryAllowed,
+
+    fromGallery: (room) => fromPicker(pickers.pickFromGallery, 'gallery', room, 'pickFailed'),
+    fromFiles: (room) => fromPicker(pickers.pickFiles, 'files', room, 'filePickFailed'),
+    fromInterruptedPick: (room) => fromPicker(pickers.takeInterruptedPick, 'gallery', room, 'pickFailed'),
+
+    // One file, so a refusal is thrown.
+    async fromUrl(sourceUrl, cancelSignal) {
+        const content = await fetchImage(sourceUrl, cancelSignal);
+        const item = await toQueueItem(content, { name: nameFromLink(sourceUrl), origin: 'url', sourceUrl });
+        return { items: [item], refusals: [], overLimitCount: 0 };
+    },
+
+    discard: (items) => Promise.all(items.map((item) => discard(item.content))),
+};

@@ -1,10 +1,12 @@
 export const ADDING_MESSAGES = {
     // Adding and resizing
-    unsupported: 'Not a supported image',
+    unsupported: ({ detail }) => `Not a supported image${detail ? ` (${detail})` : ''}`,
     tooLarge: 'Image too large',
     queueFull: 'Queue limit 100 images',
     invalidDimension: '1–10000 px',
-    pickFailed: "Couldn't load those photos. Try adding fewer at a time",
+    pickFailed: "One photo couldn't be loaded, so none were added. It may be stored only in the cloud",
+    filePickFailed: "Couldn't open those files. If it happens again, close and reopen the app",
+    pickInterrupted: 'Android closed the app while you were choosing. Add the photos again',
     unreadable: "Couldn't read this file",
     sourceGone: 'This photo is no longer available. Add it again',
     damaged: 'This image is damaged or incomplete',
@@ -23,6 +25,13 @@ export const ADDING_MESSAGES = {
     downloadFailed: "Couldn't keep the downloaded image",
     http: ({ status }) => `Couldn't download (HTTP ${status})`,
 };
+
+// A smaller line, where the cause may be another than the message names.
+export function hintForLink({ kind, detail }, isBrowser) {
+    if (kind === 'notImageLink') return `The server sent ${detail || 'no content type'}.`;
+    if (kind !== 'offline') return null;
+    return `If you are online, check the link.${isBrowser ? ' Some sites also block downloads from web apps.' : ''}`;
+}
 
 export const FIT_DESCRIPTIONS = {
     fill: 'Crops to fill the size, without distortion',
