@@ -7,18 +7,26 @@ import { readBytes, withReader } from './content';
 
 // A panorama's thumbnail is no longer than this many times the side asked for.
 const MAX_THUMBNAIL_SIDES = 3;
+// What reading a picked file gives once it has been deleted or changed.
+const GONE_ERRORS = ['NotFoundError', 'NotReadableError'];
 
 // The bundler recognises a worker only in exactly this form.
 const newStandardWorker = () => new Worker(new URL('./browser/standard.worker', window.location.href));
 
 const drawer = connectWorker(newStandardWorker);
 const encoder = connectWorker(newStandardWorker);
-// Runs and thumbnails take turns, so that one decoded source is held between them.
+// Runs and thumbnails hold one decoded source between them.
 const oneSourceAtATime = createLane();
+const oneThumbnailAtATime = createLane();
+// Thumbnails give way to a run, which counts as over once it has drawn nothing for this long.
+const RUN_GAP_MS = 60;
+let runEndsAt = 0;
 
 // Lets `check` read the file, then gives it in the form that drawImage takes, mended as `check` says.
 export async function loadSource(content, check) {
-    const bytes = await readBytes(content);
+    const bytes = await readBytes(content).catch((cause) => {
+        throw GONE_ERRORS.includes(cause.name) ? new AppError('sourceGone', { cause }) : cause;
+    });
     const read = (offset, length) => bytes.subarray(offset, offset + length);
     const mending = await check({ size: bytes.length, read });
     return mending ? readBytes(new Blob([read(0, mending.length), mending.ending])) : bytes;
@@ -33,14 +41,19 @@ async function drawHeic({ source, ...job }) {
     );
 }
 
-async function draw(job) {
+async function draw(job, encodingWorker) {
     const { header, source, format, quality } = job;
     const picture = await (header.type === 'heic' ? drawHeic(job) : drawer.run('draw', job, [source.buffer]));
-    return { encode: () => encoder.run('encode', { picture, format, quality }, [picture]) };
+    return { encode: () => encodingWorker.run('encode', { picture, format, quality }, [picture]) };
 }
 
 // Resolves once the decoded source is freed. `encode` resolves to a Blob, and frees the picture.
-export const drawImage = (job) => oneSourceAtATime(() => draw(job));
+export function drawImage(job) {
+    runEndsAt = Infinity;
+    return oneSourceAtATime(() => draw(job, encoder)).finally(
+        () => (runEndsAt = performance.now() + RUN_GAP_MS),
+    );
+}
 
 // Loads all that resizing needs from the network. Whatever fails is tried again when it is needed.
 export async function startRenderer() {
@@ -59,20 +72,22 @@ async function drawThumbnail(content, side) {
         side / Math.min(width, height),
         (MAX_THUMBNAIL_SIDES * side) / Math.max(width, height),
     );
-    return draw({
+    const job = {
         source: await readBytes(content),
         header,
         target: { width: Math.ceil(width * scale), height: Math.ceil(height * scale) },
         mode: 'stretch',
         format: hasAlpha ? 'png' : 'jpg',
         quality: 80,
-    });
+    };
+    return (await draw(job, drawer)).encode();
 }
 
-async function thumbnailOf(content, side, isWanted) {
-    const drawn = await oneSourceAtATime(() => isWanted() && drawThumbnail(content, side));
-    return drawn && drawn.encode();
-}
+const thumbnailOf = (content, side, isWanted) =>
+    oneThumbnailAtATime(async () => {
+        while (performance.now() < runEndsAt) await new Promise((resolve) => setTimeout(resolve, RUN_GAP_MS));
+        return oneSourceAtATime(() => isWanted() && drawThumbnail(content, side));
+    });
 
 // An <img> would hold the whole photo, so a thumbnail is a small copy. `isWanted` skips stale requests.
 export async function createPreview(content, thumbnailSide, isWanted) {

@@ -17,11 +17,11 @@ function chunk(type, data) {
     body.set(data, 4);
     // fflate gives its CRC-32 only in gzip's trailer.
     const checksum = gzipSync(body, STORED).slice(-8, -4).reverse();
-    return new Blob([Uint8Array.from(bigEndian(data.length)), body, checksum]);
+    return [Uint8Array.from(bigEndian(data.length)), body, checksum];
 }
 
 // The PNG chunk that declares `profile`, or null when it is sRGB.
-export function profileChunk(profile) {
+function profileChunk(profile) {
     if (!profile) return null;
     if (profile.icc) return chunk('iCCP', [...strToU8('icc\0\0'), ...zlibSync(profile.icc)]);
     const primaries = profile.primaries === UNSPECIFIED ? SRGB.primaries : profile.primaries;
@@ -30,13 +30,24 @@ export function profileChunk(profile) {
     return chunk('cICP', [primaries, transfer, 0, 1]);
 }
 
-export function bitmapWithProfile({ width, height, data }, declaration) {
+function asPng({ width, height, data }, declaration) {
     const rowBytes = width * 4;
     const rows = new Uint8Array((1 + rowBytes) * height);
     for (let y = 0; y < height; y++)
         rows.set(data.subarray(y * rowBytes, (y + 1) * rowBytes), y * (1 + rowBytes) + 1);
-    const header = chunk('IHDR', [...bigEndian(width), ...bigEndian(height), 8, 6, 0, 0, 0]);
-    return createImageBitmap(
-        new Blob([SIGNATURE, header, declaration, chunk('IDAT', zlibSync(rows, STORED)), chunk('IEND', [])]),
+    return new Blob([
+        SIGNATURE,
+        ...chunk('IHDR', [...bigEndian(width), ...bigEndian(height), 8, 6, 0, 0, 0]),
+        ...declaration,
+        ...chunk('IDAT', zlibSync(rows, STORED)),
+        ...chunk('IEND', []),
+    ]);
+}
+
+// Turns each ImageData of `pictures`, whose numbers are in `profile`, into a bitmap of the right colours.
+export function toBitmaps(pictures, profile) {
+    const declaration = profileChunk(profile);
+    return Promise.all(
+        pictures.map((pixels) => createImageBitmap(declaration ? asPng(pixels, declaration) : pixels)),
     );
 }

@@ -57,6 +57,11 @@ function quarterTurn(degrees) {
     return [cos, sin, -sin, cos];
 }
 
+// From a reduction of 2× to an enlargement of 4×, bilinear is both faster and sharper than the browser's
+// cubic filter. Beyond that it skips pixels, or shows their squares.
+const suitsBilinear = (from, to) =>
+    [to.width / from.width, to.height / from.height].every((scale) => scale >= 0.5 && scale <= 4);
+
 // `decoded` is `{ image, size, factor, orientation }`: `image` is `factor` times smaller than the
 // upright `size`, and still has to be turned by `orientation`.
 function draw(decoded, { header, target, mode, format }) {
@@ -76,9 +81,7 @@ function draw(decoded, { header, target, mode, format }) {
             context.fillRect(0, 0, target.width, target.height);
         }
         if (isLast) context.translate(-trim.x, -trim.y);
-        // Bilinear is right, and fastest, for a reduction of up to 2×.
-        const ratios = [from.width / size.width, from.height / size.height];
-        context.imageSmoothingQuality = ratios.every((ratio) => ratio >= 1 && ratio <= 2) ? 'low' : 'high';
+        context.imageSmoothingQuality = suitsBilinear(from, size) ? 'low' : 'high';
 
         if (previous) context.drawImage(previous.canvas, 0, 0, size.width, size.height);
         else paintCrop(context, decoded, decoded.size, crop, size);

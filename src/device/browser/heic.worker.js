@@ -1,7 +1,7 @@
 // Decodes a share of a HEIC file's tiles. Several of these workers split one picture between them.
 import { toAppError } from '../../utilities/errors';
 import { decodeFactor, planResize } from '../../utilities/geometry';
-import { bitmapWithProfile, profileChunk } from './colourProfile';
+import { toBitmaps } from './colourProfile';
 import { withHeic } from './libheif';
 import { serve } from './workers';
 
@@ -28,35 +28,43 @@ function shrinkFactor(size, target, { width, height }) {
     return factor;
 }
 
-async function shrink(pixels, factor) {
+// Averages squares of an opaque picture, two channels to a word. A canvas takes ten times as long.
+function shrink(pixels, factor) {
     if (factor === 1) return pixels;
-    const [width, height] = [pixels.width / factor, pixels.height / factor];
-    const bitmap = await createImageBitmap(pixels);
-    const context = new OffscreenCanvas(width, height).getContext('2d', { willReadFrequently: true });
-    // 'medium' goes by halves, so that every pixel counts.
-    context.imageSmoothingQuality = 'medium';
-    context.drawImage(bitmap, 0, 0, width, height);
-    bitmap.close();
-    return context.getImageData(0, 0, width, height);
+    const shrunk = new ImageData(pixels.width / factor, pixels.height / factor);
+    const [from, to] = [pixels, shrunk].map(({ data }) => new Int32Array(data.buffer));
+    const { width, height } = pixels;
+    const shift = 2 * Math.log2(factor);
+    const half = 0x10001 << (shift - 1);
+    for (let top = 0, out = 0; top < height; top += factor) {
+        for (let left = 0; left < width; left += factor) {
+            let [redBlue, greenAlpha] = [half, half];
+            for (let y = top; y < top + factor; y++) {
+                for (let at = y * width + left, end = at + factor; at < end; at++) {
+                    redBlue += from[at] & 0xff00ff;
+                    greenAlpha += (from[at] >> 8) & 0xff00ff;
+                }
+            }
+            to[out++] = ((redBlue >> shift) & 0xff00ff) | (((greenAlpha >> shift) & 0xff00ff) << 8);
+        }
+    }
+    return shrunk;
 }
 
 // Gives `parts`, placed in a picture that is `factor` times smaller than the upright `size`.
 async function decodeShare(picture, { header, target, mode, share, shareCount }) {
     const size = { width: picture.width, height: picture.height };
     const areas = header.tileCount > 1 ? tilesOf(picture.grid()) : [{ x: 0, y: 0, ...size }];
-    const factor = shrinkFactor(size, target, areas[0]);
+    const factor = header.hasAlpha ? 1 : shrinkFactor(size, target, areas[0]);
     const { crop } = planResize(size, target, mode);
-    const declaration = profileChunk(picture.profile);
     const wanted = areas.filter((area) => isWithin(FILTER_REACH * factor, area, crop));
-    const parts = [];
-    for (const { x, y, tile } of wanted.filter((_, index) => index % shareCount === share)) {
-        const pixels = await shrink(picture.decode(tile), factor);
-        const image = await (declaration
-            ? bitmapWithProfile(pixels, declaration)
-            : createImageBitmap(pixels));
-        parts.push({ image, x: x / factor, y: y / factor });
-    }
-    return { output: { parts, size, factor }, transfer: parts.map(({ image }) => image) };
+    const own = wanted.filter((_, index) => index % shareCount === share);
+    const images = await toBitmaps(
+        own.map(({ tile }) => shrink(picture.decode(tile), factor)),
+        picture.profile,
+    );
+    const parts = own.map(({ x, y }, index) => ({ image: images[index], x: x / factor, y: y / factor }));
+    return { output: { parts, size, factor }, transfer: images };
 }
 
 serve({
