@@ -1,4 +1,4 @@
-// The browser applies a colour profile only to a file that it decodes, so pixels go through a PNG.
+// The browser applies a colour profile only to a file that it decodes, so pixels may have to go through a PNG.
 import { gzipSync, strToU8, zlibSync } from 'fflate';
 
 const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
@@ -20,14 +20,15 @@ function chunk(type, data) {
     return [Uint8Array.from(bigEndian(data.length)), body, checksum];
 }
 
-// The PNG chunk that declares `profile`, or null when it is sRGB.
-function profileChunk(profile) {
-    if (!profile) return null;
-    if (profile.icc) return chunk('iCCP', [...strToU8('icc\0\0'), ...zlibSync(profile.icc)]);
-    const primaries = profile.primaries === UNSPECIFIED ? SRGB.primaries : profile.primaries;
-    const transfer = VIDEO_TRANSFERS.includes(profile.transfer) ? SRGB.transfer : profile.transfer;
-    if (primaries === SRGB.primaries && transfer === SRGB.transfer) return null;
-    return chunk('cICP', [primaries, transfer, 0, 1]);
+// The PNG chunk that declares a profile.
+function declare({ icc, primaries, transfer }) {
+    if (icc) return chunk('iCCP', [...strToU8('icc\0\0'), ...zlibSync(icc)]);
+    return chunk('cICP', [
+        primaries === UNSPECIFIED ? SRGB.primaries : primaries,
+        VIDEO_TRANSFERS.includes(transfer) ? SRGB.transfer : transfer,
+        0,
+        1,
+    ]);
 }
 
 function asPng({ width, height, data }, declaration) {
@@ -44,10 +45,36 @@ function asPng({ width, height, data }, declaration) {
     ]);
 }
 
-// Turns each ImageData of `pictures`, whose numbers are in `profile`, into a bitmap of the right colours.
-export function toBitmaps(pictures, profile) {
-    const declaration = profileChunk(profile);
-    return Promise.all(
-        pictures.map((pixels) => createImageBitmap(declaration ? asPng(pixels, declaration) : pixels)),
-    );
+// Every mix of six levels of red, green and blue.
+function sampleColours() {
+    const level = (index) => 51 * (Math.floor(index) % 6);
+    const colours = Array.from({ length: 216 }, (_, n) => [level(n), level(n / 6), level(n / 36), 255]);
+    return new ImageData(Uint8ClampedArray.from(colours.flat()), 216);
+}
+
+async function shownAs(source) {
+    const bitmap = await createImageBitmap(source);
+    const context = new OffscreenCanvas(bitmap.width, 1).getContext('2d');
+    context.drawImage(bitmap, 0, 0);
+    return context.getImageData(0, 0, bitmap.width, 1).data;
+}
+
+const inSpace = ({ data, width, height }, colorSpace) => new ImageData(data, width, height, { colorSpace });
+
+// Most profiles equal a space that ImageData knows, which is several times quicker than a PNG.
+async function findEqualSpace(declaration) {
+    const samples = sampleColours();
+    const wanted = await shownAs(asPng(samples, declaration));
+    for (const space of ['srgb', 'display-p3']) {
+        const shown = await shownAs(inSpace(samples, space));
+        if (shown.every((value, at) => Math.abs(value - wanted[at]) <= 1)) return space;
+    }
+    return null;
+}
+
+// Resolves to a function that turns an ImageData, whose numbers are in `profile`, into a bitmap.
+export async function bitmapMakerFor(profile) {
+    const declaration = profile && declare(profile);
+    const space = declaration ? await findEqualSpace(declaration) : 'srgb';
+    return (pixels) => createImageBitmap(space ? inSpace(pixels, space) : asPng(pixels, declaration));
 }

@@ -1,7 +1,7 @@
 // Decodes a share of a HEIC file's tiles. Several of these workers split one picture between them.
 import { toAppError } from '../../utilities/errors';
 import { decodeFactor, planResize } from '../../utilities/geometry';
-import { toBitmaps } from './colourProfile';
+import { bitmapMakerFor } from './colourProfile';
 import { withHeic } from './libheif';
 import { serve } from './workers';
 
@@ -59,9 +59,9 @@ async function decodeShare(picture, { header, target, mode, share, shareCount })
     const { crop } = planResize(size, target, mode);
     const wanted = areas.filter((area) => isWithin(FILTER_REACH * factor, area, crop));
     const own = wanted.filter((_, index) => index % shareCount === share);
-    const images = await toBitmaps(
-        own.map(({ tile }) => shrink(picture.decode(tile), factor)),
-        picture.profile,
+    const toBitmap = await bitmapMakerFor(picture.profile);
+    const images = await Promise.all(
+        own.map(async ({ tile }) => toBitmap(shrink(picture.decode(tile), factor))),
     );
     const parts = own.map(({ x, y }, index) => ({ image: images[index], x: x / factor, y: y / factor }));
     return { output: { parts, size, factor }, transfer: images };
