@@ -3,13 +3,14 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { look, meanDifference, openImage } from '../support/decoding';
+import { lightToSrgb, look, meanDifference, openImage, srgbToLight } from '../support/decoding';
 import { aperture, codePoints, iccProfile, mirror, tiledHeic, turn } from '../support/heicFiles';
 import { opaqueKinds } from '../support/kinds';
 import { BLUE, QUARTERS, YELLOW } from '../support/pictures';
-import { expectColour, install } from '../support/user';
+import { expectColour, expectQuarters, install } from '../support/user';
 
 const CORNERS = QUARTERS.map((_, index) => [index % 2, index >> 1]);
+const fixture = (name) => fs.readFileSync(path.join(__dirname, '..', 'fixtures', name));
 const isDecoder = (url) => String(url).includes('/heic-');
 
 // Goes offline once the app has been left alone for long enough to fetch its decoder.
@@ -63,12 +64,9 @@ const FROM_BT2020 = [
     [-0.1246, 1.1329, -0.0083],
     [-0.0182, -0.1006, 1.1187],
 ];
-const toLight = (value) => (value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4);
-const fromLight = (light) => (light <= 0.0031308 ? light * 12.92 : 1.055 * light ** (1 / 2.4) - 0.055);
-const asByte = (light) => 255 * fromLight(Math.min(1, Math.max(0, light)));
 const fromBt2020 = (colour) =>
     FROM_BT2020.map((row) =>
-        asByte(row.reduce((sum, weight, at) => sum + weight * toLight(colour[at] / 255), 0)),
+        lightToSrgb(row.reduce((sum, weight, at) => sum + weight * srgbToLight(colour[at]), 0)),
     );
 
 test('colours follow an ICC profile or code points, and premultiplied transparency', async () => {
@@ -82,7 +80,8 @@ test('colours follow an ICC profile or code points, and premultiplied transparen
         linear: tiledHeic({ properties: [codePoints(1, 8)] }),
         video: tiledHeic({ properties: [codePoints(1, 1)] }),
         unspecified: tiledHeic({ properties: [codePoints(2, 2)] }),
-        premultiplied: fs.readFileSync(path.join(__dirname, '..', 'fixtures', 'premultiplied.heic')),
+        premultiplied: fixture('premultiplied.heic'),
+        lostItsMetadata: fixture('quarters-rotated.heic').subarray(0, -100),
     };
     const outputs = await convert(await installAndIdle(), files, 96, 96);
     const adobe = await look(await (await openImage(files.adobe)).png().toBuffer());
@@ -92,13 +91,14 @@ test('colours follow an ICC profile or code points, and premultiplied transparen
         expectColour(outputs.bt2020.at(...corner), fromBt2020(stored), 2);
         expectColour(
             outputs.linear.at(...corner),
-            stored.map((value) => asByte(value / 255)),
+            stored.map((value) => lightToSrgb(value / 255)),
             2,
         );
         expectColour(outputs.video.at(...corner), stored, 0);
         expectColour(outputs.unspecified.at(...corner), stored, 0);
     }
     expect(adobe.at(0, 0)[0]).toBeGreaterThan(outputs.plain.at(0, 0)[0] + 20);
+    expectQuarters(outputs.lostItsMetadata);
     expectColour(outputs.premultiplied.at(0.5, 0.5), [...YELLOW, 255]);
     expectColour(outputs.premultiplied.at(0.9, 0.5), [...BLUE, 128]);
 });

@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
-import { look, meanDifference, openImage } from '../support/decoding';
+import { inksAsPng, lightToSrgb, look, meanDifference, openImage } from '../support/decoding';
 import { install } from '../support/user';
 
 const folder = process.env.IMAGE_CORPUS;
@@ -17,42 +17,53 @@ const BOX = 300;
 // Compared this small, filters and compression wash out, while a turn, a tint or a blank part does not.
 const COMPARED = { width: 24, height: 24, fit: 'fill' };
 
-// Decoded in full first: sharp's shortcut for JPEG and WEBP would shift the picture by a few pixels.
-async function small(image, background) {
+// What is left of them, out of 255, for every kind of file.
+const TOLERANCE = 4;
+
+const asRaw = async (image) => {
     const { data, info } = await image
-        .flatten({ background })
         .toColourspace('srgb')
+        .ensureAlpha()
         .raw()
         .toBuffer({ resolveWithObject: true });
-    const { width, height, channels } = info;
-    return sharp(data, { raw: { width, height, channels } }).resize(COMPARED).ensureAlpha().raw().toBuffer();
+    const { width, height } = info;
+    return { data, raw: { width, height, channels: 4 } };
+};
+
+async function small({ data, raw }, background) {
+    const flat = await asRaw(sharp(data, { raw }).flatten({ background }));
+    return (await asRaw(sharp(flat.data, { raw }).resize(COMPARED))).data;
+}
+
+// Chromium follows a gamma chunk, as the PNG specification asks. sharp, and so the simulators, do not.
+function applyGamma({ data, raw }, bytes) {
+    const at = bytes.indexOf('gAMA');
+    if (PLATFORM !== 'browser' || at === -1 || bytes.includes('sRGB') || bytes.includes('iCCP'))
+        return { data, raw };
+    const exponent = 100_000 / bytes.readUInt32BE(at + 4);
+    const shown = (value) => Math.round(lightToSrgb((value / 255) ** exponent));
+    return { raw, data: data.map((value, index) => (index % 4 === 3 ? value : shown(value))) };
 }
 
 async function describeSource(name) {
     const bytes = fs.readFileSync(path.join(folder, name));
-    const image = await openImage(bytes, { autoOrient: true });
-    const { autoOrient, space } = await image.metadata();
-    const scale = BOX / Math.max(autoOrient.width, autoOrient.height);
-    const tolerance = Math.max(
-        4,
-        // A tiny source is enlarged, so its filter still shows.
-        scale > 4 ? 6 : 0,
-        // CMYK has no single right conversion.
-        space === 'cmyk' ? 12 : 0,
-        // Chromium follows a PNG's gamma chunk, and sharp does not.
-        PLATFORM === 'browser' && bytes.includes('gAMA') ? 45 : 0,
-    );
+    const { format, space, icc } = await sharp(bytes).metadata();
+    // For inks with no profile Chromium uses the plain formula, where sharp assumes a printing press.
+    const readable = space === 'cmyk' && !icc && PLATFORM === 'browser' ? await inksAsPng(bytes) : bytes;
+    // Decoded in full first: sharp's shortcut for JPEG and WEBP would shift the picture by a few pixels.
+    const { data, raw } = await asRaw(await openImage(readable, { autoOrient: true }));
+    const scale = BOX / Math.max(raw.width, raw.height);
+    const expected = { width: Math.round(raw.width * scale), height: Math.round(raw.height * scale) };
+    // The reference takes the output's size first, since enlarging a tiny picture blurs it for good.
+    const resized = await asRaw(sharp(data, { raw }).resize({ ...expected, fit: 'fill', kernel: 'linear' }));
+    const reference = format === 'png' ? applyGamma(resized, bytes) : resized;
     return {
         name,
         bytes,
-        tolerance,
-        upright: autoOrient,
-        expected: {
-            width: Math.round(autoOrient.width * scale),
-            height: Math.round(autoOrient.height * scale),
-        },
-        onWhite: await small(image.clone(), 'white'),
-        onBlack: await small(image.clone(), 'black'),
+        upright: raw,
+        expected,
+        onWhite: await small(reference, 'white'),
+        onBlack: await small(reference, 'black'),
     };
 }
 
@@ -86,12 +97,12 @@ async function describeSource(name) {
                 .folder('pictures')
                 .read(history.find((entry) => entry.sourceName === source.name).fileName);
             const output = await look(bytes);
-            const image = await openImage(bytes);
+            const pixels = await asRaw(sharp(bytes));
             const isTransparent = output.data.some((value, at) => at % 4 === 3 && value < 250);
             const differences = [
-                meanDifference(await small(image.clone(), 'white'), source.onWhite),
+                meanDifference(await small(pixels, 'white'), source.onWhite),
                 meanDifference(
-                    await small(image.clone(), 'black'),
+                    await small(pixels, 'black'),
                     format === 'jpg' ? source.onWhite : source.onBlack,
                 ),
             ];
@@ -101,7 +112,7 @@ async function describeSource(name) {
                 format: output.format === format.replace('jpg', 'jpeg'),
                 metadata: !output.hasMetadata,
                 transparency: !listed || isTransparent === (listed.alpha && format !== 'jpg'),
-                [`pixels (${differences.map(Math.round)})`]: Math.max(...differences) <= source.tolerance,
+                [`pixels (${differences.map(Math.round)})`]: Math.max(...differences) <= TOLERANCE,
             };
             faults.push(
                 ...Object.keys(checks).flatMap((check) => (checks[check] ? [] : `${source.name}: ${check}`)),

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 
-import { look } from '../support/decoding';
+import { inksAsPng, look, meanDifference } from '../support/decoding';
 import {
     claiming,
     cmyk,
@@ -17,22 +17,84 @@ import { expectColour, expectQuarters, install } from '../support/user';
 const FORMATS = { jpg: 'jpeg', png: 'png', webp: 'webp' };
 const ORIENTATIONS = [1, 2, 3, 4, 5, 6, 7, 8];
 
+const CORNERS = QUARTERS.map((_, index) => [index % 2, index >> 1]);
+
 // Resolves to each source's output, in order. `size` is `[width, height]` to stretch, or a preset's id.
-async function convert(sources, size, format, options) {
-    const app = await install(options);
-    // The browser fetches its HEIC decoder from the app's own files when first needed.
+async function convert(sources, size, format) {
+    const app = await install();
+    // The browser may not have been idle long enough to fetch its HEIC decoder.
     await app.setOnline(true);
     await app.addPhotos(sources);
-    const queue = await app.texts('queue-item');
+    const tiles = await app.texts('queue-item');
     await (Array.isArray(size) ? app.stretchTo(...size) : app.choosePreset(size));
     await app.tap(`format-${format}`);
     await app.resize();
     await app.see(`${sources.length} saved to`);
-    const outputs = [];
-    for (const entry of (await app.history()).reverse())
-        outputs.push({ ...(await app.saved(entry.fileName)), name: entry.fileName });
-    return { app, queue, outputs };
+    const entries = (await app.history()).reverse();
+    return Promise.all(
+        entries.map(async ({ fileName }, index) => ({
+            ...(await app.saved(fileName)),
+            name: fileName,
+            tile: tiles[index],
+        })),
+    );
 }
+
+// One run for several tests. Each of `groups` makes sources, and the result gives the outputs of one group.
+function sharedRun(size, format, groups) {
+    let running;
+    async function run() {
+        const sources = await Promise.all(Object.values(groups).map((make) => make()));
+        const outputs = await convert(sources.flat(), size, format);
+        return Object.fromEntries(
+            Object.keys(groups).map((name, at) => [name, outputs.splice(0, sources[at].length)]),
+        );
+    }
+    return async (group) => (await (running ??= run()))[group];
+}
+
+const MISLEADING_NAMES = ['really-png.jpg', 'SHOUT.PNG', 'no-extension', '1000012345', 'v1.2'];
+
+const turned = () =>
+    Promise.all(
+        Object.values(FORMATS).flatMap((format) =>
+            ORIENTATIONS.map((orientation) => stored(orientation, format)),
+        ),
+    );
+
+async function misnamed() {
+    const { bytes } = await file('', cutOut(90, 60).png());
+    return MISLEADING_NAMES.map((name) => ({ name, bytes }));
+}
+
+// Only the middle half has the quarters.
+async function framed() {
+    const picture = await quarters(1200, 1200)
+        .extend({ left: 600, right: 600, background: 'black' })
+        .png()
+        .toBuffer();
+    return Promise.all(ORIENTATIONS.map((orientation) => stored(orientation, 'jpeg', sharp(picture))));
+}
+
+const oddSized = () =>
+    Promise.all(
+        [
+            [1701, 1651],
+            [1651, 2203],
+            [2501, 2403],
+            [4403, 4501],
+        ].map(([width, height]) => photo(`${width}.jpg`, width, height)),
+    );
+
+const KINDS = { opaque: opaqueKinds, transparent: transparentKinds };
+// At this size a JPEG is decoded at a quarter of its own.
+const SMALL = [46, 30];
+const smallRuns = {
+    jpg: sharedRun(SMALL, 'jpg', KINDS),
+    png: sharedRun(SMALL, 'png', { ...KINDS, turned, grey: greyKinds, cmyk: async () => [await cmyk()] }),
+    webp: sharedRun(SMALL, 'webp', { ...KINDS, misnamed }),
+};
+const squareRun = sharedRun('instagram-square', 'png', { framed, oddSized });
 
 function forEach(outputs, check) {
     for (const output of outputs) {
@@ -44,39 +106,24 @@ function forEach(outputs, check) {
     }
 }
 
-test.each(['jpeg', 'png', 'webp'])('all eight orientations of %s come out upright', async (format) => {
-    const sources = await Promise.all(ORIENTATIONS.map((orientation) => stored(orientation, format)));
-    for (const size of [
-        [150, 100],
-        [40, 30],
-    ]) {
-        const { queue, outputs } = await convert(sources, size, 'png');
-        expect(queue.filter((tile) => tile.includes('192×128'))).toHaveLength(8);
-        forEach(outputs, expectQuarters);
-    }
+test('all eight orientations of JPEG, PNG and WEBP come out upright, at a slight and a steep reduction', async () => {
+    const outputs = [
+        ...(await convert(await turned(), [150, 100], 'png')),
+        ...(await smallRuns.png('turned')),
+    ];
+    expect(outputs).toHaveLength(48);
+    forEach(outputs, (image) => {
+        expect(image.tile).toContain('192×128');
+        expectQuarters(image);
+    });
 });
 
 test('a preset crops the middle of the upright picture, whatever its orientation', async () => {
-    // Only the middle third has the quarters.
-    const middle = await quarters(1200, 1200).png().toBuffer();
-    const framed = async () =>
-        sharp(await sharp(middle).extend({ left: 600, right: 600, background: 'black' }).toBuffer());
-    const sources = await Promise.all(
-        ORIENTATIONS.map(async (orientation) => stored(orientation, 'jpeg', await framed())),
-    );
-    const { outputs } = await convert(sources, 'instagram-square', 'png');
-    forEach(outputs, (image) => expectQuarters(image, 24));
+    forEach(await squareRun('framed'), (image) => expectQuarters(image, 24));
 });
 
 test('odd-sized camera JPEGs fill a preset to the corners, at a slight and at a steep reduction', async () => {
-    const sizes = [
-        [1701, 1651],
-        [1651, 2203],
-        [2501, 2403],
-        [4403, 4501],
-    ];
-    const sources = await Promise.all(sizes.map(([width, height]) => photo(`${width}.jpg`, width, height)));
-    const { outputs } = await convert(sources, 'instagram-square', 'png');
+    const outputs = await squareRun('oddSized');
     forEach(outputs, (image) => {
         expectQuarters(image);
         QUARTERS.forEach((colour, index) =>
@@ -87,10 +134,9 @@ test('odd-sized camera JPEGs fill a preset to the corners, at a slight and at a 
 
 describe.each(Object.entries(FORMATS))('to %s', (format, decodedFormat) => {
     test('each opaque kind keeps its colours and loses its metadata', async () => {
-        const { queue, outputs } = await convert(await opaqueKinds(), [90, 60], format);
-        expect(queue.filter((tile) => !tile.includes('192×128'))).toEqual([]);
-        forEach(outputs, (image) => {
-            expect(image).toMatchObject({ format: decodedFormat, width: 90, height: 60, hasMetadata: false });
+        forEach(await smallRuns[format]('opaque'), (image) => {
+            expect(image.tile).toContain('192×128');
+            expect(image).toMatchObject({ format: decodedFormat, width: 46, height: 30, hasMetadata: false });
             expectQuarters(image);
         });
     });
@@ -98,8 +144,7 @@ describe.each(Object.entries(FORMATS))('to %s', (format, decodedFormat) => {
     test(
         format === 'jpg' ? 'transparency turns white' : 'transparency is kept, with no dark fringe',
         async () => {
-            const { outputs } = await convert(await transparentKinds(), [70, 50], format);
-            forEach(outputs, (image) => {
+            forEach(await smallRuns[format]('transparent'), (image) => {
                 expectColour(image.at(0.5, 0.5), [...YELLOW, 255], 10);
                 if (format === 'jpg') {
                     expectColour(image.at(0.1, 0.5), [255, 255, 255], 2);
@@ -112,8 +157,8 @@ describe.each(Object.entries(FORMATS))('to %s', (format, decodedFormat) => {
                 expect(image.at(0.1, 0.5)[3]).toBe(0);
                 expectColour(image.at(0.9, 0.5), [...BLUE, 128], 12);
                 // Where clear black meets yellow, a half-covered pixel must still be yellow.
-                const edge = [22, 23, 24]
-                    .map((x) => image.at(x / 69, 0.5))
+                const edge = [14, 15, 16]
+                    .map((x) => image.at(x / 45, 0.5))
                     .filter(([, , , alpha]) => alpha > 60);
                 if (!image.name.match(/lossy|cut-out/))
                     edge.forEach(([red]) => expect(red).toBeGreaterThan(200));
@@ -122,61 +167,78 @@ describe.each(Object.entries(FORMATS))('to %s', (format, decodedFormat) => {
     );
 });
 
-test('grey and CMYK keep their tones', async () => {
-    const printed = await cmyk();
-    const { outputs } = await convert([printed, ...(await greyKinds())], [90, 60], 'png');
-    // Inks reach fewer colours than the original had, and decoders differ in how they use the profile.
-    const inks = await look(printed.bytes);
-    for (const corner of [
-        [0, 0],
-        [1, 0],
-        [0, 1],
-        [1, 1],
-    ])
-        expectColour(outputs[0].at(...corner), inks.at(...corner), 36);
-    forEach(outputs.slice(1), (image) => {
+test('grey keeps its tones', async () => {
+    forEach(await smallRuns.png('grey'), (image) => {
         expectColour(image.at(0, 0), [60, 60, 60]);
         expectColour(image.at(1, 1), [190, 190, 190]);
     });
 });
 
+// A screenshot of the file in a plain <img>, which involves none of the app's code.
+async function shownByChromium(bytes) {
+    const { page } = await install();
+    await page.setContent(`<img src="data:image/jpeg;base64,${bytes.toString('base64')}">`);
+    return page.locator('img').screenshot();
+}
+
+test("CMYK looks as it does in the platform's viewer, and follows its profile", async () => {
+    const { bytes } = await cmyk();
+    const [output] = await smallRuns.png('cmyk');
+    // Colour engines disagree on inks, so each platform answers to its own, to within rounding.
+    const viewed = await look(PLATFORM === 'browser' ? await shownByChromium(bytes) : bytes);
+    CORNERS.forEach((corner) => expectColour(output.at(...corner), viewed.at(...corner), 2));
+
+    // Whatever the engine, it must be nearer to LittleCMS, in sharp, than to inks read with no profile.
+    const distanceTo = (image) =>
+        meanDifference(...[output, image].map(({ at }) => CORNERS.flatMap((corner) => at(...corner))));
+    expect(distanceTo(await look(bytes))).toBeLessThan(distanceTo(await look(await inksAsPng(bytes))));
+});
+
 test('a small logo enlarged to JPG is on white too', async () => {
-    const { outputs } = await convert(
-        [await file('logo.png', cutOut(30, 30).png())],
-        'instagram-square',
-        'jpg',
-    );
+    const outputs = await convert([await file('logo.png', cutOut(30, 30).png())], 'instagram-square', 'jpg');
     expectColour(outputs[0].at(0, 0), [255, 255, 255], 2);
     expectColour(outputs[0].at(0.5, 1), YELLOW);
 });
 
 test('one clear pixel in an opaque picture still turns white', async () => {
     const speck = draw(64, 64, (x, y) => (x === 21 && y === 42 ? [0, 0, 0, 0] : [250, 250, 250, 255]), 4);
-    const { outputs } = await convert([await file('speck.png', speck.png())], [64, 64], 'jpg');
+    const outputs = await convert([await file('speck.png', speck.png())], [64, 64], 'jpg');
     expectColour(outputs[0].at(21 / 63, 42 / 63), [255, 255, 255]);
 });
 
-test('fine stripes reduced from 4000 to 300 pixels turn an even grey', async () => {
-    const stripes = (period) => draw(4000, 400, (x) => Array(3).fill(x % period < period / 2 ? 0 : 255));
+test('fine stripes reduced from 4000 to 300 pixels are as even as a mipmap filter makes them', async () => {
+    const mean = (values) => values.reduce((sum, value) => sum + value) / values.length;
+    const deviation = (values) =>
+        Math.sqrt(mean(values.map((value) => value ** 2)) - mean(values) ** 2 + 1e-9);
+    const columns = Array.from({ length: 290 }, (_, index) => index + 5);
+    const stripe = (x, period) => (x % period < period / 2 ? 0 : 255);
+    // The textbook filter: average blocks of 8 pixels, as a JPEG decoder's 1/8 scale does, then interpolate.
+    // It leaves deviations of 0, 9, 0 and 19 for these periods. One bilinear pass leaves 70 and more.
+    function mipmapped(column, period) {
+        const block = (index) => mean(Array.from({ length: 8 }, (_, x) => stripe(index * 8 + x, period)));
+        const position = ((column + 0.5) * 500) / 300 - 0.5;
+        const [left, weight] = [Math.floor(position), position % 1];
+        return block(left) * (1 - weight) + block(left + 1) * weight;
+    }
+    const periods = [2, 3, 4, 6];
+    const stripes = (period) => draw(4000, 64, (x) => Array(3).fill(stripe(x, period)));
     const sources = await Promise.all(
-        [2, 3, 4, 6].flatMap((period) => [
-            file(`p${period}.png`, stripes(period).png()),
-            file(`j${period}.jpg`, stripes(period).jpeg({ quality: 95 })),
+        periods.flatMap((period) => [
+            file(`png${period}.png`, stripes(period).png()),
+            file(`jpg${period}.jpg`, stripes(period).jpeg({ quality: 95 })),
         ]),
     );
-    const { outputs } = await convert(sources, [300, 30], 'png');
-    forEach(outputs, (image) => {
-        const row = Array.from({ length: 290 }, (_, x) => image.at((x + 5) / 299, 0.5)[0]);
-        const mean = row.reduce((sum, value) => sum + value) / row.length;
-        // A single bilinear pass leaves a deviation of 70 and more.
-        expect(Math.sqrt(row.reduce((sum, value) => sum + (value - mean) ** 2, 0) / row.length)).toBeLessThan(
-            22,
-        );
+    forEach(await convert(sources, [300, 5], 'png'), (image) => {
+        const reference = columns.map((column) => mipmapped(column, Number(image.name[3])));
+        const row = columns.map((column) => image.at(column / 299, 0.5)[0]);
+        // Each of the four passes may round by half a level.
+        expect(Math.abs(mean(row) - mean(reference))).toBeLessThanOrEqual(2);
+        expect(deviation(row)).toBeLessThanOrEqual(deviation(reference) + 2);
     });
 });
 
 test('enlargement is smooth', async () => {
-    const { outputs } = await convert(
+    const outputs = await convert(
         [await file('ramp.png', draw(8, 8, (x) => Array(3).fill(x * 32)).png())],
         [400, 400],
         'png',
@@ -197,15 +259,9 @@ test.each([29, 58, 100])('quality %i is the quality in the file', async (quality
 });
 
 test("a file's name says nothing about its type", async () => {
-    const { bytes } = await file('', cutOut(90, 60).png());
-    const names = ['really-png.jpg', 'SHOUT.PNG', 'no-extension', '1000012345', 'v1.2'];
-    const { outputs } = await convert(
-        names.map((name) => ({ name, bytes })),
-        [30, 20],
-        'webp',
-    );
+    const outputs = await smallRuns.webp('misnamed');
     expect(outputs.map((image) => image.name)).toEqual(
-        ['really-png', 'SHOUT', 'no-extension', '1000012345', 'v1.2'].map((base) => `${base}_30x20.webp`),
+        ['really-png', 'SHOUT', 'no-extension', '1000012345', 'v1.2'].map((base) => `${base}_46x30.webp`),
     );
     forEach(outputs, (image) => expect([image.format, image.at(0, 0)[3]]).toEqual(['webp', 0]));
 });
@@ -218,39 +274,23 @@ describe('extreme shapes', () => {
         );
     const expectSolid = (width, height) => (image) => {
         expect([image.width, image.height]).toEqual([width, height]);
-        [
-            [0, 0],
-            [1, 0],
-            [0.5, 0.5],
-            [0, 1],
-            [1, 1],
-        ].forEach((point) => expectColour(image.at(...point), [...YELLOW, 255], 3));
+        [...CORNERS, [0.5, 0.5]].forEach((point) => expectColour(image.at(...point), [...YELLOW, 255], 3));
     };
 
+    // The camera sizes are those whose scale to the preset falls just short of a whole pixel.
     test.each([
-        ['instagram-post', 1080, 1350],
-        ['facebook-cover', 851, 315],
-        [[1, 1], 1, 1],
-        [[10000, 3], 10000, 3],
-    ])('fill %j to the last pixel', async (size, width, height) => {
-        const shapes = [
-            [1, 1],
-            [10000, 1],
-            [1, 10000],
-            [70000, 100],
-            [3024, 4032],
-            [4032, 3024],
-        ];
-        const { outputs } = await convert(
-            await Promise.all(shapes.map((shape) => solid(...shape))),
-            size,
-            'png',
-        );
+        ['instagram-post', 1080, 1350, [4032, 3024]],
+        ['facebook-cover', 851, 315, [3024, 4032]],
+        [[1, 1], 1, 1, [756, 1008]],
+        [[10000, 3], 10000, 3, [1008, 756]],
+    ])('fill %j to the last pixel', async (size, width, height, camera) => {
+        const shapes = [[1, 1], [10000, 1], [1, 10000], [70000, 20], camera];
+        const outputs = await convert(await Promise.all(shapes.map((shape) => solid(...shape))), size, 'png');
         forEach(outputs, expectSolid(width, height));
     });
 
     test('a 10000×10000 output is whole', async () => {
-        const { outputs } = await convert([await solid(50, 40)], [10000, 10000], 'jpg');
+        const outputs = await convert([await solid(50, 40)], [10000, 10000], 'jpg');
         forEach(outputs, expectSolid(10000, 10000));
     });
 });

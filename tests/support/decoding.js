@@ -64,6 +64,19 @@ async function look(bytes) {
     return { format, width, height, data, at, hasMetadata: Boolean(exif || xmp) };
 }
 
+// A CMYK file as a PNG, by the formula for inks with no profile: red is (1 − cyan) × (1 − black), and so on.
+async function inksAsPng(bytes) {
+    const inks = sharp(bytes, { ignoreIcc: true }).pipelineColourspace('cmyk').toColourspace('cmyk');
+    const { data, info } = await inks.raw().toBuffer({ resolveWithObject: true });
+    const light = data.map((ink, at) => Math.round(((255 - ink) * (255 - data[at | 3])) / 255));
+    return sharp(light, { raw: info }).removeAlpha().png().toBuffer();
+}
+
+// The sRGB curve of IEC 61966-2-1, between bytes and linear light from 0 to 1.
+const srgbToLight = (byte) => (byte <= 10.31 ? byte / 255 / 12.92 : ((byte / 255 + 0.055) / 1.055) ** 2.4);
+const lightToSrgb = (light) =>
+    255 * (light <= 0.0031308 ? Math.max(0, light) * 12.92 : 1.055 * Math.min(1, light) ** (1 / 2.4) - 0.055);
+
 function meanDifference(one, other, channels = [0, 1, 2]) {
     let sum = 0;
     for (const channel of channels) {
@@ -73,4 +86,4 @@ function meanDifference(one, other, channels = [0, 1, 2]) {
     return sum / ((one.length / 4) * channels.length);
 }
 
-module.exports = { look, meanDifference, openImage, withPngChunk };
+module.exports = { inksAsPng, lightToSrgb, look, meanDifference, openImage, srgbToLight, withPngChunk };
