@@ -17,8 +17,24 @@ const findChromium = () =>
         chromium.executablePath(),
     ].find((candidate) => candidate && fs.existsSync(candidate));
 
+const DISABLED_FEATURES = [
+    // Each new window would start renderers for these, which cost as much as the app's own.
+    ...[
+        'WebUIOmniboxPopup',
+        'WebUIOmniboxAimPopup',
+        'PreloadTopChromeWebUI',
+        'SpareRendererForSitePerProcess',
+    ],
+    // This list replaces Playwright's, of which these keep the browser steady and off the network.
+    ...['DestroyProfileOnBrowserClose', 'PaintHolding', 'HttpsUpgrades', 'HttpsFirstBalancedModeAutoEnable'],
+    ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'AimEnabled', 'LensOverlay'],
+];
+
 const launchChromium = () =>
-    chromium.launch({ executablePath: findChromium(), args: ['--disable-background-networking'] });
+    chromium.launch({
+        executablePath: findChromium(),
+        args: ['--disable-background-networking', `--disable-features=${DISABLED_FEATURES}`],
+    });
 
 function installChromium() {
     const run = (command) => spawnSync(command, { shell: true, stdio: 'inherit' });

@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { launchChromium } from '../../scripts/chromium';
 import { serveFolder } from '../support/server';
+import { until } from '../support/until';
 import { DIST, folderIn, newPhoneContext, pickFiles } from './page';
 
 export const VARIANTS = [['Chromium', {}]];
@@ -87,8 +88,9 @@ export async function createDevice({ firstScreen, ...options } = {}) {
         layOutLists() {},
         isMenuItemDisabled: (label) => menuItem(label).isDisabled(),
         async chooseFromMenu(label) {
-            await menuItem(label).click();
-            await menuItem('Share').waitFor({ state: 'detached' });
+            const item = await menuItem(label).elementHandle();
+            // The menu ignores taps until it has slid in.
+            await until(() => item.evaluate((node) => !node.isConnected || node.click()));
         },
 
         // The app's life

@@ -54,3 +54,41 @@ test('a run that the system froze picks up on return', async () => {
     app.foreground();
     await expectWholeRun(app, folder);
 });
+
+if (PLATFORM === 'android') {
+    test.each(['pictures', 'custom'])(
+        'a run to %s outlives Activities recreated all through it',
+        async (location) => {
+            const { app, folder } = await withQueue(location);
+            // Each photo makes the same calls, so a stride that shares no factor with their number hits them all.
+            const STRIDE = 7;
+            let recreations = 0;
+            let calls = 0;
+            const holdNextPoint = () => app.phone.stall(() => calls++ % STRIDE === 0);
+            let held = holdNextPoint();
+            await app.tap('resize-start');
+            while (
+                (await app.eventually(async () => held.count > 0 || (await app.count('results-done')) > 0)) &&
+                held.count > 0
+            ) {
+                await app.recreateActivity();
+                recreations += 1;
+                held.release();
+                held = holdNextPoint();
+            }
+            held.release();
+            expect(recreations).toBeGreaterThan(COUNT);
+            await expectWholeRun(app, folder);
+        },
+    );
+
+    test('the queue before a run and Results after it outlive a recreated Activity', async () => {
+        const { app, folder } = await withQueue();
+        await app.recreateActivity();
+        await app.resize();
+        await app.recreateActivity();
+        await expectWholeRun(app, folder);
+        await app.done();
+        await app.see('Add images to start');
+    });
+}

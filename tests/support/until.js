@@ -5,13 +5,17 @@ const POLL_MS = 15;
 const MAX_POLLS = 6000;
 
 // Resolves to the first truthy result of `check`.
-async function until(check, describe = () => `Never true: ${check}`) {
+async function until(check, describe = () => 'Never true') {
+    // Made now, so that its stack leads to the test's line.
+    const { stack } = new Error();
     for (let poll = 0; poll < Number(process.env.MAX_POLLS ?? MAX_POLLS); poll++) {
         const result = await check();
         if (result) return result;
         await sleep(POLL_MS);
     }
-    throw new Error(await describe());
+    const message = await describe();
+    const frames = stack.split('\n').slice(2);
+    throw Object.assign(new Error(message), { stack: [`Error: ${message}`, ...frames].join('\n') });
 }
 
 module.exports = { until };

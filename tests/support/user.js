@@ -12,7 +12,8 @@ const contains = (text, wanted) => (typeof wanted === 'string' ? text.includes(w
 function withUserSteps(device) {
     const app = {
         ...device,
-        eventually: until,
+        eventually: (check, describe = async () => `Never true, with:\n${await app.screenText()}`) =>
+            until(check, describe),
         see: (wanted) =>
             until(
                 async () => contains(await app.screenText(), wanted),
