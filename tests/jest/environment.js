@@ -9,7 +9,5 @@ module.exports = class extends TestEnvironment {
         vm.createContext = () => createContext(vm.constants.DONT_CONTEXTIFY);
         super(...args);
         vm.createContext = createContext;
-        // React records a stack for each element.
-        this.global.Error.stackTraceLimit = 10;
     }
 };

@@ -16,7 +16,6 @@ export const VARIANTS =
         ? [28, 29, 34].map((apiLevel) => [`API ${apiLevel}`, { apiLevel }])
         : [['iOS', {}]];
 
-const LIST_HEIGHT = 600;
 const ROW_HEIGHT = 150;
 
 const textOf = (node) =>
@@ -82,6 +81,7 @@ export async function createDevice(options) {
         // The screen
         screenText: () => view.queryAllByText(/./).map(textOf).join('\n'),
         texts: (id) => byId(id).map(textOf),
+        findAll: (predicate) => view.root.findAll(predicate),
         valueOf: (id) => byId(id)[0].props.value,
         isDisabled: (id) => Boolean(byId(id)[0].props.accessibilityState?.disabled),
         tap: async (id, index) => act(await found(id, () => byId(id), index), 'press'),
@@ -100,7 +100,7 @@ export async function createDevice(options) {
             for (const list of view.root.findAll(
                 (node) => node.type === 'RCTScrollView' && node.props.data,
             )) {
-                list.props.onLayout(layout(0, LIST_HEIGHT));
+                list.props.onLayout(layout(0, options?.height ?? 600));
                 list.props.onContentSizeChange(390, list.props.data.length * ROW_HEIGHT);
                 list.findAll((node) => node.props.onCellLayout && node.props.cellKey).forEach(
                     ({ props: { onCellLayout, cellKey, index } }) =>

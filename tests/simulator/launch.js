@@ -5,7 +5,6 @@ import { createKeyValueStore } from './keyValueStore';
 import { createLegacyFileSystem } from './legacyFileSystem';
 import { startLifecycle } from './lifecycle';
 import { createMediaStore } from './mediaStore';
-import { createNetworking } from './networking';
 import { createPhotoLibrary } from './photoLibrary';
 import { createSystemUi } from './systemUi';
 
@@ -18,13 +17,10 @@ const PER_PROCESS = new RegExp(
         '^/node_modules/expo-(?!modules-core|font|asset|constants)',
         '^/node_modules/expo/src/winter/fetch/',
         '^/node_modules/(@react-native-async-storage|axios|react-native-toast-message)/',
-        '^/node_modules/react-native/Libraries/Network/XMLHttpRequest',
     ].join('|'),
 );
 
 let nativeModules = {};
-const mockNetworking = { __esModule: true };
-jest.mock('react-native/Libraries/Network/RCTNetworking', () => mockNetworking);
 
 const core = require('expo-modules-core');
 for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
@@ -37,9 +33,11 @@ for (const name of ['requireNativeModule', 'requireOptionalNativeModule']) {
     };
 }
 
-const defineLazily = (name, get) => Object.defineProperty(global, name, { configurable: true, get });
-defineLazily('XMLHttpRequest', () => require('react-native/Libraries/Network/XMLHttpRequest').default);
-defineLazily('fetch', () => require('expo/src/winter/fetch').fetch);
+// Expo's own getter would keep the first process's native module.
+Object.defineProperty(global, 'fetch', {
+    configurable: true,
+    get: () => require('expo/src/winter/fetch').fetch,
+});
 
 export function startProcess(phone) {
     const bridge = phone.startProcess();
@@ -58,5 +56,4 @@ export function startProcess(phone) {
     const { NativeModules, Platform } = require('react-native');
     NativeModules.RNCAsyncStorage = createKeyValueStore(phone, bridge);
     Object.defineProperty(Platform, 'Version', { value: phone.isAndroid ? phone.apiLevel : '18.0' });
-    mockNetworking.default = createNetworking(phone);
 }

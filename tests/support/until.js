@@ -14,7 +14,7 @@ async function until(check, describe = () => 'Never true') {
         await sleep(POLL_MS);
     }
     const message = await describe();
-    const frames = stack.split('\n').slice(2);
+    const frames = stack.split('\n').filter((line) => /\.test\.js|user\.js/.test(line));
     throw Object.assign(new Error(message), { stack: [`Error: ${message}`, ...frames].join('\n') });
 }
 
