@@ -13,7 +13,7 @@ import { CACHE_URI, SCRATCH_URI } from './appFolders';
 import { newId } from './ids';
 
 const SPARE_BYTES = 2 * 1024 * 1024;
-const LIBRARY_CACHES = ['ImagePicker', 'DocumentPicker', 'ImageManipulator'];
+const LIBRARY_CACHES = ['ImagePicker', 'ImageManipulator'];
 
 // Only for file:// content: a handle on a picked folder's file loses its descriptor to the collector.
 export async function withReader(content, work) {
@@ -78,6 +78,8 @@ export async function namedCopy(content, name) {
     try {
         await makeDirectoryAsync(folder, { intermediates: true });
         await new File(content).copy(new File(copy));
+        const [from, to] = await Promise.all([getInfoAsync(content), getInfoAsync(copy)]);
+        if (from.size !== to.size) throw new Error('The copy is short');
         return { folder, copy };
     } catch (error) {
         await discard(folder);

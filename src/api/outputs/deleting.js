@@ -6,6 +6,7 @@ import { locations } from '../locations';
 import { inspectAll } from './checking';
 import { folderOf, inGroups, isSameFile, locate, locked, requireIntact } from './files';
 import { removeEntries } from './staging';
+import { repair } from './writes';
 
 // A download may never have arrived, and a picture may have been deleted from Photos.
 async function findOnlyCopies(entries) {
@@ -18,6 +19,8 @@ async function findOnlyCopies(entries) {
 }
 
 export async function planDelete(ids, { alsoFiles }) {
+    // An output that looks unsaved may have reached its folder.
+    await repair();
     const chosen = () => ids.map(history.find).filter(Boolean);
     const saved = alsoFiles
         ? chosen().filter((entry) => !isUnsaved(entry) && (entry.assetId || !entry.keptAs))

@@ -13,10 +13,7 @@ const copyName = ({ id, format }) => `${id}.${format}`;
 export async function handOver(entry, content, folder, fileName) {
     const keptAs = entry.keptAs ?? copyName(entry);
     if (!(await folder.copies.open(keptAs))) await folder.copies.put(content, keptAs);
-    if (!(await hasSameBytes(await folder.copies.open(keptAs), entry))) {
-        await folder.copies.remove(keptAs);
-        throw new Error('The copy differs');
-    }
+
     return { keptAs, assetId: await folder.send(content, fileName) };
 }
 

@@ -1,13 +1,14 @@
 // App storage: where an output waits until a folder has it, and what is removed from there.
 import { fingerprint } from '../../device/content';
 import { newId } from '../../device/ids';
+import { AppError } from '../../utilities/errors';
 import { freeName } from '../../utilities/fileNames';
 import { isUnsaved, UNSAVED } from '../../utilities/locations';
 import { explain } from '../failures';
 import { history } from '../history';
 import { inspectWhole } from '../inspecting';
 import { locations } from '../locations';
-import { hasSameBytes, inGroups, locate, stagedContent, stagingFor, stagingRoot } from './files';
+import { inGroups, stagedContent, stagingFor, stagingRoot } from './files';
 import { namesWaitingFor } from './names';
 import { releaseStaged, settle } from './writes';
 
@@ -25,21 +26,21 @@ function listAsUnsaved(id, details) {
     });
 }
 
-// Puts an output in app storage and lists it as not saved yet. Resolves to its entry's id. A temporary
+// Lists an output as not saved yet and puts it in app storage. Resolves to its entry's id. A temporary
 // file is used up; one whose `details` give a digest belongs to another entry, and is copied.
 export async function stage(content, details, meantFor) {
     const id = newId();
-    const staging = stagingFor(id);
     const fileName = freeName(details.fileName, namesWaitingFor(meantFor));
     try {
         const print = details.digest ? {} : await fingerprint(content);
-        await (details.digest ? staging.put : staging.take)(content, fileName);
-        if (details.digest && !(await hasSameBytes(await staging.open(fileName), details)))
-            throw new Error('The copy differs');
         listAsUnsaved(id, { ...details, ...print, fileName, meantFor });
+        // First, so that a staged output always knows where it was meant to go.
+        await history.store();
+        await stagingFor(id)[details.digest ? 'put' : 'take'](content, fileName);
         return id;
     } catch (error) {
         const failure = await explain(error, 'saveFailed', details.bytes);
+        await history.change(id, { isRemoved: true });
         await releaseStaged(id);
         throw failure;
     }
@@ -65,34 +66,32 @@ export async function removeEntries(entries, { isUnwanted }) {
     );
 }
 
-async function hasSavedTwin({ digest }) {
-    const twins = history
-        .get()
-        .entries.filter((entry) => entry.digest === digest && entry.fileExists && !isUnsaved(entry));
-    return (await inGroups(twins, locate)).some(({ problem }) => !problem);
-}
-
-// An output that was staged but never recorded. Its source is no longer known.
+// An output whose entry was lost. Its source is no longer known.
 async function listOrphan(id) {
     const content = await stagedContent(id);
-    // One that was cut short goes; one that could not be read is tried again next time.
-    const header =
-        content &&
-        (await inspectWhole(content).catch((error) =>
-            ['damaged', 'unsupported'].includes(error.kind) ? null : Promise.reject(error),
-        ));
-    const print = header && (await fingerprint(content));
-    if (!header || (history.get().isWhole && (await hasSavedTwin(print)))) return releaseStaged(id);
-    const [fileName] = await stagingFor(id).names();
-    const { type: format, width, height } = header;
-    const source = { sourceName: fileName, sourceBytes: print.bytes, presetName: null, quality: 100 };
-    listAsUnsaved(id, { fileName, format, width, height, ...source, ...print });
+    try {
+        if (!content) throw new AppError('damaged');
+        const { type: format, width, height } = await inspectWhole(content);
+        const print = await fingerprint(content);
+        const [fileName] = await stagingFor(id).names();
+        const source = { sourceName: fileName, sourceBytes: print.bytes, presetName: null, quality: 100 };
+        listAsUnsaved(id, { fileName, format, width, height, ...source, ...print });
+    } catch (error) {
+        // Only a file that was cut short goes; one that could not be read is tried again next time.
+        if (['damaged', 'unsupported'].includes(error.kind)) await releaseStaged(id);
+    }
 }
 
 // At start-up, with the lock held.
 export async function sortOutStaged() {
+    // Such an entry was stored just before the app was killed.
+    for (const entry of history.get().entries.filter(isUnsaved)) {
+        const isUntried = !entry.writes && !entry.saveError;
+        if (isUntried && !(await stagedContent(entry.id)))
+            await history.change(entry.id, { isRemoved: true });
+    }
     for (const id of await stagingRoot.names()) {
-        if (!history.record(id)) await listOrphan(id).catch(() => {});
+        if (!history.record(id)) await listOrphan(id);
         else if (await history.store()) await releaseStaged(id);
     }
     await history.store();

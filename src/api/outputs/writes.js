@@ -172,8 +172,10 @@ export async function carryOut(id, write, perform) {
         const found = await perform();
         hasEnded = true;
         const folder = folderOf({ ...write, ...found });
-        const content = folder.send ? null : await folder.open(write.fileName);
-        if (folder.send || (content && (await hasSameBytes(content, entry)))) return found;
+        // A rename writes no bytes, and what was handed over may not be readable.
+        if (!write.mayRemove || folder.send) return found;
+        const content = await folder.open(write.fileName);
+        if (content && (await hasSameBytes(content, entry))) return found;
         throw new Error('The written file differs');
     } catch (error) {
         if (error.outcome && !hasEnded) {
