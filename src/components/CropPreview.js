@@ -10,7 +10,7 @@ export default function CropPreview({ source, kept, box, isNearView, loadPreview
     const top = (kept.y * height) / source.height;
     const isCropped = Math.max(left, top) >= 0.5;
     return (
-        <View style={{ width, height }}>
+        <View testID="queue-picture" style={{ width, height }}>
             <Thumbnail
                 subject={isNearView ? source : null}
                 loadPreview={loadPreview}

@@ -4,8 +4,8 @@ import { useWindowDimensions, View } from 'react-native';
 import QueueTile, { TileGauge } from './QueueTile';
 
 const GAP = 8;
-const MAX_PICTURE_HEIGHT = 170;
-const USUAL_CAPTION_HEIGHT = 50;
+const MAX_PICTURE_HEIGHT = 160;
+const USUAL_CAPTION_HEIGHT = 78;
 
 // The queue in reading order. Only tiles near `scrollTop` hold a picture.
 function QueueGrid({ items, sizing, width, scrollTop, loadPreview, onRemove }) {
@@ -14,7 +14,7 @@ function QueueGrid({ items, sizing, width, scrollTop, loadPreview, onRemove }) {
     const widthIn = (columnCount) => Math.floor((width - GAP) / columnCount) - GAP;
     const columns = Math.min(items.length, widthIn(3) >= narrowestTile ? 3 : 2);
     const tileWidth = widthIn(columns);
-    const pictureHeight = Math.min(tileWidth, MAX_PICTURE_HEIGHT);
+    const pictureHeight = Math.min(Math.round(tileWidth * 0.85), MAX_PICTURE_HEIGHT);
     const rowCount = Math.ceil(items.length / columns);
     const [captionHeight, setCaptionHeight] = useState(USUAL_CAPTION_HEIGHT);
     const rowHeight = pictureHeight + captionHeight + GAP;

@@ -55,10 +55,7 @@ export default function QueueScroller({ ref, header, items, sizing, width, child
                         {...gridProps}
                     />
                 ) : (
-                    <EmptyState
-                        title="Add images to start"
-                        hint="Up to 100 at a time. They never leave this device."
-                    />
+                    <EmptyState title="Add images to start" hint="Up to 100. They never leave this device." />
                 )}
             </View>
             {children}

@@ -8,8 +8,7 @@ import CropPreview from './CropPreview';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
-// Keeps a picture's corners clear of the tile's round ones.
-const INSET = 5;
+const INSET = 4;
 
 const Caption = (props) => <AppText size="tiny" tone="muted" maxFontSizeMultiplier={1.5} {...props} />;
 
@@ -43,33 +42,31 @@ function QueueTile({ item, sizing, number, width, pictureHeight, isNearView, loa
     const sourceSize = plan ? describeSize(item) : 'Size unknown';
     const outputSize = plan ? describeSize(plan.target) : 'Damaged';
     const fileSize = describeBytes(item.bytes);
+    const box = { width: width - 2 * INSET, height: pictureHeight };
     return (
-        <View testID="queue-item" className="overflow-hidden rounded-[14px] bg-field" style={{ width }}>
-            <View
-                className="items-center justify-center"
-                style={{ height: pictureHeight, paddingTop: INSET }}
-            >
-                {plan ? (
-                    <CropPreview
-                        source={item}
-                        kept={plan.kept}
-                        box={{ width: width - 2 * INSET, height: pictureHeight - INSET }}
-                        isNearView={isNearView}
-                        loadPreview={loadPreview}
-                    />
-                ) : (
-                    <Icon name="broken-image" color="muted" />
-                )}
-            </View>
+        <View testID="queue-item" className="rounded-[14px] bg-field" style={{ width }}>
             <View
                 accessible
                 aria-label={`${item.name}, ${sourceSize}, ${fileSize}. Output: ${outputSize}${plan?.isEnlarged ? ', enlarged' : ''}`}
-                className="items-center px-0.5 pb-1.5 pt-1"
+                className="items-center px-0.5 pb-1.5"
             >
-                <View className="flex-row flex-wrap justify-center gap-x-1.5">
-                    <Caption>{sourceSize}</Caption>
-                    <Caption>{fileSize}</Caption>
+                <View className="min-h-8 justify-center px-7">
+                    <Caption className="text-center">{fileSize}</Caption>
                 </View>
+                <View className="mb-1 items-center justify-center" style={box}>
+                    {plan ? (
+                        <CropPreview
+                            source={item}
+                            kept={plan.kept}
+                            box={box}
+                            isNearView={isNearView}
+                            loadPreview={loadPreview}
+                        />
+                    ) : (
+                        <Icon name="broken-image" color="muted" />
+                    )}
+                </View>
+                <Caption>{sourceSize}</Caption>
                 <OutputLine
                     icon={plan && (plan.isEnlarged ? 'open-in-full' : 'arrow-forward')}
                     testID="queue-output"
@@ -79,7 +76,7 @@ function QueueTile({ item, sizing, number, width, pictureHeight, isNearView, loa
             </View>
             <View
                 aria-hidden
-                className="absolute left-1 top-1 h-6 min-w-6 items-center justify-center rounded-full bg-mint px-1"
+                className="absolute left-1 top-1 h-6 min-w-6 items-center justify-center rounded-full bg-mint px-0.5"
             >
                 <AppText strong size="tiny" tone="charcoal" allowFontScaling={false}>
                     {number}

@@ -79,8 +79,7 @@ test('a tile shows its source in its real shape, and marks the part that a crop 
     const app = await install();
     await app.addPhotos([await photo('wide.jpg', 400, 200)]);
     await app.choosePreset('instagram-square');
-    const picture = app.page.locator('[data-testid=queue-item] img');
-    const { x, width, height } = await picture.boundingBox();
+    const [{ x, width, height }] = await boxesOf(app, 'queue-picture');
     expect(width / height).toBeCloseTo(2, 1);
     await app.eventually(async () => {
         const [crop] = await boxesOf(app, 'queue-crop');
