@@ -1,5 +1,5 @@
 import { AppError } from '../utilities/errors';
-import { readHeader } from '../utilities/images/inspect';
+import { assertWhole, readHeader } from '../utilities/images/inspect';
 import { createLane } from '../utilities/scheduling';
 import { decodeHeic, fetchHeicDecoder } from './browser/heicDecoding';
 import { connectWorker } from './browser/workers';
@@ -65,7 +65,6 @@ export async function startRenderer() {
 // The whole picture in its own shape, large enough to cover a square of `side`.
 async function drawThumbnail(content, side) {
     const header = await withReader(content, readHeader);
-    if (!header.width) throw new AppError('damaged');
     const { width, height, hasAlpha } = header;
     const scale = Math.min(
         1,
@@ -73,7 +72,7 @@ async function drawThumbnail(content, side) {
         (MAX_THUMBNAIL_SIDES * side) / Math.max(width, height),
     );
     const job = {
-        source: await readBytes(content),
+        source: await loadSource(content, (file) => assertWhole(file, header)),
         header,
         target: { width: Math.ceil(width * scale), height: Math.ceil(height * scale) },
         mode: 'stretch',
