@@ -30,10 +30,10 @@ const DISABLED_FEATURES = [
     ...['MediaRouter', 'OptimizationHints', 'NetworkTimeServiceQuerying', 'AimEnabled', 'LensOverlay'],
 ];
 
-const launchChromium = () =>
+const launchChromium = (...flags) =>
     chromium.launch({
         executablePath: findChromium(),
-        args: ['--disable-background-networking', `--disable-features=${DISABLED_FEATURES}`],
+        args: ['--disable-background-networking', `--disable-features=${DISABLED_FEATURES}`, ...flags],
     });
 
 function installChromium() {
