@@ -38,8 +38,7 @@ function actionsIn(world, { below, oneOf }) {
     const folderAt = (path) =>
         folderOn(phone, path === world.paths.pictures ? 'pictures' : world.placeOf(path));
 
-    function act(work, callCount, path = currentPath()) {
-        const kind = below(5) < 2 && oneOf(MISHAPS);
+    function act(work, callCount, path = currentPath(), kind = below(5) < 2 && oneOf(MISHAPS)) {
         const isPossible = kind && (kind !== 'lose' || world.folders.includes(path));
         const mishap = isPossible ? { kind, after: below(callCount), path } : undefined;
         return world.act(work, mishap).then(() => mishap);
@@ -53,11 +52,20 @@ function actionsIn(world, { below, oneOf }) {
     const pictures = (count) =>
         Array.from({ length: count }, () => [oneOf(['a.jpg', 'A.jpg', 'b.jpg']), below(steps.COLOUR_COUNT)]);
     const unsaved = () => world.api.entries().filter(({ location }) => location === 'app');
-    const run = () => act(steps.run(world, pictures(1)), 50);
+    const runAndLose = () => act(steps.run(world, pictures(1)), 50, currentPath(), 'lose');
+
+    function copyByHand(chosen, path) {
+        const file = chosen && ledger.files.get(ledger.pathOf(chosen));
+        const isFree =
+            file &&
+            world.folders.includes(path) &&
+            !phone.disk.stat(`${world.placeOf(path)}/${chosen.fileName}`);
+        if (isFree) folderAt(path).write(chosen.fileName, file.bytes);
+    }
 
     return {
-        run,
-        'run again': run,
+        run: () => act(steps.run(world, pictures(1)), 50),
+        'run and lose the folder': runAndLose,
         'run two': () => act(steps.run(world, pictures(2)), 90),
         cancel: () => act(steps.run(world, pictures(3), 1), 90),
         retry: () => act(steps.retry(world, unsaved()), 25),
@@ -103,13 +111,13 @@ function actionsIn(world, { below, oneOf }) {
             if (id && below(2)) phone.photos.delete(id);
             else if (id) phone.photos.set(id, { ...phone.photos.get(id), bytes: Buffer.from('edited') });
         },
-        'copy by hand': () => {
-            const chosen = entry();
-            const file = chosen && ledger.files.get(ledger.pathOf(chosen));
-            const path =
-                below(3) > 0 && world.folders.includes(currentPath()) ? currentPath() : oneOf(world.folders);
-            const isFree = !phone.disk.stat(`${world.placeOf(path)}/${chosen?.fileName}`);
-            if (file && isFree) folderAt(path).write(chosen.fileName, file.bytes);
+        'copy by hand': () => copyByHand(entry(), oneOf(world.folders)),
+        async 'lose the folder in a run, and put its output there by hand'() {
+            const mishap = await runAndLose();
+            world.regain();
+            copyByHand(world.api.entries()[0], currentPath());
+            await world.settle();
+            return mishap;
         },
         settle: () => world.settle(),
     };
