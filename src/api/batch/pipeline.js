@@ -28,8 +28,7 @@ async function draw({ header }, source, options) {
 }
 
 // Android's encoder reports success for a short file, so the output has to prove itself.
-async function encodeVerified({ encode, target }, format) {
-    const content = await encode();
+async function verify(content, { target }, format) {
     const { type, width, height } = await inspectWhole(content).catch(() => ({}));
     if (type === format && width === target.width && height === target.height) return { content, target };
     // Before the file is discarded, while a full disk is still full.
@@ -45,10 +44,11 @@ function prepare(item, options, isWanted, previous = {}) {
     const drawStarted = whenSettled(source, previous.makesRoom);
     const picture = drawStarted.then(async () => isWanted() && draw(item, await source, options));
     const encodeStarted = whenSettled(picture, previous.encoded);
-    const output = encodeStarted
-        .then(() => picture)
-        .then((drawn) => drawn && encodeVerified(drawn, options.format));
-    const encoded = whenSettled(output);
+    const content = encodeStarted.then(() => picture).then((drawn) => drawn && drawn.encode());
+    const encoded = whenSettled(content);
+    const output = content.then(async (file) => file && verify(file, await picture, options.format));
+    // It may fail long before its turn.
+    output.catch(() => {});
     const isLarge = options.width * options.height > MAX_OVERLAPPED_PIXELS;
     return { drawStarted, makesRoom: isLarge ? encoded : encodeStarted, encoded, output };
 }
