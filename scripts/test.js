@@ -4,34 +4,47 @@ const { spawn } = require('node:child_process');
 const isLong = process.argv.includes('--long');
 const jestArguments = process.argv.slice(2).filter((argument) => argument !== '--long');
 const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...(isLong && { LONG: '1' }) };
+const verdicts = [];
 
-// Steps overlap, so a quiet one keeps its output until it fails.
+// Steps overlap, so a quiet one keeps its output until it fails. Resolves to whether it passed.
 function run(command, { isQuiet = true } = {}) {
     const started = Date.now();
-    const child = spawn(command, { shell: true, stdio: isQuiet ? 'pipe' : 'inherit', env });
+    const child = spawn(command, { shell: true, env });
     const output = [];
-    [child.stdout, child.stderr].forEach((stream) => stream?.on('data', (chunk) => output.push(chunk)));
+    for (const stream of [child.stdout, child.stderr])
+        stream.on('data', (chunk) => (isQuiet ? output.push(chunk) : process.stdout.write(chunk)));
     return new Promise((resolve) =>
         child.on('close', (status) => {
             const seconds = Math.round((Date.now() - started) / 1000);
-            if (status !== 0) process.stderr.write(Buffer.concat(output));
-            console.log(`${status === 0 ? 'passed' : 'FAILED'} in ${seconds} s: ${command}`);
-            if (status !== 0) process.exitCode = 1;
+            verdicts.push(`${status === 0 ? 'passed' : 'FAILED'} in ${seconds} s: ${command}`);
+            if (status !== 0) {
+                process.stdout.write(Buffer.concat(output));
+                process.exitCode = 1;
+            }
             resolve(status === 0);
         }),
     );
 }
 
-const jest = (...args) => run(['npx jest', ...args, ...jestArguments].join(' '), { isQuiet: false });
-
-async function testEverything() {
-    // Hermes has no compiler for Linux on Arm; bundling alone catches imports that only the web accepts.
-    const bytecode = process.arch === 'arm64' ? ' --no-bytecode' : '';
-    run(`npx expo export --platform android --platform ios --output-dir .tmp/native${bytecode}`);
-    run('npm run lint');
-    const needed = await Promise.all([run('node scripts/chromium.js'), run('npm run build:web')]);
-    if (needed.every(Boolean)) await jest();
+function jest(projects, ...options) {
+    // A filter may match the files of only one of the two runs.
+    const given = jestArguments.length > 0 ? [...jestArguments, '--passWithNoTests'] : [];
+    return run(['npx jest', ...options, ...given, '--selectProjects', projects].join(' '), {
+        isQuiet: false,
+    });
 }
 
-if (isLong) jest('"sweep|model"', '--testTimeout 14400000', '--selectProjects android ios');
-else testEverything();
+async function testInBrowser() {
+    const needed = await Promise.all([run('node scripts/chromium.js'), run('npm run build:web')]);
+    if (needed.every(Boolean)) await jest('browser');
+}
+
+// Hermes has no compiler for Linux on Arm; bundling alone catches imports that only the web accepts.
+const bytecode = process.arch === 'arm64' ? ' --no-bytecode' : '';
+const exportForPhones = () =>
+    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${bytecode}`);
+
+const steps = isLong
+    ? [jest('android ios', '"sweep|model"', '--testTimeout=14400000')]
+    : [testInBrowser(), jest('unit android ios'), exportForPhones(), run('npm run lint')];
+Promise.all(steps).then(() => console.log(`\n${verdicts.join('\n')}`));

@@ -11,6 +11,18 @@ const toolchain = hash(
     ),
 );
 
+// Workers start on the same files at the same moment, so one compiles each while the others wait.
+// They give up in the end, since the one that claimed it may have been stopped.
+function claimOrAwait(shared) {
+    try {
+        fs.mkdirSync(path.dirname(shared), { recursive: true });
+        fs.writeFileSync(`${shared}.claimed`, '', { flag: 'wx' });
+    } catch {
+        for (let waits = 0; waits < 500 && !fs.existsSync(shared); waits++)
+            Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 10);
+    }
+}
+
 exports.createTransformer = ({ platform }) => {
     const babel = babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
     const getCacheKey = (source, file, { instrument }) =>
@@ -18,10 +30,10 @@ exports.createTransformer = ({ platform }) => {
 
     function compile(source, file, options) {
         const shared = path.join(options.config.cacheDirectory, 'phones', getCacheKey(source, file, options));
+        claimOrAwait(shared);
         if (fs.existsSync(shared)) return JSON.parse(fs.readFileSync(shared, 'utf8'));
         const { code, map } = babel.process(source, file, options);
         // Moved into place whole, since other workers read it.
-        fs.mkdirSync(path.dirname(shared), { recursive: true });
         fs.writeFileSync(`${shared}.${process.pid}`, JSON.stringify({ code, map }));
         fs.renameSync(`${shared}.${process.pid}`, shared);
         return { code, map };
