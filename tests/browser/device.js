@@ -39,6 +39,18 @@ function setVisibility(value) {
     document.dispatchEvent(new Event('visibilitychange'));
 }
 
+// Runs in the page.
+function watchTexts(selector) {
+    const seen = new Set();
+    const look = () => document.querySelectorAll(selector).forEach((node) => seen.add(node.textContent));
+    new MutationObserver(look).observe(document.body, {
+        subtree: true,
+        childList: true,
+        characterData: true,
+    });
+    return seen;
+}
+
 export async function createDevice({ firstScreen, ...options } = {}) {
     const context = await newPhoneContext(browser, options);
     const page = await context.newPage();
@@ -74,6 +86,10 @@ export async function createDevice({ firstScreen, ...options } = {}) {
                 .allTextContents()
                 .then((texts) => texts.join('\n')),
         texts: (id) => byId(id).allInnerTexts(),
+        async recordTexts(id) {
+            const seen = await page.evaluateHandle(watchTexts, `[data-testid="${id}"]`);
+            return () => seen.evaluate((texts) => [...texts]);
+        },
         valueOf: (id) => byId(id).inputValue(),
         isDisabled: (id) => byId(id).isDisabled(),
         tap: (id, index = 0) => byId(id).nth(index).click(),

@@ -1,8 +1,20 @@
 import { startImageServer } from '../support/imageServer';
-import { BLUE, cutOff, cutOut, file, noise, photo, photos, YELLOW } from '../support/pictures';
+import { BLUE, cutOut, file, noise, photo, photos, quarters, YELLOW } from '../support/pictures';
 import { expectColour, expectQuarters, install } from '../support/user';
 
 const OFFLINE = "You're offline — URL import needs a connection";
+
+const WHITE = [255, 255, 255];
+
+// 4000×3000, with white sides that only a centred crop to Instagram Post cuts off exactly.
+const withSides = quarters(2440, 3000)
+    .extend({ left: 780, right: 780, background: 'white' })
+    .jpeg()
+    .toBuffer();
+const photoWithSides = async (name) => ({ name, bytes: await withSides });
+
+// The standard first quantiser is 16, which encoders scale by (200 - 2 × quality) / 100.
+const firstQuantiser = (jpeg) => jpeg[jpeg.indexOf(Buffer.from([0xff, 0xdb])) + 5];
 
 let server;
 beforeAll(async () => (server = await startImageServer()));
@@ -18,7 +30,10 @@ test('check 1: a fresh install is empty, and Resize is disabled', async () => {
 
 test('check 2: offline, three 4000×3000 photos become three Instagram Post JPGs', async () => {
     const app = await install();
-    await app.addPhotos(await photos(3, 4000, 3000));
+    await app.addPhotos(await Promise.all([1, 2, 3].map((number) => photoWithSides(`photo${number}.jpg`))));
+    // Away from the defaults first, so that each choice has something to do.
+    await app.choosePreset('facebook-cover');
+    await app.tap('format-webp');
     await app.choosePreset('instagram-post');
     await app.tap('format-jpg');
     await app.slide('quality', 80);
@@ -32,6 +47,7 @@ test('check 2: offline, three 4000×3000 photos become three Instagram Post JPGs
         const image = await app.saved(name);
         expect(image).toMatchObject({ format: 'jpeg', width: 1080, height: 1350 });
         expectQuarters(image);
+        expect(firstQuantiser(await app.folder('pictures').read(name))).toBe(Math.round(16 * 0.4));
     }
     await app.done();
     await app.openHistory(3);
@@ -60,12 +76,15 @@ test('check 3: with the lock on, width 800 makes height 600', async () => {
 
 test('check 4: with the lock off, the output is exactly 500×500', async () => {
     const app = await install();
-    await app.addPhotos([await photo('one.jpg', 4000, 3000)]);
+    await app.addPhotos([await photoWithSides('one.jpg')]);
     await app.stretchTo(500, 500);
     await app.resize();
     const image = await app.saved('one_500x500.jpg');
     expect(image).toMatchObject({ width: 500, height: 500 });
-    expectQuarters(image);
+    // Stretched, so all of each side is there: 780 of 4000.
+    for (const x of [0, 0.17, 0.83, 1]) expectColour(image.at(x, 0.25), WHITE);
+    expectColour(image.at(0.22, 0.75), BLUE);
+    expectColour(image.at(0.78, 0.75), YELLOW);
 });
 
 test('check 5: PNG hides the quality slider and keeps transparency', async () => {
@@ -132,6 +151,7 @@ describe.each(['pictures', 'documents', 'custom'])('in %s', (location) => {
         await app.rename(0, 'banner');
         await app.dialogClosed();
         await app.see('banner.jpg');
+        expect((await app.history())[0].fileName).toBe('banner.jpg');
         // No app can rename what is in Photos.
         const renamed = folder.isAddOnly ? 'photo2_1080x1350.jpg' : 'banner.jpg';
         expect(await folder.names()).toEqual([renamed, 'photo1_1080x1350.jpg'].sort());
@@ -146,6 +166,7 @@ describe.each(['pictures', 'documents', 'custom'])('in %s', (location) => {
         await app.openHistory(2);
         await app.remove(0);
         await app.seeCount('history-row', 1);
+        expect(await app.history()).toMatchObject([{ fileName: 'photo1_1080x1350.jpg' }]);
         expect(await folder.names()).toEqual(['photo1_1080x1350.jpg']);
     });
 
@@ -166,11 +187,14 @@ describe.each(['pictures', 'documents', 'custom'])('in %s', (location) => {
 test('check 12: one corrupt file in ten fails alone, with Retry', async () => {
     const app = await install();
     const batch = await photos(9);
-    batch.splice(4, 0, cutOff(await file('corrupt.jpg', noise(400, 300).jpeg())));
+    const whole = await noise(400, 300).jpeg().toBuffer();
+    const corrupt = Buffer.from(whole).fill(0, Math.floor(whole.length * 0.7));
+    batch.splice(4, 0, { name: 'corrupt.jpg', bytes: corrupt });
     await app.addPhotos(batch);
+    const progress = await app.recordTexts('progress-count');
     await app.resize();
 
-    await app.see('10 of 10');
+    expect((await progress()).at(-1)).toBe('10 of 10');
     await app.seeCount('result-ok', 9);
     const [failed, ...others] = await app.texts('result-failed');
     expect(others).toEqual([]);
@@ -178,7 +202,17 @@ test('check 12: one corrupt file in ten fails alone, with Retry', async () => {
     expect(await app.folder('pictures').names()).toHaveLength(9);
 
     await app.tapLabel('Retry corrupt.jpg');
-    await app.eventually(async () => !(await app.isDisabled('results-done')));
-    await app.see('This image is damaged or incomplete');
+    await app.see(/Tried 2 times\nThis image is damaged or incomplete/);
     expect(await app.folder('pictures').names()).toHaveLength(9);
+
+    // Only on a phone can the picked copy be mended, which shows that Retry reads it again.
+    if (!app.phone) return;
+    const { disk } = app.phone;
+    disk.plant(
+        disk.filesUnder(disk.cache).find((path) => disk.read(path).equals(corrupt)),
+        whole,
+    );
+    await app.tapLabel('Retry corrupt.jpg');
+    await app.seeCount('result-ok', 10);
+    expect(await app.saved('corrupt_1080x1350.jpg')).toMatchObject({ width: 1080, height: 1350 });
 });

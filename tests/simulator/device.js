@@ -1,7 +1,7 @@
 // A simulated phone with the whole app on it, driven through its screens.
 // tests/browser/device.js offers the same methods for Chromium.
 import { fireEvent, render } from '@testing-library/react-native/pure';
-import { createElement } from 'react';
+import { createElement, Profiler } from 'react';
 import { ActionSheetIOS, BackHandler } from 'react-native';
 
 import { until } from '../support/until';
@@ -26,6 +26,7 @@ export async function createDevice(options) {
     let view = null;
     let sheet = null;
     let backHandlers = [];
+    const watchers = [];
 
     const byId = (id) => view.queryAllByTestId(id);
     const found = (what, query, index = 0) =>
@@ -42,7 +43,10 @@ export async function createDevice(options) {
     }
 
     async function mount(firstScreen) {
-        view = render(createElement(require('../../App').default));
+        const onRender = () => view && watchers.forEach((watch) => watch());
+        view = render(
+            createElement(Profiler, { id: 'app', onRender }, createElement(require('../../App').default)),
+        );
         global.IS_REACT_ACT_ENVIRONMENT = false;
         if (firstScreen) await found('first screen', () => byId(firstScreen));
     }
@@ -81,6 +85,12 @@ export async function createDevice(options) {
         // The screen
         screenText: () => view.queryAllByText(/./).map(textOf).join('\n'),
         texts: (id) => byId(id).map(textOf),
+        // Resolves to a function that gives each text the element has shown since, however briefly.
+        recordTexts(id) {
+            const seen = new Set();
+            watchers.push(() => device.texts(id).forEach((text) => seen.add(text)));
+            return () => [...seen];
+        },
         findAll: (predicate) => view.root.findAll(predicate),
         valueOf: (id) => byId(id)[0].props.value,
         isDisabled: (id) => Boolean(byId(id)[0].props.accessibilityState?.disabled),
