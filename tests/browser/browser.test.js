@@ -1,7 +1,12 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
 import { startImageServer } from '../support/imageServer';
 import { opaqueKinds } from '../support/kinds';
 import { photo, photos } from '../support/pictures';
 import { install } from '../support/user';
+import { pickFiles } from './page';
 
 test('the app asks for nothing beyond its own files and the link that the user typed', async () => {
     const server = await startImageServer();
@@ -24,6 +29,21 @@ test('the app asks for nothing beyond its own files and the link that the user t
     expect(sent.map((request) => request.url()).filter((url) => !url.startsWith(app.origin))).toEqual([
         `${server.origin}/beach.jpg`,
     ]);
+});
+
+test('a picked file that has since left the disk says so, and the others are resized', async () => {
+    const app = await install();
+    const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'resizer-picked-'));
+    const files = (await photos(2)).map(({ name, bytes }) => {
+        fs.writeFileSync(path.join(folder, name), bytes);
+        return path.join(folder, name);
+    });
+    await pickFiles(app.page, files);
+    await app.seeCount('queue-item', 2);
+    fs.rmSync(files[0]);
+    await app.resize().finally(() => fs.rmSync(folder, { recursive: true }));
+    await app.see('This photo is no longer available');
+    expect(await app.folder('pictures').names()).toEqual(['photo2_1080x1350.jpg']);
 });
 
 test('a second tab takes over, so that History has one writer', async () => {
