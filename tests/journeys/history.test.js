@@ -1,146 +1,126 @@
 import { storedEntry } from '../support/entries';
-import { photo, photos } from '../support/pictures';
-import { install } from '../support/user';
+import { photos } from '../support/pictures';
+import { installSmall, leaveAndReturn, ONE, select, TWO, withOutputs } from '../support/saving';
 
-async function withOutputs(count, location = 'documents') {
-    const app = await install();
-    await app.chooseLocation(location);
-    await app.stretchTo(40, 30);
-    await app.resizeAndFinish(await photos(count));
-    await app.openHistory(count);
-    return { app, folder: app.folder(location) };
-}
+const withStored = (entries, prepare) =>
+    installSmall({}, async (device) => {
+        await device.store('history', JSON.stringify(entries));
+        await prepare?.(device);
+    });
 
-async function select(app, rows) {
-    await app.tapLabel('Select');
-    for (const row of rows) await app.tap('history-open', row);
-    await app.see(`${rows.length} selected`);
-}
+const march = (day, hour) => new Date(2027, 2, day, hour);
 
-test('rows are grouped by local day, newest first', async () => {
-    const daysAgo = (days) => new Date(new Date().setDate(new Date().getDate() - days)).toISOString();
-    const stored = [0, 0, 1, 40].map((days, index) =>
-        storedEntry(index, { fileName: `f${index}.jpg`, createdAt: daysAgo(days) }),
+test('rows are grouped by day, in order after the clock was set back, and the days move on', async () => {
+    const stored = [march(9, 12), march(10, 12), march(1, 12), march(10, 11)].map((moment, index) =>
+        storedEntry(index, { fileName: `f${index}.jpg`, createdAt: moment.toISOString() }),
     );
-    const app = await install({}, (device) => device.store('history', JSON.stringify(stored)));
+    const app = await withStored(stored);
+    await app.takeOverClock();
+    await app.setTime(march(10, 23).getTime());
     await app.openHistory(4);
-    await app.see(/Today\nf[01]\.jpg[^]*f[01]\.jpg[^]*Yesterday\nf2\.jpg[^]*\d{4}\nf3\.jpg/);
+    await app.see(/Today\nf1\.jpg[^]*f3\.jpg[^]*Yesterday\nf0\.jpg[^]*2027\nf2\.jpg/);
     expect((await app.texts('history-row'))[0]).toMatch(/1080×1350 · JPG · 244 KB\s+\d+:\d\d.* · Pictures/);
+
+    await app.skipTime(2 * 60 * 60 * 1000);
+    await app.see('Yesterday\nf1.jpg');
+    // A sleeping phone runs no timers.
+    await app.setTime(march(12, 8).getTime());
+    await leaveAndReturn(app);
+    await app.see('2027\nf1.jpg');
 });
 
-test('a row opens its preview, where it can be deleted', async () => {
+test('Preview marks a file that goes while it is open, and closes with its entry', async () => {
     const { app, folder } = await withOutputs(2);
     await app.tap('history-open', 0);
+    await app.see(`${TWO}\n40×30 · JPG`);
     await app.seeCount('preview-details', 1);
-    expect((await app.texts('preview-details'))[0]).toContain('photo2_40x30.jpg');
+    await folder.remove(TWO);
+    await leaveAndReturn(app);
+    await app.see('File moved or deleted\nThere is nothing to show');
     await app.tapLabel('Delete');
+    await app.see('No saved file is deleted');
     await app.tap('dialog-confirm');
     await app.seeCount('history-row', 1);
-    expect(await folder.names()).toEqual(['photo1_40x30.jpg']);
+    expect(await folder.names()).toEqual([ONE]);
 });
 
-test('Rename explains each rule, and changes nothing', async () => {
-    const { app, folder } = await withOutputs(1);
-    await folder.write('THEIRS.jpg', 'not ours');
-    await app.fromMenu(0, 'Rename');
-    for (const [typed, message] of [
-        ['   ', 'Enter a name'],
-        ['x'.repeat(101), 'Use 100 characters or fewer'],
-        ['a/b', "A name can't contain"],
-        ['theirs', 'Name already used'],
-    ]) {
-        await app.type('rename-input', typed);
-        await app.tap('dialog-confirm');
-        await app.see(message);
-    }
-    expect(await folder.names()).toEqual(['THEIRS.jpg', 'photo1_40x30.jpg']);
+test('a Results card opens Preview, and a delete there returns to Results', async () => {
+    const app = await installSmall();
+    await app.addPhotos(await photos(2));
+    await app.resize();
+    await app.tap('result-open', 1);
+    await app.seeCount('preview-details', 1);
+    await app.tapLabel('Delete');
+    await app.see(`Delete 1 image?\n${TWO}\n1 file will also be deleted from Pictures`);
+    await app.tap('dialog-confirm');
+    await app.see(/1 saved to Pictures.*\n2 of 2 processed · 1 deleted/);
+    expect(await app.count('result-failed')).toBe(0);
+    expect(await app.folder('pictures').names()).toEqual([ONE]);
 });
 
 test('Delete asks first, and spares the file when Settings says so', async () => {
-    const { app, folder } = await withOutputs(2);
-    await app.fromMenu(0, 'Delete');
-    await app.see('1 file will also be deleted');
+    const { app, folder } = await withOutputs(3);
+    await select(app, [0, 2]);
+    await app.tap('selection-delete');
+    await app.see('2 files will also be deleted from Documents');
     await app.tap('dialog-cancel');
-    await app.seeCount('history-row', 2);
+    await app.tap('selection-delete');
+    await app.tap('dialog-confirm');
+    await app.seeCount('history-menu', 1);
+    expect(await folder.names()).toEqual([TWO]);
 
     await app.tap('tab-settings');
     await app.toggle('delete-file');
-    await app.openHistory(2);
-    await app.remove(0);
-    await app.seeCount('history-row', 1);
-    expect(await folder.names()).toHaveLength(2);
+    await app.openHistory(1);
+    await app.fromMenu(0, 'Delete');
+    await app.see('No saved file is deleted');
+    await app.tap('dialog-confirm');
+    await app.see('No resized images yet');
+    expect(await folder.names()).toEqual([TWO]);
 });
 
-test('Clear history asks first and deletes no saved file', async () => {
+test('Select all takes the rows that are out of view too', async () => {
+    const app = await withStored(Array.from({ length: 300 }, (_, index) => storedEntry(300 - index)));
+    await app.tap('tab-history');
+    await app.tap('history-select');
+    await app.tap('select-all');
+    await app.see('300 selected');
+    await app.tap('history-open', 1);
+    await app.see('299 selected');
+    await app.tap('selection-delete');
+    await app.tap('dialog-confirm');
+    await app.seeCount('history-menu', 1);
+    await app.see('IMG_2026_299_');
+});
+
+test('Clear history asks first, deletes no saved file, and ends select mode', async () => {
     const { app, folder } = await withOutputs(2, 'pictures');
+    await select(app, []);
     await app.tap('tab-settings');
     await app.tap('clear-history');
     await app.see('No saved file is deleted');
     await app.tap('dialog-confirm');
     await app.dialogClosed();
-    await app.launch();
     await app.tap('tab-history');
-    await app.see('No resized images yet');
-    expect(await folder.names()).toHaveLength(2);
+    await app.see('History\nNo resized images yet');
+    expect(await app.count('selection-delete')).toBe(0);
+    expect(await app.history()).toEqual([]);
+    expect(await folder.names()).toEqual([ONE, TWO]);
 });
 
-test('selected rows are deleted together', async () => {
-    const { app, folder } = await withOutputs(3);
-    await select(app, [0, 2]);
-    await app.tap('selection-delete');
-    await app.tap('dialog-confirm');
-    await app.seeCount('history-menu', 1);
-    expect(await folder.names()).toEqual(['photo2_40x30.jpg']);
-});
-
-test('sharing several goes one sheet at a time, and names the files that failed', async () => {
-    const { app, folder } = await withOutputs(3);
-    await select(app, [0, 1, 2]);
-    await folder.remove('photo2_40x30.jpg');
-    await app.tap('selection-share');
-    for (const step of ['Share 2 of 3', 'Share 3 of 3']) {
-        await app.see(step);
-        await app.tap('dialog-confirm');
+test('a long name keeps to one line, with its end in view', async () => {
+    const fileName = `${'a long name '.repeat(8)}_1080x1350_1.jpg`;
+    const app = await withStored([storedEntry(1, { fileName })]);
+    await app.openHistory(1);
+    if (app.phone) {
+        const [text] = app.findAll(({ type, props }) => type === 'Text' && props.children === fileName);
+        expect(text.props).toMatchObject({ numberOfLines: 1, ellipsizeMode: 'middle' });
+        return;
     }
-    await app.see(/Some files were not shared\nphoto2_40x30\.jpg: File moved or deleted/);
-    expect((await app.shared()).map(({ name }) => name)).toEqual(['photo3_40x30.jpg', 'photo1_40x30.jpg']);
-});
-
-test('Share all on Results can stop between sheets', async () => {
-    const app = await install();
-    await app.addPhotos(await photos(3));
-    await app.resize();
-    await app.tapLabel('Share all');
-    await app.see('Share 2 of 3');
-    await app.tap('dialog-cancel');
-    await app.tapLabel('Share photo3_1080x1350.jpg');
-    await app.eventually(async () => (await app.shared()).length === 2);
-    expect((await app.shared()).map(({ name }) => name)).toEqual([
-        'photo1_1080x1350.jpg',
-        'photo3_1080x1350.jpg',
-    ]);
-});
-
-describe('stored data that cannot be used', () => {
-    const good = storedEntry(1, { fileName: 'good.jpg' });
-
-    test.each([
-        ['history', '[{"id":"cut off', 1],
-        ['history', '{"entries":[]}', 1],
-        ['history', 'null', 1],
-        ['history', JSON.stringify([null, 7, { id: 'x' }, good]), 2],
-        ['settings', '{oops', 1],
-        ['settings', '["jpg"]', 1],
-        ['settings', '{"defaultFormat":"bmp","defaultQuality":"high","defaultLocation":7}', 1],
-    ])('%s holding %s gives a working app, and is kept aside', async (key, text, rowCount) => {
-        const app = await install({}, (device) => device.store(key, text));
-        await app.resizeAndFinish([await photo('new.jpg')]);
-        await app.launch();
-        await app.openHistory(rowCount);
-        await app.see('new_1080x1350.jpg');
-        const aside = Object.entries(await app.storage()).filter(([name]) =>
-            name.startsWith(`${key}.unreadable.`),
-        );
-        expect(aside.map(([, value]) => value)).toEqual([text]);
+    const drawn = await app.page.getByText(fileName, { exact: true }).evaluate((node) => {
+        const [start, end] = ['::before', '::after'].map((part) => window.getComputedStyle(node, part));
+        const spare = node.clientWidth - parseFloat(start.width) - parseFloat(end.width);
+        return { height: node.clientHeight, end: end.content, fits: spare > -1 };
     });
+    expect(drawn).toEqual({ height: 24, end: expect.stringContaining('_1.jpg'), fits: true });
 });

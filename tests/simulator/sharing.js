@@ -9,14 +9,12 @@ export function createSharing(phone, bridge) {
     let isOpen = false;
     return {
         async shareAsync(uri, { mimeType }) {
-            if (isOpen && phone.isAndroid) {
-                throw nativeError('ERR_SHARING_IN_PROGRESS', 'Another share request is being processed now.');
-            }
-            // Only the sheet's own handler settles the call (SharingModule.swift), and UIKit does not
-            // present one during another transition.
             if (isOpen || phone.isInTransition) {
-                phone.lostSheets = (phone.lostSheets ?? 0) + 1;
-                return new Promise(() => {});
+                phone.refusedSheets = (phone.refusedSheets ?? 0) + 1;
+                // Only the sheet's own handler settles the call (SharingModule.swift), and UIKit
+                // presents none over another, or during a transition.
+                if (!phone.isAndroid) return new Promise(() => {});
+                throw nativeError('ERR_SHARING_IN_PROGRESS', 'Another share request is being processed now.');
             }
             isOpen = true;
             await bridge

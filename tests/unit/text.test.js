@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
-import { describeBytes, describeDay, describeSaving } from '../../src/utilities/display';
+import { describeBytes, describeDay, describeSaving, shortenName } from '../../src/utilities/display';
 import { freeName, MAX_NAME_BYTES, nameKey, outputName, renamedFile } from '../../src/utilities/fileNames';
 import { parseDimension } from '../../src/utilities/limits';
 import { nameFromLink, parseLink } from '../../src/utilities/links';
 import { describeLocation } from '../../src/utilities/locations';
+import { describePlan } from '../../src/utilities/messages/outcomes';
 
 const SIZE = { width: 80, height: 60 };
 
@@ -104,5 +105,18 @@ test('a location names its real folder', () => {
     expect(describeLocation({ location: 'pictures', folderName: 'Pictures › Image Resizer' })).toBe(
         'Pictures › Image Resizer',
     );
-    expect(describeLocation({ location: 'documents', folderName: 'Work' })).toBe('Documents (Work)');
+    expect(describeLocation({ location: 'documents', folderName: 'Work' })).toBe('Work (Documents)');
+    expect(describeLocation({ location: 'custom', folderName: 'Work' })).toBe('Work');
+    expect(describeLocation({ location: 'pictures', folderName: 'Photos' })).toBe('Pictures (Photos)');
+});
+
+test('a plan names three folders and counts the rest', () => {
+    const files = [...'ABCDEA'].map((name) => ({ location: 'custom', folderUri: name, folderName: name }));
+    expect(describePlan({ files, changed: [], unreachable: [], onlyCopies: [] }).effects).toEqual([
+        "6 files will also be deleted from A, B, C and 2 other folders. This can't be undone.",
+    ]);
+});
+
+test('a name inside a sentence keeps both ends', () => {
+    expect(shortenName(`${'🎉'.repeat(40)}_1.jpg`, 16)).toBe(`${'🎉'.repeat(7)}…🎉🎉_1.jpg`);
 });
