@@ -21,7 +21,7 @@ export default function FailurePage({ error, isBusy, onRetry }) {
                 </AppText>
                 <AppText className="text-center">Your saved images are not affected.</AppText>
                 <AppText selectable size="small" tone="muted" className="max-w-full text-center">
-                    {error.detail}
+                    {error.cause?.kind === 'stalled' ? "Storage didn't answer" : error.detail}
                 </AppText>
             </ScrollView>
             <ActionBar isAtScreenEdge>

@@ -60,7 +60,7 @@ export default function History() {
                 disabledButtonIndices: [...(problem ? [0] : []), ...(isOutOfReach(problem) ? [1] : [])],
                 containerStyle: { paddingBottom: bottom },
             },
-            (index) => handlers[index]?.(),
+            (index) => void handlers[index]?.(),
         );
     }
 

@@ -1,5 +1,4 @@
 import { appFiles } from '../simulator/folders';
-import { storedEntry } from '../support/entries';
 import { file, noise, photo, photos } from '../support/pictures';
 import { ASKING, installSmall, leaveAndReturn, ONE, TWO } from '../support/saving';
 
@@ -111,14 +110,18 @@ test('a size that the phone has no memory for says so', async () => {
     expect(app.phone.bitmaps.references).toBe(0);
 });
 
-test('a start that fails says what failed, and can be tried again', async () => {
-    const app = await installSmall({ firstScreen: 'start-retry' }, ({ phone }) => {
-        phone.beforeCall = () => {
-            throw new Error('Storage is locked');
-        };
+test('a start that never ends says so, and can be tried again', async () => {
+    let storage;
+    const app = await installSmall({ firstScreen: null }, (device) => {
+        device.takeOverClock();
+        storage = device.phone.stall('AsyncStorage.get');
     });
-    await app.see(/The app couldn't start\n.*\n.*Storage is locked/);
-    app.phone.beforeCall = null;
+    await app.eventually(() => {
+        app.skipTime(10_000);
+        return app.count('start-retry');
+    });
+    await app.see("The app couldn't start\nYour saved images are not affected.\nStorage didn't answer");
+    storage.release();
     await app.tap('start-retry');
     await app.resizeAndFinish(await photos(1));
     expect(app.folder('pictures').names()).toEqual([ONE]);

@@ -14,11 +14,20 @@ export const pathOf = (name) =>
     ({ android: `${PRIMARY}/${name}`, ios: `${ICLOUD}/${name}` })[PLATFORM] ?? name;
 export const WORK = pathOf('Work');
 
-export const installSmall = (options, prepare, settings) =>
-    install(options, async (device) => {
+export async function installSmall(options, prepare, settings) {
+    const app = await install(options, async (device) => {
         await device.store('settings', JSON.stringify({ lastSize: { width: 40, height: 30 }, ...settings }));
         await prepare?.(device);
     });
+    const { launch, phone } = app;
+    // No user restarts the app between a tap and the write that stores it.
+    app.launch = async (...args) => {
+        let callCount;
+        if (phone) await app.eventually(() => callCount === (callCount = phone.calls.length));
+        return launch(...args);
+    };
+    return app;
+}
 
 // The folder picker's answer from now on. With no name it accepts the folder that it opens at.
 export async function willPick(app, name) {
@@ -61,6 +70,7 @@ export async function confirmOnIos(app) {
     if (!IS_IOS) return;
     await app.see('Confirm the folder');
     await app.tapLabel('Continue');
+    await app.seeNo('Confirm the folder');
 }
 
 export async function resizeAfterRestart(app, sources) {
