@@ -5,25 +5,24 @@ import EmptyState from './EmptyState';
 import MintCorner from './MintCorner';
 import QueueGrid from './QueueGrid';
 
-const NO_ITEMS = [];
 // The grid hears of scrolling in steps, so that it is not redrawn for each frame.
 const SCROLL_STEP = 150;
 // After an add, this much of the grid's end is in view, and the options follow it.
 const REVEALED_HEIGHT = 290;
 
-// The scrolling part of the Resize tab: `header`, the queue, then `children`. The rest are QueueGrid's props.
-export default function QueueScroller({ ref, header, items, sizing, width, children, ...gridProps }) {
+// The scrolling part of the Resize tab: `header`, the queue, then `children`. `isDrawn` is false while
+// `items` is still filling in. The rest are QueueGrid's props.
+export default function QueueScroller({ ref, header, items, isDrawn, width, children, ...gridProps }) {
     const scroller = useRef(null);
     const queue = useRef(null);
     const [scrollTop, setScrollTop] = useState(0);
-    // Deferred, so that React draws a hundred tiles in slices.
-    const drawnItems = useDeferredValue(items, NO_ITEMS);
-    const drawnSizing = useDeferredValue(sizing);
+    const drawnScrollTop = useDeferredValue(scrollTop);
     useImperativeHandle(ref, () => ({ showOptions: () => scroller.current.scrollToEnd() }));
 
     const drawnCount = useRef(0);
     useEffect(() => {
-        if (drawnItems.length > drawnCount.current) {
+        if (!isDrawn) return;
+        if (items.length > drawnCount.current) {
             queue.current.measure((x, y, queueWidth, height) =>
                 scroller.current?.scrollTo({
                     y: height > REVEALED_HEIGHT ? y + height - REVEALED_HEIGHT : 0,
@@ -31,8 +30,8 @@ export default function QueueScroller({ ref, header, items, sizing, width, child
                 }),
             );
         }
-        drawnCount.current = drawnItems.length;
-    }, [drawnItems.length]);
+        drawnCount.current = items.length;
+    }, [items.length, isDrawn]);
 
     return (
         <ScrollView
@@ -46,14 +45,8 @@ export default function QueueScroller({ ref, header, items, sizing, width, child
             {header}
             <View ref={queue} collapsable={false}>
                 <MintCorner width={width} />
-                {drawnItems.length > 0 ? (
-                    <QueueGrid
-                        items={drawnItems}
-                        sizing={drawnSizing}
-                        width={width}
-                        scrollTop={scrollTop}
-                        {...gridProps}
-                    />
+                {items.length > 0 ? (
+                    <QueueGrid items={items} width={width} scrollTop={drawnScrollTop} {...gridProps} />
                 ) : (
                     <EmptyState title="Add images to start" hint="Up to 100. They never leave this device." />
                 )}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 
 import AppText from '../components/AppText';
@@ -22,6 +22,8 @@ export default function PresetPicker() {
     const [query, setQuery] = useState('');
     const [isCustom, setIsCustom] = useState(false);
     const close = useClose();
+    // Null at first, so that the sheet opens before its list is drawn.
+    const listedQuery = useDeferredValue(query, null);
 
     function choose(size) {
         setSize(size);
@@ -41,7 +43,7 @@ export default function PresetPicker() {
         );
     }
 
-    const groups = searchPresets(query);
+    const groups = listedQuery === null ? null : searchPresets(listedQuery);
     return (
         <Sheet title="Size" onClose={close}>
             <TextField
@@ -60,10 +62,10 @@ export default function PresetPicker() {
                 testID="size-custom"
                 onPress={() => setIsCustom(true)}
             />
-            {groups.length === 0 && (
+            {groups?.length === 0 && (
                 <AppText tone="muted">No preset matches. Choose Custom for any size.</AppText>
             )}
-            {groups.map(({ platform, presets }) => (
+            {groups?.map(({ platform, presets }) => (
                 <View key={platform} className="gap-1.5">
                     <AppText role="heading" strong size="small" tone="muted">
                         {platform}

@@ -17,6 +17,7 @@ import SwitchRow from '../components/SwitchRow';
 import useAction from '../state/useAction';
 import useAdding from '../state/useAdding';
 import useBatch from '../state/useBatch';
+import useDrawnQueue from '../state/useDrawnQueue';
 import useResizeOptions from '../state/useResizeOptions';
 import useSaveLocation from '../state/useSaveLocation';
 import useSaveNotices from '../state/useSaveNotices';
@@ -47,6 +48,9 @@ export default function Resize({ navigation }) {
     const count = items.length;
     const queueSizing = useMemo(() => optionsForQueue(sizing, count), [sizing, count]);
     const plan = useMemo(() => planQueue(items, queueSizing), [items, queueSizing]);
+    const drawn = useDrawnQueue(items, queueSizing);
+    const isDrawn = drawn.items.length >= count;
+    const isBusy = isAdding || !isDrawn;
     const size = `${plan.isExact ? '' : 'up to '}${describeSize(plan.size)}`;
     const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
     const startLabel = count > 0 ? `Resize ${countOf(count, 'image')}` : 'Resize';
@@ -80,8 +84,9 @@ export default function Resize({ navigation }) {
             <QueueScroller
                 ref={scroller}
                 header={<Banners notices={[...adding.notices, ...saveNotices]} />}
-                items={items}
-                sizing={queueSizing}
+                items={drawn.items}
+                isDrawn={isDrawn}
+                sizing={drawn.sizing}
                 width={width}
                 loadPreview={batch.preview}
                 onRemove={batch.remove}
@@ -145,11 +150,11 @@ export default function Resize({ navigation }) {
                 }
             >
                 <Button
-                    label={isAdding ? 'Adding…' : startLabel}
+                    label={isBusy ? 'Adding…' : startLabel}
                     testID="resize-start"
                     className="flex-1"
-                    isBusy={isAdding}
-                    disabled={count === 0 || isSizeFormInvalid || isAdding}
+                    isBusy={isBusy}
+                    disabled={count === 0 || isSizeFormInvalid || isBusy}
                     onPress={start}
                 />
             </ActionBar>

@@ -171,6 +171,21 @@ describe('a link', () => {
         await seeCopies(app, 0);
     });
 
+    test('times out if its connection drops before the body is asked for, which Expo never reports', async () => {
+        let stall;
+        const app = await importing('/drip', (device) => {
+            device.takeOverClock();
+            stall = device.phone.stall('startStreaming');
+        });
+        await app.eventually(() => stall.count === 1);
+        server.requests[0].drop();
+        await app.eventually(() => app.phone.droppedConnections === 1);
+        stall.release();
+        await app.skipTime(30_000);
+        await app.see('Download timed out');
+        await seeCopies(app, 0);
+    });
+
     test('is cut off after 30 seconds in the background too', async () => {
         const app = await importing('/drip', (device) => device.takeOverClock());
         const request = await app.eventually(() => server.requests[0]);

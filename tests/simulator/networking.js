@@ -74,7 +74,10 @@ export function createNetworking(phone, bridge) {
                         response.emit('didReceiveResponseData', new Uint8Array(chunk));
                     else native.queued.push(chunk);
                 });
-                head.on('error', ({ message }) => end('failed', 'didFailWithError', message));
+                head.on('error', ({ message }) => {
+                    phone.droppedConnections = (phone.droppedConnections ?? 0) + 1;
+                    end('failed', 'didFailWithError', message);
+                });
                 head.on('end', () => end('completed', 'didComplete'));
                 resolve();
             });

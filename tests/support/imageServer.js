@@ -15,7 +15,7 @@ export async function startImageServer() {
 
     const server = await listen((request, response) => {
         const record = { url: request.url, headers: request.headers, sentMegabytes: 0, isClosed: false };
-        requests.push(record);
+        requests.push(Object.assign(record, { drop: () => response.destroy() }));
         response.on('close', () => (record.isClosed = true));
         const reply = (status, type, headers) =>
             response.writeHead(status, {

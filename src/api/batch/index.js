@@ -40,7 +40,7 @@ function enqueue(outcome) {
     const { refusals } = outcome;
     const overLimitCount = outcome.overLimitCount + extra.length;
     imports.discard(extra);
-    if (fitting.length > 0) change({ items: [...items(), ...fitting] });
+    if (fitting.length > 0) change({ items: [...items(), ...fitting], leftOut: null });
     if (refusals.length + overLimitCount > 0) change({ leftOut: { refusals, overLimitCount } });
 }
 

@@ -48,10 +48,12 @@ export async function fetchImage(url, cancelSignal) {
         const { data, headers } = await client.get(url, { fetchOptions }).catch(failNetwork);
         assertImage(headers);
         const reader = data?.getReader();
+        // Expo's stream neither ends nor hears the signal if the connection dropped before the first read.
+        controller.signal.addEventListener('abort', () => reader?.cancel().catch(() => {}));
         return await storeChunks(async () => {
             const chunk = (await reader?.read().catch(failNetwork))?.value;
             // Android holds the timer while the app is in the background, but bytes still arrive.
-            if (Date.now() >= deadline) throw new AppError('timeout');
+            if (controller.signal.aborted || Date.now() >= deadline) failNetwork({});
             received += chunk?.length ?? 0;
             if (received > MAX_SOURCE_BYTES) throw new AppError('tooLarge');
             return chunk;
