@@ -86,7 +86,7 @@ async function listOrphan(id) {
 export async function sortOutStaged() {
     // Such an entry was stored just before the app was killed.
     for (const entry of history.get().entries.filter(isUnsaved)) {
-        const isUntried = !entry.writes && !entry.saveError;
+        const isUntried = entry.meantFor && !entry.writes && !entry.saveError;
         if (isUntried && !(await stagedContent(entry.id)))
             await history.change(entry.id, { isRemoved: true });
     }
