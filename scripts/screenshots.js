@@ -7,19 +7,27 @@ const { serveFolder } = require('../tests/support/server');
 const { launchChromium } = require('./chromium');
 
 const [WIDTH, HEIGHT, GAP] = [390, 844, 16];
+const SHAPES = [
+    [4000, 3000],
+    [2268, 4032],
+    [3000, 3000],
+    [3024, 4032],
+];
 const SCENES = {
     dunes: ['#ffd9a0', '#ff8c61', '#ce6a85', '#5c374c'],
     fjord: ['#cfe8ff', '#6aa9d8', '#35699a', '#17324d'],
     meadow: ['#fff6c9', '#a7d477', '#58a05c', '#255c42'],
     dusk: ['#3b2a6b', '#8a4f9e', '#4a2f73', '#1d1440'],
     coast: ['#d7fbf4', '#5fd3c4', '#1f9aa3', '#f3dfb0'],
+    orchard: ['#ffe9ec', '#f7a8b8', '#d96b8a', '#6b8e4e'],
 };
 
 async function drawScene([name, [sky, far, middle, near]], index) {
     const ridge = (y, colour, swing) =>
         `<path d="M0 ${y}Q100 ${y - swing} 200 ${y}T400 ${y}V300H0z" fill="${colour}"/>`;
     const swing = index % 2 ? 60 : -60;
-    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="4000" height="3000" viewBox="0 0 400 300">
+    const [width, height] = SHAPES[index % SHAPES.length];
+    const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}" viewBox="0 0 400 300" preserveAspectRatio="xMidYMid slice">
         <rect width="400" height="300" fill="${sky}"/><circle cx="${150 + index * 25}" cy="90" r="30" fill="#fff"/>
         ${ridge(150, far, swing)}${ridge(195, middle, -swing)}${ridge(245, near, swing)}</svg>`;
     return { name: `${name}.jpg`, bytes: await sharp(Buffer.from(svg)).jpeg({ quality: 95 }).toBuffer() };
@@ -37,6 +45,9 @@ async function main() {
 
     await page.goto(server.origin);
     await pickFiles(page, await Promise.all(Object.entries(SCENES).map(drawScene)));
+    await page.getByTestId('queue-item').nth(5).waitFor();
+    await page.waitForTimeout(500);
+    await page.getByTestId('resize-scroll').evaluate((node) => node.scrollTo({ y: 0, animated: false }));
     await shootAfter();
     await shootAfter('size-open');
     await shootAfter('sheet-close', 'resize-start');
