@@ -45,9 +45,6 @@ async function main() {
 
     await page.goto(server.origin);
     await pickFiles(page, await Promise.all(Object.entries(SCENES).map(drawScene)));
-    await page.getByTestId('queue-item').nth(5).waitFor();
-    await page.waitForTimeout(500);
-    await page.getByTestId('resize-scroll').evaluate((node) => node.scrollTo({ y: 0, animated: false }));
     await shootAfter();
     await shootAfter('size-open');
     await shootAfter('sheet-close', 'resize-start');

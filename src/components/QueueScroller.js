@@ -7,7 +7,7 @@ import QueueGrid from './QueueGrid';
 
 // The grid hears of scrolling in steps, so that it is not redrawn for each frame.
 const SCROLL_STEP = 150;
-// After an add, this much of the grid's end is in view, and the options follow it.
+// After an add that overflows the screen, this much of the grid's end is in view, and the options follow it.
 const REVEALED_HEIGHT = 290;
 
 // The scrolling part of the Resize tab: `header`, the queue, then `children`. `isDrawn` is false while
@@ -15,6 +15,7 @@ const REVEALED_HEIGHT = 290;
 export default function QueueScroller({ ref, header, items, isDrawn, width, children, ...gridProps }) {
     const scroller = useRef(null);
     const queue = useRef(null);
+    const viewHeight = useRef(0);
     const [scrollTop, setScrollTop] = useState(0);
     const drawnScrollTop = useDeferredValue(scrollTop);
     useImperativeHandle(ref, () => ({ showOptions: () => scroller.current.scrollToEnd() }));
@@ -25,7 +26,10 @@ export default function QueueScroller({ ref, header, items, isDrawn, width, chil
         if (items.length > drawnCount.current) {
             queue.current.measure((x, y, queueWidth, height) =>
                 scroller.current?.scrollTo({
-                    y: height > REVEALED_HEIGHT ? y + height - REVEALED_HEIGHT : 0,
+                    y:
+                        y + height > viewHeight.current
+                            ? y + height - Math.min(REVEALED_HEIGHT, viewHeight.current)
+                            : 0,
                     animated: false,
                 }),
             );
@@ -37,6 +41,7 @@ export default function QueueScroller({ ref, header, items, isDrawn, width, chil
         <ScrollView
             ref={scroller}
             testID="resize-scroll"
+            onLayout={({ nativeEvent }) => (viewHeight.current = nativeEvent.layout.height)}
             scrollEventThrottle={50}
             onScroll={({ nativeEvent }) =>
                 setScrollTop(Math.round(nativeEvent.contentOffset.y / SCROLL_STEP) * SCROLL_STEP)
