@@ -60,6 +60,18 @@ test('an output that was half written to a card that never returns is let go aft
     expect(folderOn(phone, 'pictures').names()).toEqual(['one_40x30.jpg']);
 });
 
+test('copies to a folder that has gone keep one staged file, not one each', async () => {
+    const { phone, api } = await start();
+    await api.resize(await photos(5));
+    const where = await api.locations.pick('custom');
+    phone.beforeCall = (name) => {
+        if (name === 'moveAsync') folderOn(phone, 'custom').destroy();
+    };
+    const { failures } = await api.outputs.copy(idsIn(api), where);
+    expect(failures.map(({ error }) => error.kind)).toEqual(Array(5).fill('folderUnavailable'));
+    expect(appFiles(phone).staged.length).toBeLessThanOrEqual(1);
+});
+
 test('a write that returns after the app gave up on it is recorded, not repeated', async () => {
     const { phone, api } = await start();
     await api.setDefault('custom');

@@ -3,7 +3,7 @@
 // A change shows at once, and resolves to whether it will outlast the app. A removed entry that still
 // has `writes` stays on record, hidden, until `outputs` has cleared up after them.
 import { createObservable } from '../../utilities/observable';
-import { createLane } from '../../utilities/scheduling';
+import { createLane, createPacer } from '../../utilities/scheduling';
 import { markChanged, readEntries, removeUnread, writeChanges } from './store';
 
 const state = createObservable({ entries: [], isLoaded: false, isWhole: true });
@@ -29,12 +29,14 @@ function hold(entry) {
 const store = () => inOrder(() => writeChanges(() => records));
 
 // `fieldsById` is a Map from an entry's id to the fields that change.
-function changeEach(fieldsById) {
+async function changeEach(fieldsById) {
+    const pace = createPacer();
     publish(
         records.map((entry) =>
             fieldsById.has(entry.id) ? hold({ ...entry, ...fieldsById.get(entry.id) }) : entry,
         ),
     );
+    await pace();
     return store();
 }
 

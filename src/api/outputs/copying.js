@@ -4,9 +4,10 @@ import { isUnsaved } from '../../utilities/locations';
 import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
+import { openDelivery } from './delivery';
 import { folderOf, hasSameBytes, inGroups, isInFolder, locate, locked, originalId } from './files';
 import { handOver } from './handOver';
-import { openDelivery } from './saving';
+
 import { removeEntries, stage } from './staging';
 import { settle } from './writes';
 
@@ -64,8 +65,8 @@ async function copyOne(id, where, deliver) {
             !problem && isUnsaved(twin) && (twin === entry || locations.isSame(twin.meantFor, where)),
     );
     const details = Object.fromEntries(DETAILS.map((name) => [name, entry[name]]));
-    const copyId =
-        waiting?.twin.id ?? (await stage(content, { ...details, copyOf: originalId(entry) }, where));
+    const { id: copyId } =
+        waiting?.twin ?? (await stage(content, { ...details, copyOf: originalId(entry) }, where));
     const error = await deliver(copyId);
     if (!error) return { saved: copyId };
     // The original is safe, so a copy that failed need not wait in app storage.

@@ -8,7 +8,7 @@ import { createLane, createPacer } from '../../utilities/scheduling';
 import { locations } from '../locations';
 import { withinTime } from '../timeLimit';
 
-const GROUP_LENGTH = 8;
+const GROUP_LENGTH = 16;
 
 // Whatever changes a file runs in here, so that no two such operations interleave. Looking needs no lock.
 export const locked = createLane();

@@ -7,14 +7,14 @@ import { locations } from '../locations';
 import { inspect } from './checking';
 import { folderOf, isHandedOver, locked, requireIntact } from './files';
 import { namesIn, namesWaitingFor } from './names';
-import { adopt, carryOut, dropWrite, recordWrite, settle } from './writes';
+import { adopt, carryOut, closeWrite, recordWrite, settle } from './writes';
 
 // Where a folder cannot rename, the old file goes only after the new one is verified and recorded.
-async function moveFile(id, fileName) {
+async function moveFile(id, content, fileName) {
     const entry = history.find(id);
     const { folderUri, location, fileName: oldName } = entry;
     const folder = folderOf(entry);
-    const content = requireIntact(await inspect(entry));
+
     if (await folder.open(fileName)) throw new AppError('nameTaken');
 
     const isByCopy = !folder.rename;
@@ -27,7 +27,7 @@ async function moveFile(id, fileName) {
         mayList: isByCopy,
     };
     if (!(await recordWrite(id, write))) {
-        await dropWrite(id, write);
+        await closeWrite(id, write);
         throw new AppError('storageFailed');
     }
     await carryOut(
@@ -42,7 +42,7 @@ async function moveFile(id, fileName) {
     try {
         if (!isStored) throw new AppError('storageFailed');
         await folder.remove(oldName);
-        await dropWrite(id, leftover);
+        await closeWrite(id, leftover);
     } catch (cause) {
         // That lists the old file, if it is still there.
         await settle(id);
@@ -50,17 +50,19 @@ async function moveFile(id, fileName) {
     }
 }
 
-async function renameFile(entry, fileName, taken) {
-    if (nameKey(fileName) !== nameKey(entry.fileName)) return moveFile(entry.id, fileName);
+async function renameFile(entry, content, fileName, taken) {
+    if (nameKey(fileName) !== nameKey(entry.fileName)) return moveFile(entry.id, content, fileName);
     // Storage that ignores letter case sees one name, so the file goes by way of another.
     if ((await folderOf(entry).names()).includes(fileName)) throw new AppError('nameTaken');
     const interim = freeName(fileName, taken);
-    await moveFile(entry.id, interim);
-    await moveFile(entry.id, fileName).catch((cause) => {
+    await moveFile(entry.id, content, interim);
+    try {
+        await moveFile(entry.id, requireIntact(await inspect(history.find(entry.id))), fileName);
+    } catch (cause) {
         throw history.find(entry.id).fileName === fileName
             ? cause
             : new AppError('renameStopped', { cause, detail: interim });
-    });
+    }
 }
 
 async function takenNames(entry) {
@@ -75,12 +77,14 @@ async function renameEntry(id, fileName) {
     const entry = history.find(id);
     // In app storage a file's name is the entry's alone.
     const isEntryOnly = isUnsaved(entry) || isHandedOver(entry);
-    const taken = await takenNames(entry).catch(
-        async (error) => requireIntact(await inspect(entry)) && Promise.reject(error),
-    );
+    const listing = takenNames(entry);
+    // A file that is out of reach explains a failed listing best.
+    const [found] = await Promise.all([isEntryOnly || inspect(entry), listing.catch(() => {})]);
+    const content = isEntryOnly ? null : requireIntact(found);
+    const taken = await listing;
     if (nameKey(fileName) !== nameKey(entry.fileName) && taken.has(nameKey(fileName)))
         throw new AppError('nameTaken');
-    if (!isEntryOnly) return renameFile(entry, fileName, taken);
+    if (!isEntryOnly) return renameFile(entry, content, fileName, taken);
     if (await history.change(id, { fileName })) return;
     await history.change(id, { fileName: entry.fileName });
     throw new AppError('storageFailed');

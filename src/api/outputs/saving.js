@@ -1,111 +1,13 @@
-// Getting staged outputs into a folder, or into Pictures when that folder fails.
-import { AppError } from '../../utilities/errors';
-import { freeName, nameKey } from '../../utilities/fileNames';
+// Saving the outputs of a run, and retrying those that wait.
 import { isUnsaved } from '../../utilities/locations';
-import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { hurryingWhen } from '../timeLimit';
-import { folderOf, locate, locked, requireIntact } from './files';
-import { dropCopies, handOver } from './handOver';
-import { namesIn, namesWaitingFor } from './names';
+import { openDelivery } from './delivery';
+import { locked } from './files';
+import { dropCopies } from './handOver';
 import { stage } from './staging';
-import { adopt, carryOut, recordWrite, releaseStaged, settle } from './writes';
-
-const MAX_NAME_ATTEMPTS = 100;
-
-async function writeAs(entry, content, where, fileName) {
-    const folder = folderOf(where);
-    const write = { ...where, fileName, startedAt: Date.now(), mayRemove: true, mayList: true };
-    await recordWrite(entry.id, write);
-    const found = await carryOut(entry.id, write, async () =>
-        folder.send
-            ? handOver(entry, content, folder, fileName)
-            : { folderUri: (await folder.put(content, fileName)) ?? folder.uri },
-    );
-    await adopt(entry.id, write, found);
-    await releaseStaged(entry.id);
-}
-
-// A writer lists its folder once, so a full folder costs no more per file than an empty one.
-function writerFor(where) {
-    const folder = folderOf(where);
-    let listed;
-    return async (entry, content) => {
-        listed ??= await namesIn(folder);
-        const waiting = namesWaitingFor(where, entry.id);
-        const taken = { has: (key) => listed.has(key) || waiting.has(key) };
-        for (let attempt = 0; attempt < MAX_NAME_ATTEMPTS; attempt++) {
-            const fileName = freeName(entry.fileName, taken);
-            listed.add(nameKey(fileName));
-            // The listing may be minutes old.
-            if (await folder.open?.(fileName)) continue;
-            try {
-                return await writeAs(entry, content, where, fileName);
-            } catch (error) {
-                if (error.kind === 'nameTaken') continue;
-                if (error.kind !== 'stalled') listed.delete(nameKey(fileName));
-                throw error;
-            }
-        }
-        throw new AppError('saveFailed');
-    };
-}
-
-// Resolves, once `where` has been asked for, to `deliver(id)`, whose caller holds the lock. Each
-// location is asked for once, however many files follow. A failure is recorded on the entry and returned.
-export async function openDelivery(where, { mayFallBack, isCancelled = () => false }) {
-    const chosen = await locations.open(where);
-    const canFallBack = mayFallBack && where.location !== 'pictures';
-    const writers = {};
-    const writerIn = (location) =>
-        (writers[location] ??= locations
-            .open(locations.whereOf(location), { isFallback: true })
-            .then((ready) => ready && writerFor(ready)));
-    let writeToChosen = chosen && writerFor(chosen);
-    let trouble = 'folderLost';
-
-    async function writeInstead(location, noticeKind, entry, content) {
-        const write = await writerIn(location);
-        if (!write) throw new AppError('permissionDenied');
-        await write(entry, content);
-        locations.showNotice(noticeKind, chosen ?? where);
-    }
-
-    async function write(entry, content) {
-        try {
-            if (!writeToChosen)
-                throw new AppError(where.location === 'pictures' ? 'permissionDenied' : 'folderUnavailable');
-            await writeToChosen(entry, content);
-            if (!writers.documents) locations.endNotice(chosen);
-        } catch (error) {
-            const failure = await explain(error, 'saveFailed', entry.bytes);
-            if (failure.kind === 'photosRejected' && mayFallBack)
-                return writeInstead('documents', failure.kind, entry, content);
-            if (!canFallBack || failure.kind === 'noSpace' || (failure.kind === 'stalled' && isCancelled()))
-                throw failure;
-            if (writeToChosen && (await locations.status(chosen)) === 'ready') trouble = 'folderRefused';
-            writeToChosen = null;
-            await writeInstead('pictures', trouble, entry, content);
-        }
-    }
-
-    // Prompts come now, while the user's tap still counts; a browser allows them only then.
-    if (!chosen && canFallBack) await writerIn('pictures');
-
-    return async (id) => {
-        const entry = history.find(id);
-        if (!entry || !isUnsaved(entry)) return null;
-        try {
-            await write(entry, requireIntact(await locate(entry)));
-            return null;
-        } catch (error) {
-            const failure = await explain(error, 'saveFailed', entry.bytes);
-            await history.change(id, { saveError: failure.kind, meantFor: chosen ?? where });
-            return failure;
-        }
-    };
-}
+import { settle } from './writes';
 
 // For one run. `save` resolves to the new entry's id, and throws only if the output was not even kept.
 export async function openSaver(isCancelled = () => false) {
@@ -116,8 +18,8 @@ export async function openSaver(isCancelled = () => false) {
         save: (content, details) =>
             locked(() =>
                 hurryingWhen(isCancelled, async () => {
-                    const id = await stage(content, details, meantFor);
-                    await deliver(id);
+                    const { id, staged } = await stage(content, details, meantFor);
+                    await deliver(id, staged);
                     return id;
                 }),
             ),

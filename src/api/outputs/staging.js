@@ -4,6 +4,7 @@ import { newId } from '../../device/ids';
 import { AppError } from '../../utilities/errors';
 import { freeName } from '../../utilities/fileNames';
 import { isUnsaved, UNSAVED } from '../../utilities/locations';
+import { createPacer } from '../../utilities/scheduling';
 import { explain } from '../failures';
 import { history } from '../history';
 import { inspectWhole } from '../inspecting';
@@ -26,7 +27,7 @@ function listAsUnsaved(id, details) {
     });
 }
 
-// Lists an output as not saved yet and puts it in app storage. Resolves to its entry's id. A temporary
+// Lists an output as not saved yet and puts it in app storage. Resolves to `{ id, staged }`. A temporary
 // file is used up; one whose `details` give a digest belongs to another entry, and is copied.
 export async function stage(content, details, meantFor) {
     const id = newId();
@@ -36,8 +37,7 @@ export async function stage(content, details, meantFor) {
         listAsUnsaved(id, { ...details, ...print, fileName, meantFor });
         // First, so that a staged output always knows where it was meant to go.
         await history.store();
-        await stagingFor(id)[details.digest ? 'put' : 'take'](content, fileName);
-        return id;
+        return { id, staged: await stagingFor(id)[details.digest ? 'put' : 'take'](content, fileName) };
     } catch (error) {
         const failure = await explain(error, 'saveFailed', details.bytes);
         await history.change(id, { isRemoved: true });
@@ -50,13 +50,17 @@ export async function stage(content, details, meantFor) {
 // With `isUnwanted`, a whole file that one of their open writes turns up later is not listed either.
 export async function removeEntries(entries, { isUnwanted }) {
     for (const { id } of entries.filter((entry) => entry.writes && isUnwanted)) await settle(id);
+    const pace = createPacer();
+    // Changed in place, since a write that is still running is known by its object.
     const fieldsOf = ({ id }) => {
         const writes = history
             .record(id)
             ?.writes?.map((write) => Object.assign(write, isUnwanted && { mayList: false }));
         return [id, { isRemoved: true, writes }];
     };
-    if (!(await history.changeEach(new Map(entries.map(fieldsOf))))) return;
+    const changes = new Map(entries.map(fieldsOf));
+    await pace();
+    if (!(await history.changeEach(changes))) return;
     const copies = entries.some((entry) => entry.keptAs) && locations.receivingFolder()?.copies;
     const kept = new Set(copies ? await copies.names().catch(() => []) : []);
     const holding = entries.filter((entry) => isUnsaved(entry) || entry.writes || kept.has(entry.keptAs));

@@ -41,6 +41,8 @@ function swapped(id, old, next) {
 
 export const recordWrite = (id, write) => history.change(id, swapped(id, null, write));
 
+export const closeWrite = (id, write) => history.change(id, swapped(id, write));
+
 // The staged copy is also what a half file is recognised by, so it stays while a write is open.
 export async function releaseStaged(id) {
     const entry = history.record(id);
@@ -50,8 +52,8 @@ export async function releaseStaged(id) {
         .catch(() => {});
 }
 
-export async function dropWrite(id, write) {
-    if (await history.change(id, swapped(id, write))) await releaseStaged(id);
+async function dropWrite(id, write) {
+    if (await closeWrite(id, write)) await releaseStaged(id);
 }
 
 // The fields of an entry that say where its file is.

@@ -10,10 +10,11 @@ export function privateFolder(path) {
     const directoryUri = `${PRIVATE_URI}${path}/`;
     const { names, open, uriOf } = plainFolder(directoryUri);
 
-    // Uses up `content`, which must be one of the app's temporary files.
+    // Uses up `content`, which must be one of the app's temporary files. Resolves to the file's content.
     async function take(content, name) {
         await makeDirectoryAsync(directoryUri, { intermediates: true });
         await moveAsync({ from: content, to: uriOf(name) });
+        return uriOf(name);
     }
 
     return {
@@ -24,7 +25,7 @@ export function privateFolder(path) {
         take,
         async put(content, name) {
             const { folder, copy } = await namedCopy(content, name);
-            await take(copy, name).finally(() => discard(folder));
+            return take(copy, name).finally(() => discard(folder));
         },
         remove: (name) => deleteAsync(uriOf(name), { idempotent: true }),
         removeAll: () => deleteAsync(directoryUri, { idempotent: true }),

@@ -9,7 +9,10 @@ export function privateFolder(path) {
     const prefix = `${path}/`;
     const everything = () => IDBKeyRange.bound(prefix, `${prefix}\uffff`);
     // Stored as bytes, since a Blob read from a folder dies with its file.
-    const put = async (content, name) => set(prefix + name, await content.arrayBuffer(), files);
+    async function put(content, name) {
+        await set(prefix + name, await content.arrayBuffer(), files);
+        return content;
+    }
     return {
         uri: `app:${path}`,
         uriOf: (name) => `app:${prefix}${encodeName(name)}`,
