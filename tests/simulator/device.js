@@ -125,7 +125,13 @@ export async function createDevice(options) {
             return Boolean(item.props.accessibilityState?.disabled);
         },
         async chooseFromMenu(label) {
-            if (!phone.isAndroid) return sheet.choose(menuIndex(label));
+            if (!phone.isAndroid) {
+                await found(label, () => (menuIndex(label) < 0 ? [] : [sheet]));
+                if (await device.isMenuItemDisabled(label)) throw new Error(`${label} is disabled`);
+                const [index, { choose }] = [menuIndex(label), sheet];
+                sheet = null;
+                return choose(index);
+            }
             // The menu ignores taps until it has slid in.
             const item = await found(label, () => view.queryAllByLabelText(label));
             const isOpen = () => view.queryAllByLabelText(label).includes(item);

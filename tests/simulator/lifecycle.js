@@ -2,6 +2,7 @@
 import { setImmediate, clearImmediate } from 'node:timers';
 
 let phone = null;
+let returning = null;
 const listeners = new Set();
 const heldTimers = new Map();
 
@@ -32,6 +33,7 @@ function releaseTimers() {
 }
 
 export function setAppState(state) {
+    clearImmediate(returning);
     if (phone.appState === state) return;
     // iOS passes through "inactive" both ways (RCTAppState.mm).
     for (const next of phone.isAndroid ? [state] : ['inactive', state]) {
@@ -44,6 +46,13 @@ export function setAppState(state) {
 export function startLifecycle(newPhone) {
     phone = newPhone;
     listeners.clear();
+    // On Android a picker, a prompt or a share sheet pauses the Activity, and answers just before it resumes.
+    phone.onCovered = () => {
+        if (phone.appState !== 'active') return;
+        const { app } = phone;
+        setAppState('background');
+        returning = setImmediate(() => app.isAlive && setAppState('active'));
+    };
     // React Native's own modules outlive a process here, and may be waiting on one of these.
     releaseTimers();
 }

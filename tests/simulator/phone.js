@@ -6,6 +6,8 @@ import { Disk } from './disk';
 
 const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
+const OTHER_ACTIVITIES = /^(launchImageLibrary|getDocument|share)Async$/;
+
 export const nativeError = (code, message) => Object.assign(new Error(message), { code });
 
 export class Phone {
@@ -61,8 +63,11 @@ export class Phone {
                 await nextTurn();
                 const stalled = this.#waitIfStalled(app, name);
                 if (stalled) await stalled;
+                const promptCount = this.prompts.length;
                 const result = await this.#run(app, name, work, false);
                 if (!app.isAlive) throw new Error('The app was killed');
+                if (this.isAndroid && (this.prompts.length > promptCount || OTHER_ACTIVITIES.test(name)))
+                    this.onCovered?.();
                 return result;
             },
         };
