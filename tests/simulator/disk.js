@@ -10,13 +10,19 @@ export const ICLOUD = '/private/var/mobile/Library/Mobile Documents/com~apple~Cl
 
 export const toUri = (devicePath) => `file://${devicePath.split('/').map(encodeURIComponent).join('/')}`;
 
+// The sweeps make and remove thousands of folders, which takes a fraction of the time in memory.
+const MEMORY_DISK = '/dev/shm';
+const freeBytesIn = (folder) =>
+    fs.existsSync(folder) ? fs.statfsSync(folder).bavail * fs.statfsSync(folder).bsize : 0;
+const SCRATCH = freeBytesIn(MEMORY_DISK) > 2 ** 31 ? MEMORY_DISK : os.tmpdir();
+
 export class Disk {
     freeBytes = 2 ** 36;
     writeCount = 0;
     writesShort = false;
     // Folders that can be read but not changed, like a locked card.
     readOnly = new Set();
-    root = fs.mkdtempSync(path.join(os.tmpdir(), 'resizer-phone-'));
+    root = fs.mkdtempSync(path.join(SCRATCH, 'resizer-phone-'));
 
     constructor(phone) {
         this.phone = phone;
