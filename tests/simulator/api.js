@@ -5,9 +5,9 @@ const OPTIONS = { presetId: null, keepAspect: false, format: 'jpg', quality: 80,
 // The app's subjects without its screens, for suites that start it hundreds of times.
 export async function launchApi(phone) {
     startProcess(phone);
-    const { runBatch } = require('../../src/api/batch/pipeline');
+
     const { history } = require('../../src/api/history');
-    const { imports } = require('../../src/api/imports');
+
     const { locations } = require('../../src/api/locations');
     const { outputs } = require('../../src/api/outputs');
     const { settings } = require('../../src/api/settings');
@@ -27,11 +27,13 @@ export async function launchApi(phone) {
             locations.setDefault(await locations.connect(locations.whereOf(location)));
         },
         async pick(photos) {
+            const { imports } = require('../../src/api/imports');
             phone.answers.photos = photos;
             return (await imports.fromGallery(100)).items;
         },
         // Resolves to the items as the run left them.
         async run(items, options, isCancelled = () => false) {
+            const { runBatch } = require('../../src/api/batch/pipeline');
             const results = new Map(items.map((item) => [item.id, item]));
             const onChange = (id, changes) => results.set(id, { ...results.get(id), ...changes });
             const saver = await outputs.openSaver(isCancelled);

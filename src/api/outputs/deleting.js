@@ -23,7 +23,9 @@ export async function planDelete(ids, { alsoFiles }) {
     await repair();
     const chosen = () => ids.map(history.find).filter(Boolean);
     const saved = alsoFiles
-        ? chosen().filter((entry) => !isUnsaved(entry) && (entry.assetId || !entry.keptAs))
+        ? chosen().filter(
+              (entry) => entry.fileExists && !isUnsaved(entry) && (entry.assetId || !entry.keptAs),
+          )
         : [];
     // Without access the pictures count as out of reach.
     if (saved.some((entry) => entry.assetId))
