@@ -196,3 +196,22 @@ describe('a link', () => {
         await app.see('Download timed out');
     });
 });
+
+test('a second tap on the same spot is ignored for a moment, and one elsewhere is not', async () => {
+    const app = await install();
+    await app.addPhotos(await photos(5));
+    app.takeOverClock();
+    const { fireEvent, screen } = require('@testing-library/react-native/pure');
+    const removeAt = (pageX, number) =>
+        fireEvent.press(screen.getByLabelText(`Remove photo${number}.jpg`), {
+            nativeEvent: { pageX, pageY: 100 },
+        });
+
+    removeAt(100, 1);
+    removeAt(106, 2);
+    removeAt(220, 3);
+    app.skipTime(400);
+    removeAt(220, 4);
+    await app.seeCount('queue-item', 2);
+    expect(screen.queryByLabelText('Remove photo2.jpg')).not.toBeNull();
+});
