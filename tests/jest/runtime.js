@@ -1,47 +1,43 @@
 // Jest's module system, able to evaluate chosen modules again without finding or compiling them again.
 const Runtime = require('jest-runtime').default;
 
-// Makes `target[name]` answer once for each key.
-function remember(target, name, keyOf, answers = new Map()) {
+// Makes `target[name]` answer once for each pair of keys.
+function remember(target, name, keysOf = (...args) => args, answers = new Map()) {
     const find = target[name].bind(target);
     target[name] = (...args) => {
-        const key = keyOf(...args);
-        if (!answers.has(key)) answers.set(key, find(...args));
-        return answers.get(key);
+        const [first, second] = keysOf(...args);
+        const known = answers.get(first) ?? answers.set(first, new Map()).get(first);
+        if (!known.has(second)) known.set(second, find(...args));
+        return known.get(second);
     };
 }
 
-const joined = (from, name) => `${from}\n${name}`;
 // By resolver: a project has one in each worker, and it outlives a test file.
-const compiledFiles = new WeakMap();
+const scripts = new WeakMap();
 
 module.exports = class extends Runtime {
     constructor(...args) {
         super(...args);
         const resolver = this._resolver;
-        if (!compiledFiles.has(resolver)) {
-            compiledFiles.set(resolver, new Map());
-            remember(resolver, 'getModuleID', (virtualMocks, from, name) => joined(from, name));
-            remember(resolver, 'getMockModule', joined);
-            remember(resolver, 'resolveStubModuleName', joined);
+        if (!scripts.has(resolver)) {
+            scripts.set(resolver, new Map());
+            remember(resolver, 'getModuleID', (virtualMocks, from, name) => [from, name]);
+            for (const name of ['getModule', 'getMockModule', 'resolveStubModuleName'])
+                remember(resolver, name);
         }
-        remember(
-            this,
-            'createScriptFromCode',
-            (code, file) => joined(file, code.length),
-            compiledFiles.get(resolver),
-        );
-        remember(this, 'transformFile', (file, options) => joined(file, options?.isInternalModule));
-        remember(this, '_resolveCjsModule', joined);
-        remember(this, '_createJestObjectFor', (file) => file);
+        remember(this, 'createScriptFromCode', (code, file) => [file, code], scripts.get(resolver));
+        remember(this, 'transformFile', (file, options) => [file, options?.isInternalModule]);
+        remember(this, '_resolveCjsModule');
+        remember(this, '_createJestObjectFor');
     }
 
     // `jest.forgetModules(pattern)` is `jest.resetModules()` for the paths that match.
     _createJestObjectFor(from) {
         const forgetModules = (pattern) => {
-            for (const file of this._moduleRegistry.keys())
+            for (const file of this._moduleRegistry.keys()) {
                 if (pattern.test(file.slice(this._config.rootDir.length).replaceAll('\\', '/')))
                     this._moduleRegistry.delete(file);
+            }
         };
         return Object.assign(super._createJestObjectFor(from), { forgetModules });
     }

@@ -10,6 +10,7 @@ import { startProcess } from './launch';
 import { setAppState, stopTimersInBackground } from './lifecycle';
 import { takeStyleFaults } from './nativeStyles';
 import { Phone } from './phone';
+import { screenOf, textOf } from './screen';
 
 export const VARIANTS =
     PLATFORM === 'android'
@@ -18,17 +19,15 @@ export const VARIANTS =
 
 const ROW_HEIGHT = 150;
 
-const textOf = (node) =>
-    typeof node === 'string' ? node : node.children.map(textOf).join(node.type === 'Text' ? '' : '\n');
-
 export async function createDevice(options) {
     const phone = new Phone({ os: PLATFORM, ...options });
     let view = null;
+    let screen = null;
     let sheet = null;
     let backHandlers = [];
     const watchers = [];
 
-    const byId = (id) => view.queryAllByTestId(id);
+    const byId = (id) => screen.byId(id);
     const found = (what, query, index = 0) =>
         until(
             () => query()[index],
@@ -37,7 +36,7 @@ export async function createDevice(options) {
     const menuIndex = (label) => sheet?.options.options.indexOf(label) ?? -1;
 
     async function act(node, event, ...args) {
-        fireEvent(node, event, ...args);
+        fireEvent(screen.elementOf(node), event, ...args);
         // The app goes on updating by itself between taps.
         global.IS_REACT_ACT_ENVIRONMENT = false;
     }
@@ -47,6 +46,7 @@ export async function createDevice(options) {
         view = render(
             createElement(Profiler, { id: 'app', onRender }, createElement(require('../../App').default)),
         );
+        screen = screenOf(view);
         global.IS_REACT_ACT_ENVIRONMENT = false;
         if (firstScreen) await found('first screen', () => byId(firstScreen));
     }
@@ -83,7 +83,7 @@ export async function createDevice(options) {
         },
 
         // The screen
-        screenText: () => view.queryAllByText(/./).map(textOf).join('\n'),
+        screenText: () => screen.lines().join('\n'),
         texts: (id) => byId(id).map(textOf),
         // Resolves to a function that gives each text the element has shown since, however briefly.
         recordTexts(id) {
@@ -99,7 +99,7 @@ export async function createDevice(options) {
             const node = await found(id, () => byId(id));
             await Promise.all([act(node, 'press'), act(node, 'press')]);
         },
-        tapLabel: async (label) => act(await found(label, () => view.queryAllByLabelText(label)), 'press'),
+        tapLabel: async (label) => act(await found(label, () => screen.byLabel(label)), 'press'),
         type: async (id, text) => act(await found(id, () => byId(id)), 'changeText', text),
         toggle: async (id) =>
             act(byId(id)[0], 'valueChange', !(byId(id)[0].props.value ?? byId(id)[0].props.on)),
@@ -121,7 +121,7 @@ export async function createDevice(options) {
         pressBack: () => backHandlers.some((handler) => handler()),
         async isMenuItemDisabled(label) {
             if (!phone.isAndroid) return sheet.options.disabledButtonIndices.includes(menuIndex(label));
-            const item = await found(label, () => view.queryAllByLabelText(label));
+            const item = await found(label, () => screen.byLabel(label));
             return Boolean(item.props.accessibilityState?.disabled);
         },
         async chooseFromMenu(label) {
@@ -133,8 +133,8 @@ export async function createDevice(options) {
                 return choose(index);
             }
             // The menu ignores taps until it has slid in.
-            const item = await found(label, () => view.queryAllByLabelText(label));
-            const isOpen = () => view.queryAllByLabelText(label).includes(item);
+            const item = await found(label, () => screen.byLabel(label));
+            const isOpen = () => screen.byLabel(label).includes(item);
             await until(() => !isOpen() || void act(item, 'press'));
         },
 
@@ -158,7 +158,7 @@ export async function createDevice(options) {
             unmount();
             await mount(null);
             device.foreground();
-            await found('screen', () => view.queryAllByText(/./));
+            await found('screen', () => screen.lines());
         },
         purgeCache: () => phone.purgeCache(),
 

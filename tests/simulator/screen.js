@@ -1,0 +1,41 @@
+// The native views that a user can reach. The Testing Library finds the same ones, but by way of every
+// component above each, which took a quarter of all the suites' time.
+import { StyleSheet } from 'react-native';
+
+const isHidden = ({ props }) =>
+    props['aria-hidden'] ||
+    props.accessibilityElementsHidden ||
+    props.importantForAccessibility === 'no-hide-descendants' ||
+    StyleSheet.flatten(props.style)?.display === 'none';
+
+const isModal = ({ props }) => props['aria-modal'] ?? props.accessibilityViewIsModal;
+
+function collect(parent, views) {
+    const children = parent.children.filter((child) => child.props);
+    const modals = children.filter(isModal);
+    for (const child of children) {
+        if (isHidden(child) || modals.some((modal) => modal !== child)) continue;
+        views.push(child);
+        collect(child, views);
+    }
+    return views;
+}
+
+export const textOf = (view) => view.text ?? view.children.map(textOf).join(view.type === 'Text' ? '' : '\n');
+
+const hasText = (view) => view.type === 'Text' && textOf(view).trim() !== '';
+
+// `rendered` is what the Testing Library's `render` gave.
+export function screenOf(rendered) {
+    const { _fiber: top, constructor: TestInstance } = rendered.UNSAFE_root;
+    let root = top;
+    while (root.return) root = root.return;
+    const where = (matches) => collect(root.stateNode.containerInfo, []).filter(matches);
+    return {
+        byId: (id) => where(({ props }) => props.testID === id),
+        byLabel: (label) => where(({ props }) => (props['aria-label'] ?? props.accessibilityLabel) === label),
+        lines: () => where((view) => hasText(view) && !view.children.some(hasText)).map(textOf),
+        // What `fireEvent` takes.
+        elementOf: (view) => new TestInstance(view.internalInstanceHandle),
+    };
+}
