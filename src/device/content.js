@@ -5,6 +5,7 @@ import {
     getFreeDiskStorageAsync,
     getInfoAsync,
     makeDirectoryAsync,
+    readAsStringAsync,
 } from 'expo-file-system/legacy';
 
 import { AppError } from '../utilities/errors';
@@ -35,12 +36,15 @@ export const readBytes = (content) => new File(content).bytes();
 
 export const readText = (content) => new File(content).text();
 
+// getInfoAsync leaves a granted folder's file open until the collector runs, so a byte is read instead.
+const lookUp = (content) =>
+    content.startsWith('content:')
+        ? readAsStringAsync(content, { encoding: 'base64', position: 0, length: 1 }).then(() => true)
+        : getInfoAsync(content).then((info) => info.exists && !info.isDirectory);
+
 // Android reports a missing file outside the app's own folders as one that it may not read.
 export const exists = (content) =>
-    getInfoAsync(content).then(
-        (info) => info.exists && !info.isDirectory,
-        (error) => (/isn't readable/.test(error.message) ? false : Promise.reject(error)),
-    );
+    lookUp(content).catch((error) => (/isn't readable/.test(error.message) ? false : Promise.reject(error)));
 
 // The legacy call hashes on a background thread, while File.md5 blocks the screen.
 export async function fingerprint(content) {
