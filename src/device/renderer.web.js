@@ -13,8 +13,7 @@ const GONE_ERRORS = ['NotFoundError', 'NotReadableError'];
 // The bundler recognises a worker only in exactly this form.
 const newStandardWorker = () => new Worker(new URL('./browser/standard.worker', window.location.href));
 
-const drawer = connectWorker(newStandardWorker);
-const encoder = connectWorker(newStandardWorker);
+const workers = [connectWorker(newStandardWorker), connectWorker(newStandardWorker)];
 // Runs and thumbnails hold one decoded source between them.
 const oneSourceAtATime = createLane();
 const oneThumbnailAtATime = createLane();
@@ -32,32 +31,32 @@ export async function loadSource(content, check) {
     return mending ? readBytes(new Blob([read(0, mending.length), mending.ending])) : bytes;
 }
 
-async function drawHeic({ source, ...job }) {
+async function drawHeic(worker, { source, ...job }) {
     const tiled = await decodeHeic({ source, ...job });
-    return drawer.run(
-        'drawTiled',
-        { ...job, tiled },
-        tiled.parts.map(({ image }) => image),
-    );
+    const images = tiled.parts.map(({ image }) => image);
+    return worker.run('drawTiled', { ...job, tiled }, images);
 }
 
-async function draw(job, encodingWorker) {
+// The picture stays in its worker, which goes straight on to encode it while the other takes the next job.
+async function draw(job) {
     const { header, source, format, quality } = job;
-    const picture = await (header.type === 'heic' ? drawHeic(job) : drawer.run('draw', job, [source.buffer]));
-    return { encode: () => encodingWorker.run('encode', { picture, format, quality }, [picture]) };
+    const [worker] = workers.reverse();
+    await (header.type === 'heic' ? drawHeic(worker, job) : worker.run('draw', job, [source.buffer]));
+    const encoding = worker.run('encode', { format, quality });
+    // It may fail before it is asked for.
+    encoding.catch(() => {});
+    return { encode: () => encoding };
 }
 
 // Resolves once the decoded source is freed. `encode` resolves to a Blob, and frees the picture.
 export function drawImage(job) {
     runEndsAt = Infinity;
-    return oneSourceAtATime(() => draw(job, encoder)).finally(
-        () => (runEndsAt = performance.now() + RUN_GAP_MS),
-    );
+    return oneSourceAtATime(() => draw(job)).finally(() => (runEndsAt = performance.now() + RUN_GAP_MS));
 }
 
 // Loads all that resizing needs from the network. Whatever fails is tried again when it is needed.
 export async function startRenderer() {
-    await Promise.allSettled([drawer.load(), encoder.load()]);
+    await Promise.allSettled(workers.map((worker) => worker.load()));
     // Safari has no idle callback.
     (window.requestIdleCallback ?? setTimeout)(() => fetchHeicDecoder().catch(() => {}));
 }
@@ -79,14 +78,16 @@ async function drawThumbnail(content, side) {
         format: hasAlpha ? 'png' : 'jpg',
         quality: 80,
     };
-    return (await draw(job, drawer)).encode();
+    return draw(job);
 }
 
-const thumbnailOf = (content, side, isWanted) =>
-    oneThumbnailAtATime(async () => {
+async function thumbnailOf(content, side, isWanted) {
+    const drawn = await oneThumbnailAtATime(async () => {
         while (performance.now() < runEndsAt) await new Promise((resolve) => setTimeout(resolve, RUN_GAP_MS));
         return oneSourceAtATime(() => isWanted() && drawThumbnail(content, side));
     });
+    return drawn && drawn.encode();
+}
 
 // An <img> would hold the whole photo, so a thumbnail is a small copy. `isWanted` skips stale requests.
 export async function createPreview(content, thumbnailSide, isWanted) {

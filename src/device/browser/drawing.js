@@ -5,14 +5,33 @@ import { uprightSize, uprightTurn } from '../../utilities/images/orientation';
 
 // Past this a browser may hand back a blank canvas without an error.
 const MAX_CANVAS_SIDE = 32767;
+const MAX_KEPT_PIXELS = 4_000_000;
+
+// This worker's latest output. The next of its size reuses it, as allocating costs as much as drawing.
+let output = null;
 
 function newCanvas({ width, height }, isOpaque) {
-    const context = new OffscreenCanvas(width, height).getContext('2d', { alpha: !isOpaque });
+    const context = new OffscreenCanvas(width, height).getContext('2d', {
+        alpha: !isOpaque,
+        willReadFrequently: false,
+    });
     if (!context) throw new AppError('outOfMemory');
     return context;
 }
 
 const free = (context) => Object.assign(context.canvas, { width: 0, height: 0 });
+
+function outputCanvas({ width, height }, isOpaque) {
+    const kind = [width, height, isOpaque].join();
+    if (output?.kind === kind) {
+        output.context.resetTransform();
+        output.context.clearRect(0, 0, width, height);
+    } else {
+        if (output) free(output.context);
+        output = { kind, context: newCanvas({ width, height }, isOpaque) };
+    }
+    return output.context;
+}
 
 // Paints the upright image so that its `crop` covers `size`.
 function paintCrop(context, { image, factor = 1, orientation = 1 }, source, crop, size) {
@@ -75,7 +94,7 @@ function draw(decoded, { header, target, mode, format }) {
     return steps.reduce((previous, step) => {
         const size = { width: Math.ceil(step.width), height: Math.ceil(step.height) };
         const isLast = step === steps.at(-1);
-        const context = newCanvas(isLast ? target : size, !header.hasAlpha);
+        const context = isLast ? outputCanvas(target, !header.hasAlpha) : newCanvas(size, !header.hasAlpha);
         if (isLast && format === 'jpg' && header.hasAlpha) {
             context.fillStyle = 'white';
             context.fillRect(0, 0, target.width, target.height);
@@ -109,23 +128,27 @@ export const drawWith = (decode) => async (job) => {
         throw toAppError(cause, 'damaged');
     });
     try {
-        const picture = draw(decoded, job).canvas.transferToImageBitmap();
-        return { output: picture, transfer: [picture] };
+        // Reading a pixel makes the browser carry out the drawing, which it would otherwise put off.
+        draw(decoded, job).getImageData(0, 0, 1, 1);
+        return {};
     } finally {
         decoded.image.close();
     }
 };
 
-export async function encode({ picture, format, quality }) {
-    const context = new OffscreenCanvas(picture.width, picture.height).getContext('bitmaprenderer');
+// The task that encodes what this worker drew last.
+export async function encode({ format, quality }) {
+    const { context } = output;
     const type = mimeOf(format);
-    context.transferFromImageBitmap(picture);
     try {
         const blob = await context.canvas.convertToBlob({ type, quality: quality / 100 });
         // A browser that lacks an encoder answers with PNG.
         if (blob.type !== type) throw new AppError('formatUnavailable');
         return { output: blob };
     } finally {
-        context.transferFromImageBitmap(null);
+        if (context.canvas.width * context.canvas.height > MAX_KEPT_PIXELS) {
+            free(context);
+            output = null;
+        }
     }
 }
