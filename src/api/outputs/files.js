@@ -8,7 +8,9 @@ import { createLane, createPacer } from '../../utilities/scheduling';
 import { locations } from '../locations';
 import { withinTime } from '../timeLimit';
 
-const GROUP_LENGTH = 16;
+const GROUP_LENGTH = 32;
+// A browser holds a whole file in memory to hash it.
+const GROUP_BYTES = 64 * 1024 * 1024;
 
 // Whatever changes a file runs in here, so that no two such operations interleave. Looking needs no lock.
 export const locked = createLane();
@@ -85,8 +87,12 @@ export function requireIntact({ problem, content }) {
 export async function inGroups(items, work) {
     const pace = createPacer();
     const results = [];
-    for (let start = 0; start < items.length; start += GROUP_LENGTH) {
-        results.push(...(await Promise.all(items.slice(start, start + GROUP_LENGTH).map(work))));
+    while (results.length < items.length) {
+        let bytes = 0;
+        const group = items
+            .slice(results.length, results.length + GROUP_LENGTH)
+            .filter((item, index) => (bytes += item.bytes ?? 0) <= GROUP_BYTES || index === 0);
+        results.push(...(await Promise.all(group.map(work))));
         await pace();
     }
     return results;
