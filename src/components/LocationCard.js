@@ -20,7 +20,7 @@ function namesOf({ location, folderName, isDownload }) {
     if (isDownload)
         return [LOCATION_NAMES[location], "This browser can't open folders, so files are downloaded"];
     const title = (location === 'custom' && folderName?.split(' › ').at(-1)) || LOCATION_NAMES[location];
-    return [title, folderName !== title && folderName];
+    return [title, folderName?.toLowerCase() !== title.toLowerCase() && folderName];
 }
 
 // `onPickAnother` and `onForget` are given only where they are on offer.

@@ -9,6 +9,7 @@ export default function ClearHistory() {
     const dialog = usePlan(outputs.planClear, outputs.clear);
     return (
         <PlanDialog title="Clear history?" confirmLabel="Clear" {...dialog}>
+            <AppText className="text-center">Every entry is removed from History.</AppText>
             {!isWhole && (
                 <AppText className="text-center">{"The part that couldn't be read is cleared too."}</AppText>
             )}

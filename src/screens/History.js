@@ -1,4 +1,5 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
+import { useNavigationState } from '@react-navigation/native';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,11 +36,13 @@ const PART_UNREADABLE = {
     message: "Part of History couldn't be read. The rest is here, and no file was touched.",
 };
 
-export default function History() {
+export default function History({ route }) {
+    // Unlike focus, this holds under a dialog, where the banners and the selection stay.
+    const isOnTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
     const { entries, isLoaded, isWhole } = useHistory();
-    const selection = useSelection(entries);
+    const selection = useSelection(entries, isOnTab);
     const unsaved = useUnsaved(entries);
-    const saveNotices = useSaveNotices();
+    const saveNotices = useSaveNotices({ staysUnderDialogs: true });
     const actions = useEntryActions();
     const onRowShown = useFileCheck();
     const today = useToday();
@@ -99,10 +102,11 @@ export default function History() {
               title: `${selection.ids.length} selected`,
               left: <IconButton icon="close" label="Stop selecting" color="white" onPress={selection.end} />,
               right: (
-                  <IconButton
-                      icon={selection.isAll ? 'deselect' : 'select-all'}
-                      label={selection.isAll ? 'Select none' : 'Select all'}
-                      color="white"
+                  <Button
+                      label={selection.isAll ? 'None' : 'All'}
+                      aria-label={selection.isAll ? 'Select none' : 'Select all'}
+                      look="header"
+                      maxTextScale={1.3}
                       testID="select-all"
                       onPress={selection.toggleAll}
                   />
@@ -132,9 +136,15 @@ export default function History() {
                 maxToRenderPerBatch={5}
                 contentContainerClassName="grow pb-2.5"
                 ListHeaderComponent={
-                    <Banners
-                        notices={[...(isWhole ? [] : [PART_UNREADABLE]), ...saveNotices, ...unsaved.notices]}
-                    />
+                    isOnTab && (
+                        <Banners
+                            notices={[
+                                ...(isWhole ? [] : [PART_UNREADABLE]),
+                                ...saveNotices,
+                                ...unsaved.notices,
+                            ]}
+                        />
+                    )
                 }
                 ListEmptyComponent={
                     isLoaded && (

@@ -30,7 +30,7 @@ export default function Results({ navigation }) {
     const entries = processed.map((item) => history.find(item.entryId)).filter(Boolean);
     const ids = entries.map((entry) => entry.id);
     const unsaved = useUnsaved(entries);
-    const saveNotices = useSaveNotices();
+    const saveNotices = useSaveNotices({ staysUnderDialogs: true });
     const actions = useEntryActions();
     const onRowShown = useFileCheck();
 

@@ -6,14 +6,14 @@ import useLocations from './useLocations';
 import useOnReturn from './useOnReturn';
 
 // The banner that says outputs went somewhere other than the chosen folder.
-export default function useSaveNotices() {
+export default function useSaveNotices({ staysUnderDialogs = false } = {}) {
     const navigation = useNavigation();
     const isFocused = useIsFocused();
     const { notice, labelOf } = useLocations();
     useOnReturn(locations.refresh);
 
-    // Three screens show it, and a screen reader should meet it once.
-    if (!notice || !isFocused) return [];
+    // Results lies over Resize, and a screen reader should meet the alert once.
+    if (!notice || !(isFocused || staysUnderDialogs)) return [];
     const { kind, ...lost } = notice;
     return [
         {

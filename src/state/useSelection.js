@@ -1,12 +1,10 @@
-import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { startTransition, useMemo, useState } from 'react';
 
 import useAndroidBack from './useAndroidBack';
 
 // Multi-select over `entries`. It ends with Android's back button, on another tab, and when all it held is gone.
-export default function useSelection(entries) {
-    const { key } = useRoute();
-    const isOnTab = useNavigationState(({ routes, index }) => routes[index].key === key);
+export default function useSelection(entries, isOnTab) {
     const [chosen, setChosen] = useState(null);
     const ids = useMemo(
         () => (chosen ? entries.filter((entry) => chosen.has(entry.id)).map((entry) => entry.id) : []),

@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 
 import { locations } from '../api/locations';
@@ -12,7 +12,6 @@ import useOnReturn from './useOnReturn';
 // The outputs among `entries` that wait in app storage, the ways to save them, and their banners.
 export default function useUnsaved(entries) {
     const navigation = useNavigation();
-    const isFocused = useIsFocused();
     const unsaved = useMemo(() => entries.filter((entry) => isUnsaved(entry) && entry.fileExists), [entries]);
     const ids = unsaved.map((entry) => entry.id);
     const [retries, setRetries] = useState([]);
@@ -59,7 +58,7 @@ export default function useUnsaved(entries) {
                 onPress: () => navigation.navigate('SaveElsewhere', { ids }),
             },
         },
-    ].filter((notice) => isFocused && notice);
+    ].filter(Boolean);
 
     return { ids, retry, isRetrying: (id) => retries.some((running) => running.has(id)), notices };
 }
