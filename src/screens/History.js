@@ -7,13 +7,14 @@ import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
+import drawnInSlices from '../components/drawnInSlices';
 import EmptyState from '../components/EmptyState';
 import HistoryRow from '../components/HistoryRow';
 import IconButton from '../components/IconButton';
 import Page from '../components/Page';
 import useEntryActions from '../state/useEntryActions';
 import useFileCheck from '../state/useFileCheck';
-import useHistory from '../state/useHistory';
+import useHistoryList from '../state/useHistoryList';
 import useSaveNotices from '../state/useSaveNotices';
 import useSelection from '../state/useSelection';
 import useStableCallback from '../state/useStableCallback';
@@ -36,10 +37,10 @@ const PART_UNREADABLE = {
     message: "Part of History couldn't be read. The rest is here, and no file was touched.",
 };
 
-export default function History({ route }) {
+function History({ route }) {
     // Unlike focus, this holds under a dialog, where the banners and the selection stay.
     const isOnTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
-    const { entries, isLoaded, isWhole } = useHistory();
+    const { entries, isLoaded, isWhole } = useHistoryList();
     const selection = useSelection(entries, isOnTab);
     const unsaved = useUnsaved(entries);
     const saveNotices = useSaveNotices({ staysUnderDialogs: true });
@@ -180,3 +181,5 @@ export default function History({ route }) {
         </Page>
     );
 }
+
+export default drawnInSlices(History, 'History');

@@ -8,6 +8,7 @@ import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
+import drawnInSlices from '../components/drawnInSlices';
 import Page from '../components/Page';
 import ResultRow, { FailedRow } from '../components/ResultRow';
 import ResultsSummary from '../components/ResultsSummary';
@@ -21,7 +22,7 @@ import useStableCallback from '../state/useStableCallback';
 import useUnsaved from '../state/useUnsaved';
 import { isDownload, isUnsaved } from '../utilities/locations';
 
-export default function Results({ navigation }) {
+function Results({ navigation }) {
     const { items } = useBatch();
     useHistory();
     const processed = items.filter((item) => item.status !== 'queued');
@@ -125,3 +126,5 @@ export default function Results({ navigation }) {
         </Page>
     );
 }
+
+export default drawnInSlices(Results, 'Results');

@@ -17,7 +17,7 @@ export default function useEntryActions() {
 
     return {
         reconnect,
-        canShare: (id) => !isOutOfReach(outputs.problemOf(history.find(id))),
+        canShare: (id) => Boolean(history.find(id)) && !isOutOfReach(outputs.problemOf(history.find(id))),
         // No guard against a second tap: a sheet that never appeared would leave Share dead.
         share: (ids) =>
             ids.length === 1 ? outputs.share(ids[0]).catch(showError) : navigation.navigate('Share', { ids }),
