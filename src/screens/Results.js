@@ -94,7 +94,7 @@ function Results({ navigation }) {
                             processedCount={processed.length}
                             totalCount={items.length}
                         />
-                        <View className="flex-row gap-2.5 px-2.5">
+                        <View className="flex-row flex-wrap gap-2.5 px-2.5">
                             <Button
                                 icon="save-alt"
                                 look="tinted"

@@ -161,3 +161,13 @@ test('over plain HTTP the app says what it needs', async () => {
     await app.see('This page needs HTTPS or localhost');
     await app.seeCount('start-retry', 1);
 });
+
+test('six Results cards fit above Done on a 390×844 screen', async () => {
+    const app = await installSmall();
+    await app.addPhotos(await photos(6));
+    await app.resize();
+    const [card, done] = await Promise.all(
+        ['result-ok', 'results-done'].map((id) => app.page.getByTestId(id).last().boundingBox()),
+    );
+    expect([await app.count('result-ok'), card.y + card.height < done.y]).toEqual([6, true]);
+});
