@@ -49,14 +49,15 @@ export default function PlanDialog({
             }}
         >
             {children}
-            {effects.map((effect) => (
-                <AppText key={effect} className="text-center">
-                    {effect}
-                </AppText>
-            ))}
+            {/* First, so that large text cannot push them out of view. */}
             {losses.map((loss) => (
                 <AppText key={loss} strong tone="berry" className="text-center">
                     {loss}
+                </AppText>
+            ))}
+            {effects.map((effect) => (
+                <AppText key={effect} className="text-center">
+                    {effect}
                 </AppText>
             ))}
         </StripedDialog>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { batch } from '../api/batch';
@@ -35,8 +35,8 @@ function Results({ navigation }) {
     const actions = useEntryActions();
     const onRowShown = useFileCheck();
 
-    // Leaving by any way is "Done".
-    useEffect(() => navigation.addListener('beforeRemove', () => batch.close()), [navigation]);
+    // Leaving by any way is "Done", from the moment that button shows.
+    useLayoutEffect(() => navigation.addListener('beforeRemove', () => batch.close()), [navigation]);
 
     // A browser that can only download has no folder to choose.
     const canOnlyDownload = entries.some(isDownload);

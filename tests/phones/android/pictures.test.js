@@ -2,7 +2,7 @@
 import { PRIMARY } from '../../simulator/disk';
 import { addMediaRow } from '../../simulator/mediaStore';
 import { opaqueKinds, stored } from '../../support/kinds';
-import { photos } from '../../support/pictures';
+import { file, photo, photos, quarters } from '../../support/pictures';
 import { installSmall, ONE, withOutputs } from '../../support/saving';
 import { expectQuarters } from '../../support/user';
 
@@ -75,4 +75,20 @@ test('Android 7 turns PNG upright too, and says why it cannot open HEIC', async 
     await app.resize();
     await app.see('HEIC needs Android 9 or later');
     expectQuarters(await app.saved('turn6-png_40x30.jpg'));
+});
+
+test('opaque pictures skip the flattening', async () => {
+    const app = await installSmall({}, null, {
+        lastSize: { width: 400, height: 400 },
+        defaultKeepAspect: false,
+    });
+    await app.resizeAndFinish([
+        await photo('photo.jpg'),
+        await file('screenshot.png', quarters(800, 800).ensureAlpha().png()),
+    ]);
+    expect(app.phone.encodes.map(({ format, width }) => `${format} ${width}`)).toEqual([
+        'jpeg 400',
+        'webp 100',
+        'jpeg 400',
+    ]);
 });
