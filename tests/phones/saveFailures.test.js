@@ -78,6 +78,8 @@ test.each([['pictures', ASKING], ...(PLATFORM === 'android' ? [['pictures', {}]]
         const source = await file('busy.png', noise(200, 150).png());
         await app.resizeAndFinish([source]);
         const { bytes } = (await app.history())[0];
+        // Dropping that copy frees space.
+        await app.eventually(() => appFiles(app.phone).photoCopies.length === 0);
 
         // Room for part of the rendered file, then for that and part of the saved one.
         for (const share of [0.5, 1.5]) {
