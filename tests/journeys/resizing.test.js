@@ -197,3 +197,12 @@ test('defaults from Settings apply at once and survive a restart', async () => {
     await app.resizeAndFinish([await photo('one.jpg')]);
     expect((await app.history())[0]).toMatchObject({ fileName: 'one_1080x1350.webp', quality: 40 });
 });
+
+test('a double tap on Resize runs the batch once', async () => {
+    const app = await install();
+    await app.addPhotos(await photos(2));
+    await app.doubleTap('resize-start');
+    await app.see('2 saved to Pictures');
+    await app.done();
+    expect(await app.folder('pictures').names()).toEqual(['photo1_1080x1350.jpg', 'photo2_1080x1350.jpg']);
+});

@@ -1,6 +1,6 @@
 // What saving and History cost a phone, in native calls and in app storage.
 import { launchApi } from '../simulator/api';
-import { appFiles, folderOn } from '../simulator/folders';
+import { appFiles, folderOn, folderPath } from '../simulator/folders';
 import { Phone } from '../simulator/phone';
 import { storedEntry } from '../support/entries';
 import { file, noise, photo, photos } from '../support/pictures';
@@ -42,6 +42,34 @@ test('a save to a granted folder makes no blocking call, and a large file arrive
     expect(calls.filter(({ blocks }) => blocks)).toEqual([]);
     expect(bytes.length).toBeGreaterThan(1_600_000);
     expect(folderOn(phone, 'custom').read('big.png').equals(bytes)).toBe(true);
+});
+
+test.each(['pictures', 'documents', 'custom'])(
+    '100 saves to %s cause at most one prompt',
+    async (location) => {
+        const { phone, api } = await start({ apiLevel: 28 });
+        await api.settings.change({ defaultLocation: location });
+        await api.resize(await photos(100, 16, 12), { width: 8, height: 8 });
+        expect(folderOn(phone, location).names()).toHaveLength(100);
+        expect(phone.prompts.length).toBeLessThanOrEqual(1);
+    },
+);
+
+test('a folder that goes between two files of a run is tried once more, and the rest go to Pictures', async () => {
+    const { phone, api } = await start();
+    await api.setDefault('custom');
+    const stop = api.history.subscribe(() => {
+        if (api.entries().length < 2) return;
+        stop();
+        phone.disk.move(folderPath(phone, 'custom'), '/pocket');
+    });
+    await api.resize(await photos(4));
+    expect(folderOn(phone, '/pocket').names()).toEqual(['photo1_40x30.jpg']);
+    expect(folderOn(phone, 'pictures').names()).toEqual(
+        [2, 3, 4].map((number) => `photo${number}_40x30.jpg`),
+    );
+    expect(api.locations.get().notice).toMatchObject({ kind: 'folderLost', location: 'custom' });
+    expect(appFiles(phone).staged).toHaveLength(1);
 });
 
 test('an output that was half written to a card that never returns is let go after a month', async () => {

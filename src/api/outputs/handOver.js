@@ -31,7 +31,8 @@ export async function findSent(entry, write) {
     }
     if (!write.startedAt || (await folder.sight()) === 'none') return null;
     const known = new Set(history.records().map(({ assetId }) => assetId));
-    for (const { id, modificationTime } of await folder.listSent([entry])) {
+    const rows = await folder.listSent([entry]);
+    for (const { id, modificationTime } of rows.sort((a, b) => b.modificationTime - a.modificationTime)) {
         if (known.has(id) || modificationTime < write.startedAt - CLOCK_SLACK_MS) continue;
         const content = await folder.openSent(id);
         if (content && (await hasSameBytes(content, entry))) return { keptAs: copyName(entry), assetId: id };

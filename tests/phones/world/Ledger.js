@@ -38,7 +38,13 @@ export class Ledger {
         ]);
     }
 
-    pathOf = (entry) => `${this.world.pathOf(entry.folderUri)}/${entry.assetId ?? entry.fileName}`;
+    // Android's storage ignores letter case, so there an entry names a file in any spelling.
+    pathOf(entry) {
+        const path = `${this.world.pathOf(entry.folderUri)}/${entry.assetId ?? entry.fileName}`;
+        const isSpelling = (other) =>
+            this.world.phone.isAndroid && other.toLowerCase() === path.toLowerCase();
+        return [...this.files.keys()].find(isSpelling) ?? path;
+    }
 
     allow(digest, count = 1) {
         this.allowance.set(digest, (this.allowance.get(digest) ?? 0) + count);
@@ -47,10 +53,15 @@ export class Ledger {
     // Whatever changed since the last step was the user's doing.
     noteUserChanges() {
         const now = this.#read();
-        for (const path of this.files.keys()) if (!now.has(path)) this.files.delete(path);
+        const waiting = this.world.api?.entries().filter(({ location }) => location === 'app') ?? [];
+        for (const [path, file] of [...this.files]) {
+            if (now.get(path)?.equals(file.bytes)) continue;
+            // It went before the app could record it, so its output is still to be saved.
+            if (file.isApps && waiting.some(({ digest }) => digest === file.digest)) this.allow(file.digest);
+            this.files.delete(path);
+        }
         for (const [path, bytes] of now) {
-            if (!this.files.get(path)?.bytes.equals(bytes))
-                this.files.set(path, { bytes, digest: digestOf(bytes) });
+            if (!this.files.has(path)) this.files.set(path, { bytes, digest: digestOf(bytes) });
         }
     }
 
@@ -63,14 +74,14 @@ export class Ledger {
     close({ plan, renamed, mishap, entries }) {
         const now = this.#read();
         const confirmed = new Map(plan?.files.map((entry) => [this.pathOf(entry), entry.digest]));
-        const isRenamed = (path) => renamed && this.pathOf(renamed).toLowerCase() === path.toLowerCase();
+        const renamedPath = renamed && this.pathOf(renamed);
         const hasMoved = (file) =>
             [...now].some(([path, bytes]) => !this.files.has(path) && bytes.equals(file.bytes));
         let moved = null;
 
         for (const [path, file] of [...this.files]) {
             if (now.get(path)?.equals(file.bytes)) continue;
-            if (isRenamed(path) && file.digest === renamed.digest && hasMoved(file)) moved = file;
+            if (path === renamedPath && file.digest === renamed.digest && hasMoved(file)) moved = file;
             else if (confirmed.get(path) !== file.digest && !(file.isApps && !isWhole(file.bytes)))
                 fault(
                     `The app deleted or changed ${file.isApps ? 'its whole file' : "the user's file"} ${path}`,
@@ -116,10 +127,16 @@ export class Ledger {
             if (!problem && claimed.has(path)) fault(`Two entries claim ${path}`);
             if (!problem) claimed.add(path);
             if (entry.isReplaced || (entry.assetId && !seesPhotos)) continue;
-            const file = [...this.files].find(
-                ([other]) =>
-                    other === path || (phone.isAndroid && other.toLowerCase() === path.toLowerCase()),
-            )?.[1];
+            const file = this.files.get(path);
+            // From Android 11 the gallery hides other apps' pictures.
+            if (
+                phone.isAndroid &&
+                phone.apiLevel >= 30 &&
+                entry.location === 'pictures' &&
+                !file?.isApps &&
+                problem === 'fileMissing'
+            )
+                continue;
             const truth = file ? (file.digest === entry.digest ? null : 'fileChanged') : 'fileMissing';
             if (problem !== truth) fault(`History says ${problem} of ${path}, and the disk says ${truth}`);
         }
