@@ -58,8 +58,8 @@ test('a cancelled run keeps the screen awake while it lasts, and leaves only the
     expect([1, 2, 3]).toContain(saved);
     await app.see(`${saved} of 20 processed · ${20 - saved} left in the queue`);
     expect(wasAwake).toBe(true);
-    await app.done();
     await app.eventually(() => appFiles(app.phone).temporary.length === 20 - saved);
+    await app.done();
     await app.launch();
     await expectNothingLeft(app);
 });

@@ -2,7 +2,7 @@
 //
 // State: `{ items, phase, isAdding, leftOut }`.
 // - An item's `status` is 'queued', 'processing', 'done' (with `entryId`) or 'failed' (with `error`, and
-//   `retryCount` once it has been tried again). The batch owns each item's content until it removes the item.
+//   `retryCount` once it has been tried again). The batch owns each item's content until the item is done or removed.
 // - `phase` is 'idle', 'running', 'stopping' after Cancel, or 'finished' while Results shows.
 // - `leftOut` is what the last add did not take: `{ refusals, overLimitCount }`, `{ error }` or null.
 import { createPreview } from '../../device/renderer';
@@ -26,8 +26,11 @@ const items = () => state.get().items;
 const change = (fields) => state.set({ ...state.get(), ...fields });
 const room = () => MAX_QUEUE_LENGTH - items().length;
 
-const changeItem = (id, fields) =>
+function changeItem(id, fields) {
+    // A source may hold the photo's location, so it goes as soon as no retry can need it.
+    if (fields.status === 'done') imports.discard(items().filter((item) => item.id === id));
     change({ items: items().map((item) => (item.id === id ? { ...item, ...fields } : item)) });
+}
 
 function removeWhere(isGone) {
     imports.discard(items().filter(isGone));
