@@ -10,9 +10,9 @@ const MAX_KEPT_PIXELS = 4_000_000;
 // This worker's latest output. The next of its size reuses it, as allocating costs as much as drawing.
 let output = null;
 
-function newCanvas({ width, height }, isOpaque) {
+function newCanvas({ width, height }, settings) {
     const context = new OffscreenCanvas(width, height).getContext('2d', {
-        alpha: !isOpaque,
+        ...settings,
         willReadFrequently: false,
     });
     if (!context) throw new AppError('outOfMemory');
@@ -21,14 +21,18 @@ function newCanvas({ width, height }, isOpaque) {
 
 const free = (context) => Object.assign(context.canvas, { width: 0, height: 0 });
 
-function outputCanvas({ width, height }, isOpaque) {
-    const kind = [width, height, isOpaque].join();
+function outputCanvas({ width, height }, settings) {
+    const kind = JSON.stringify([width, height, settings]);
     if (output?.kind === kind) {
         output.context.resetTransform();
         output.context.clearRect(0, 0, width, height);
     } else {
         if (output) free(output.context);
-        output = { kind, context: newCanvas({ width, height }, isOpaque) };
+        output = {
+            kind,
+            context: newCanvas({ width, height }, settings),
+            isWide: settings.colorSpace !== 'srgb',
+        };
     }
     return output.context;
 }
@@ -86,6 +90,9 @@ const suitsBilinear = (from, to) =>
 function draw(decoded, { header, target, mode, format }) {
     const { crop, scaled, trim } = planResize(decoded.size, target, mode);
     const factor = decoded.factor ?? 1;
+    // Display P3 is converted only when it is encoded, by which time the next source is decoding.
+    const isWide = decoded.image.colorSpace?.primaries === 'smpte432';
+    const settings = { alpha: header.hasAlpha, colorSpace: isWide ? 'display-p3' : 'srgb' };
     let from = { width: crop.width / factor, height: crop.height / factor };
     const steps = resizeSteps(from, scaled).filter(
         (step) => Math.max(step.width, step.height) <= MAX_CANVAS_SIDE,
@@ -94,7 +101,7 @@ function draw(decoded, { header, target, mode, format }) {
     return steps.reduce((previous, step) => {
         const size = { width: Math.ceil(step.width), height: Math.ceil(step.height) };
         const isLast = step === steps.at(-1);
-        const context = isLast ? outputCanvas(target, !header.hasAlpha) : newCanvas(size, !header.hasAlpha);
+        const context = isLast ? outputCanvas(target, settings) : newCanvas(size, settings);
         if (isLast && format === 'jpg' && header.hasAlpha) {
             context.fillStyle = 'white';
             context.fillRect(0, 0, target.width, target.height);
@@ -114,7 +121,7 @@ function draw(decoded, { header, target, mode, format }) {
 // Puts the `parts` of a HEIC together, and frees them.
 export async function joinTiles({ header, tiled: { parts, size, factor } }) {
     if (header.tileCount === 1) return { image: parts[0].image, size, factor };
-    const context = newCanvas({ width: size.width / factor, height: size.height / factor }, true);
+    const context = newCanvas({ width: size.width / factor, height: size.height / factor }, { alpha: false });
     for (const { image, x, y } of parts) {
         context.drawImage(image, x, y);
         image.close();
@@ -136,9 +143,15 @@ export const drawWith = (decode) => async (job) => {
     }
 };
 
+function toSrgb({ canvas }) {
+    const context = newCanvas(canvas, { alpha: false });
+    context.drawImage(canvas, 0, 0);
+    return context;
+}
+
 // The task that encodes what this worker drew last.
 export async function encode({ format, quality }) {
-    const { context } = output;
+    const context = output.isWide ? toSrgb(output.context) : output.context;
     const type = mimeOf(format);
     try {
         const blob = await context.canvas.convertToBlob({ type, quality: quality / 100 });
@@ -146,8 +159,10 @@ export async function encode({ format, quality }) {
         if (blob.type !== type) throw new AppError('formatUnavailable');
         return { output: blob };
     } finally {
-        if (context.canvas.width * context.canvas.height > MAX_KEPT_PIXELS) {
-            free(context);
+        const isKept = context.canvas.width * context.canvas.height <= MAX_KEPT_PIXELS;
+        if (output.isWide) free(context);
+        if (!isKept) {
+            free(output.context);
             output = null;
         }
     }
