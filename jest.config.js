@@ -31,8 +31,8 @@ const nodeProject = (displayName, rest) => ({
 // The journeys run on all three platforms, through the `device` that each project maps in.
 module.exports = {
     testTimeout: 240_000,
-    // Jest would use a single worker on two cores.
-    maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
+    // Jest would leave a core free, but tests spend part of their time waiting.
+    maxWorkers: Math.min(6, require('node:os').availableParallelism()),
     // A limit makes Jest use a worker even when asked to run in band.
     workerIdleMemoryLimit: process.argv.includes('-i') ? undefined : '1500MB',
     projects: [

@@ -3,7 +3,14 @@ const { spawn } = require('node:child_process');
 
 const isLong = process.argv.includes('--long');
 const jestArguments = process.argv.slice(2).filter((argument) => argument !== '--long');
-const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...(isLong && { LONG: '1' }) };
+const env = {
+    ...process.env,
+    // A larger young generation, since compiling and rendering make much short-lived garbage.
+    NODE_OPTIONS: `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    ...(isLong && { LONG: '1' }),
+};
 const verdicts = [];
 
 // Steps overlap, so a quiet one keeps its output until it fails. Resolves to whether it passed.
