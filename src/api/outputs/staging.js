@@ -4,7 +4,6 @@ import { newId } from '../../device/ids';
 import { AppError } from '../../utilities/errors';
 import { freeName } from '../../utilities/fileNames';
 import { isUnsaved, UNSAVED } from '../../utilities/locations';
-import { createPacer } from '../../utilities/scheduling';
 import { explain } from '../failures';
 import { history } from '../history';
 import { inspectWhole } from '../inspecting';
@@ -12,6 +11,9 @@ import { locations } from '../locations';
 import { inGroups, stagedContent, stagingFor, stagingRoot } from './files';
 import { namesWaitingFor } from './names';
 import { releaseStaged, settle } from './writes';
+
+// More would hold the screen still.
+const REMOVED_AT_ONCE = 1000;
 
 function listAsUnsaved(id, details) {
     const staging = stagingFor(id);
@@ -50,7 +52,7 @@ export async function stage(content, details, meantFor) {
 // With `isUnwanted`, a whole file that one of their open writes turns up later is not listed either.
 export async function removeEntries(entries, { isUnwanted }) {
     for (const { id } of entries.filter((entry) => entry.writes && isUnwanted)) await settle(id);
-    const pace = createPacer();
+
     // Changed in place, since a write that is still running is known by its object.
     const fieldsOf = ({ id }) => {
         const writes = history
@@ -58,9 +60,13 @@ export async function removeEntries(entries, { isUnwanted }) {
             ?.writes?.map((write) => Object.assign(write, isUnwanted && { mayList: false }));
         return [id, { isRemoved: true, writes }];
     };
-    const changes = new Map(entries.map(fieldsOf));
-    await pace();
-    if (!(await history.changeEach(changes))) return;
+    let isStored = true;
+    for (let start = 0; start < entries.length; start += REMOVED_AT_ONCE) {
+        isStored = await history.changeEach(
+            new Map(entries.slice(start, start + REMOVED_AT_ONCE).map(fieldsOf)),
+        );
+    }
+    if (!isStored) return;
     const copies = entries.some((entry) => entry.keptAs) && locations.receivingFolder()?.copies;
     const kept = new Set(copies ? await copies.names().catch(() => []) : []);
     const holding = entries.filter((entry) => isUnsaved(entry) || entry.writes || kept.has(entry.keptAs));
