@@ -120,7 +120,10 @@ describe.each(VARIANTS)('%s', (variant, options) => {
                 const items = await api.pick(await photos(5));
                 const before = phone.calls.length;
                 await api.run(items);
-                callCounts.push(phone.calls.length - before);
+                // History's writes merge when they overlap, so their number is a matter of timing.
+                callCounts.push(
+                    phone.calls.slice(before).filter(({ name }) => name !== 'AsyncStorage.set').length,
+                );
                 expect(folder.names()).toHaveLength(fileCount + 5);
             }
             expect(callCounts[1]).toBeLessThanOrEqual(callCounts[0]);
