@@ -46,6 +46,12 @@ async function testInBrowser() {
     if (needed.every(Boolean)) await jest('browser');
 }
 
+// With a cold cache every worker would compile React Native at once, so one test does that first.
+async function testOnPhones() {
+    await run('npx jest journeys/acceptance -i -t "check 1:" --selectProjects android ios');
+    await jest('unit android ios');
+}
+
 // Hermes has no compiler for Linux on Arm; bundling alone catches imports that only the web accepts.
 const bytecode = process.arch === 'arm64' ? ' --no-bytecode' : '';
 const exportForPhones = () =>
@@ -53,5 +59,5 @@ const exportForPhones = () =>
 
 const steps = isLong
     ? [jest('android ios', '"sweep|model"', '--testTimeout=14400000')]
-    : [testInBrowser(), jest('unit android ios'), exportForPhones(), run('npm run lint')];
+    : [testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint')];
 Promise.all(steps).then(() => console.log(`\n${verdicts.join('\n')}`));
