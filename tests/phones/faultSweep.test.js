@@ -162,6 +162,25 @@ const OPERATIONS = {
     }),
 };
 
+test('a card that returns at any moment of a check keeps no half file', async () => {
+    for (let after = 0, callCount = 1; after < callCount; after++) {
+        const world = new World({});
+        await world.launch();
+        world.api.locations.setDefault(await world.whereOf('card'));
+        const { write } = world.phone.disk;
+        world.phone.disk.write = (path, bytes, options) => {
+            const isOnCard = path.startsWith(world.paths.card);
+            write.call(world.phone.disk, path, isOnCard ? bytes.subarray(0, 100) : bytes, options);
+            if (isOnCard) world.lose(world.paths.card);
+        };
+        await world.act(steps.run(world, [['one.jpg', 0]]));
+        const { calls } = await world.act(world.api.outputs.check, { kind: 'regain', after });
+        callCount = calls.length;
+        await world.settle().finally(() => world.dispose());
+        expect(world.api.entries()).toMatchObject([{ location: 'pictures' }]);
+    }
+});
+
 describe.each(PHONES)('%s', (phone, options) => {
     describe.each(FOLDERS)('%s', (folder) => {
         test.each(Object.keys(OPERATIONS))(

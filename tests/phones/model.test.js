@@ -18,7 +18,7 @@ const PHONES =
               ['add-only Photos access', { photosAccess: 'blocked' }],
           ];
 const FOLDERS = ['pictures', 'documents', 'work', 'card', 'twin'];
-const MISHAPS = ['fail', 'short', 'kill', 'kill mid-write', 'lose', 'lose', 'no database'];
+const MISHAPS = ['fail', 'short', 'kill', 'kill mid-write', 'lose', 'lose', 'regain', 'no database'];
 
 function diceFor(seed) {
     let state = seed * 7919 + 1;

@@ -43,6 +43,15 @@ export async function hasSameBytes(content, { bytes, digest }) {
     return found.bytes === bytes && found.digest === digest;
 }
 
+// Null only for a file that is really gone: to `open`, a folder out of reach looks empty.
+export async function openFile(folder, name) {
+    const content = await folder.open(name);
+    if (content) return content;
+    if ((await folder.status()) !== 'ready') throw new AppError('folderUnavailable');
+    // The folder may have come back only just now.
+    return folder.open(name);
+}
+
 const MISSING = { problem: 'fileMissing' };
 const UNAVAILABLE = { problem: 'folderUnavailable' };
 
@@ -69,9 +78,8 @@ async function find(entry) {
     if (!entry.folderUri || entry.isReplaced) return MISSING;
     const folder = folderOf(entry);
     if (folder.send) return locateHandedOver(entry, folder);
-    const content = await folder.open(entry.fileName);
-    if (content) return judge(content, entry);
-    return (await folder.status()) === 'ready' ? MISSING : UNAVAILABLE;
+    const content = await openFile(folder, entry.fileName);
+    return content ? judge(content, entry) : MISSING;
 }
 
 // Resolves to `{ problem, content }`, where `problem` is null for the very file that the app wrote.

@@ -6,7 +6,6 @@
 // `mayList`: a whole one is the app's too, and gets an entry even when this entry has its file.
 import { readBytes } from '../../device/content';
 import { newId } from '../../device/ids';
-import { AppError } from '../../utilities/errors';
 import { isUnsaved } from '../../utilities/locations';
 import { createPacer } from '../../utilities/scheduling';
 import { history } from '../history';
@@ -18,6 +17,7 @@ import {
     isSameFile,
     locate,
     locked,
+    openFile,
     originalId,
     stagedContent,
     stagingFor,
@@ -118,8 +118,7 @@ async function clearUp(entry, write) {
     const folder = folderOf(write);
     if (folder.send) return findSent(entry, write);
     if (isUnsaved(write)) return null;
-    const content = await folder.open(write.fileName);
-    if (!content && (await folder.status()) !== 'ready') throw new AppError('folderUnavailable');
+    const content = await openFile(folder, write.fileName);
     if (!content) return findDodged(entry, write, folder);
     if (await hasSameBytes(content, entry)) return {};
     if (!write.mayRemove) return null;

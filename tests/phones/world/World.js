@@ -91,7 +91,8 @@ export class World {
     }
 
     // `mishap` is `{ kind, after }`: what goes wrong, and after how many native calls. Besides the
-    // phone's faults, 'lose' takes `path` away and 'no database' fails every write to AsyncStorage.
+    // phone's faults, 'lose' takes `path` away, 'regain' brings it back, and 'no database' fails every
+    // write to AsyncStorage.
     // Resolves to `{ result }` or `{ error }`, with the step's calls and whether it was killed.
     async act(work, mishap) {
         const { phone } = this;
@@ -100,6 +101,7 @@ export class World {
         phone.fault = mishap && { at, kind: mishap.kind };
         phone.beforeCall = (name) => {
             if (mishap?.kind === 'lose' && phone.calls.length === at) this.lose(mishap.path);
+            if (mishap?.kind === 'regain' && phone.calls.length === at) this.regain();
             if (mishap?.kind === 'no database' && name === 'AsyncStorage.set')
                 throw new Error('disk I/O error');
         };
