@@ -66,11 +66,21 @@ describe('image views', () => {
 
     test('100 queued 48 MP photos hold under 30 MB of thumbnails, and none is cached', async () => {
         const app = await install();
-        await app.pickPhotos((await photos(100)).map((small) => claiming(small, 8064, 6048)));
-        await app.eventually(async () => (await decodedByViews(app.phone, PIXEL_RATIO)).length >= 3);
-        const decodes = await decodedByViews(app.phone, PIXEL_RATIO);
-        expect(decodes.reduce((sum, { bytes }) => sum + bytes, 0)).toBeLessThan(30_000_000);
-        expect(decodes.filter(({ isCached }) => isCached)).toEqual([]);
+        await app.addPhotos((await photos(100)).map((small) => claiming(small, 8064, 6048)));
+        const decoded = () => decodedByViews(app.phone, PIXEL_RATIO);
+        await app.eventually(async () => (await decoded()).length >= 9);
+        const atTop = await decoded();
+
+        const [scroller] = app.findAll((node) => node.props.testID === 'resize-scroll');
+        scroller.props.onScroll({ nativeEvent: { contentOffset: { y: 3500 } } });
+        await app.eventually(async () => {
+            const now = await decoded();
+            return now.length >= atTop.length && !now.some(({ uri }) => uri === atTop[0].uri);
+        });
+        for (const decodes of [atTop, await decoded()]) {
+            expect(decodes.reduce((sum, { bytes }) => sum + bytes, 0)).toBeLessThan(30_000_000);
+            expect(decodes.filter(({ isCached }) => isCached)).toEqual([]);
+        }
     });
 
     test.each([

@@ -50,7 +50,7 @@ export function decodedByViews(phone, pixelRatio) {
         const box = { width: props.style.width * pixelRatio, height: props.style.height * pixelRatio };
         const scale = Math.min(1, decodeScale(phone, props, { upright, stored }, box));
         const [width, height] = [upright.width, upright.height].map((side) => Math.round(side * scale));
-        return { width, height, bytes: width * height * 4, isCached: props.cachePolicy !== 'none' };
+        return { uri, width, height, bytes: width * height * 4, isCached: props.cachePolicy !== 'none' };
     });
     return Promise.all(decodes);
 }
