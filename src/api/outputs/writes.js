@@ -87,8 +87,12 @@ export function adopt(id, write, found, next) {
     );
 }
 
+// With no `whole` left to compare it with, only an empty file is known to be unfinished.
 async function isBeginningOf(part, whole) {
-    const [partBytes, wholeBytes] = await withinTime(Promise.all([readBytes(part), readBytes(whole)]));
+    const [partBytes, wholeBytes] = await withinTime(
+        Promise.all([readBytes(part), whole && readBytes(whole)]),
+    );
+    if (!wholeBytes) return partBytes.length === 0;
     const pace = createPacer();
     if (partBytes.length >= wholeBytes.length) return false;
     for (let start = 0; start < partBytes.length; start += COMPARED_BYTES) {
@@ -123,7 +127,7 @@ async function clearUp(entry, write) {
     if (await hasSameBytes(content, entry)) return {};
     if (!write.mayRemove) return null;
     const whole = (await stagedContent(entry.id)) ?? (await locate(entry)).content;
-    if (whole && (await isBeginningOf(content, whole))) await folder.remove(write.fileName);
+    if (await isBeginningOf(content, whole)) await folder.remove(write.fileName);
     return null;
 }
 
