@@ -1,5 +1,6 @@
 // The whole test command. Arguments are passed on to Jest; `--long` runs only the long sweeps.
 const { spawn } = require('node:child_process');
+const os = require('node:os');
 
 const isLong = process.argv.includes('--long');
 const jestArguments = process.argv.slice(2).filter((argument) => argument !== '--long');
@@ -14,9 +15,11 @@ const env = {
 const verdicts = [];
 
 // Steps overlap, so a quiet one keeps its output until it fails. Resolves to whether it passed.
-function run(command, { isQuiet = true } = {}) {
+function run(command, { isQuiet = true, canWait = false } = {}) {
     const started = Date.now();
     const child = spawn(command, { shell: true, env });
+    // The phone suites take longest, so the rest makes way for them.
+    if (canWait) os.setPriority(child.pid, 6);
     const output = [];
     for (const stream of [child.stdout, child.stderr])
         stream.on('data', (chunk) => (isQuiet ? output.push(chunk) : process.stdout.write(chunk)));
@@ -38,11 +41,15 @@ function jest(projects, ...options) {
     const given = jestArguments.length > 0 ? [...jestArguments, '--passWithNoTests'] : [];
     return run(['npx jest', ...options, ...given, '--selectProjects', projects].join(' '), {
         isQuiet: false,
+        canWait: projects === 'browser',
     });
 }
 
 async function testInBrowser() {
-    const needed = await Promise.all([run('node scripts/chromium.js'), run('npm run build:web')]);
+    const needed = await Promise.all([
+        run('node scripts/chromium.js'),
+        run('npm run build:web', { canWait: true }),
+    ]);
     if (needed.every(Boolean)) await jest('browser');
 }
 
@@ -55,9 +62,11 @@ async function testOnPhones() {
 // Hermes has no compiler for Linux on Arm; bundling alone catches imports that only the web accepts.
 const bytecode = process.arch === 'arm64' ? ' --no-bytecode' : '';
 const exportForPhones = () =>
-    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${bytecode}`);
+    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${bytecode}`, {
+        canWait: true,
+    });
 
 const steps = isLong
     ? [jest('android ios', '"sweep|model"', '--testTimeout=14400000')]
-    : [testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint')];
+    : [testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint', { canWait: true })];
 Promise.all(steps).then(() => console.log(`\n${verdicts.join('\n')}`));
