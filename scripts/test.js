@@ -1,6 +1,5 @@
 // The whole test command. Arguments are passed on to Jest; `--long` runs only the long sweeps.
 const { spawn } = require('node:child_process');
-const os = require('node:os');
 
 const isLong = process.argv.includes('--long');
 const jestArguments = process.argv.slice(2).filter((argument) => argument !== '--long');
@@ -15,11 +14,9 @@ const env = {
 const verdicts = [];
 
 // Steps overlap, so a quiet one keeps its output until it fails. Resolves to whether it passed.
-function run(command, { isQuiet = true, canWait = false } = {}) {
+function run(command, { isQuiet = true } = {}) {
     const started = Date.now();
     const child = spawn(command, { shell: true, env });
-    // The phone suites take longest, so the rest makes way for them.
-    if (canWait) os.setPriority(child.pid, 6);
     const output = [];
     for (const stream of [child.stdout, child.stderr])
         stream.on('data', (chunk) => (isQuiet ? output.push(chunk) : process.stdout.write(chunk)));
@@ -41,15 +38,11 @@ function jest(projects, ...options) {
     const given = jestArguments.length > 0 ? [...jestArguments, '--passWithNoTests'] : [];
     return run(['npx jest', ...options, ...given, '--selectProjects', projects].join(' '), {
         isQuiet: false,
-        canWait: projects === 'browser',
     });
 }
 
 async function testInBrowser() {
-    const needed = await Promise.all([
-        run('node scripts/chromium.js'),
-        run('npm run build:web', { canWait: true }),
-    ]);
+    const needed = await Promise.all([run('node scripts/chromium.js'), run('npm run build:web')]);
     if (needed.every(Boolean)) await jest('browser');
 }
 
@@ -62,11 +55,9 @@ async function testOnPhones() {
 // Hermes has no compiler for Linux on Arm; bundling alone catches imports that only the web accepts.
 const bytecode = process.arch === 'arm64' ? ' --no-bytecode' : '';
 const exportForPhones = () =>
-    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${bytecode}`, {
-        canWait: true,
-    });
+    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${bytecode}`);
 
 const steps = isLong
     ? [jest('android ios', '"sweep|model"', '--testTimeout=14400000')]
-    : [testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint', { canWait: true })];
+    : [testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint')];
 Promise.all(steps).then(() => console.log(`\n${verdicts.join('\n')}`));
