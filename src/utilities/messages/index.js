@@ -10,7 +10,3 @@ export function messageFor(error) {
     const message = MESSAGES.get(error.kind) ?? 'Something went wrong. Try again';
     return typeof message === 'function' ? message(error) : message;
 }
-
-// One line for each `{ name, error }`.
-export const describeFailures = (failures) =>
-    failures.map(({ name, error }) => `${name}: ${messageFor(error)}`).join('\n');
