@@ -23,7 +23,6 @@ export default function useLocationList(apply, selected = null) {
         for (const row of locations.list(selected)) {
             locations
                 .status(row)
-                .catch(() => 'lost')
                 .then((status) => setStatuses((known) => ({ ...known, [keyOf(row)]: status })));
         }
     }, [selected]);

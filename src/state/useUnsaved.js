@@ -21,8 +21,7 @@ export default function useUnsaved(entries) {
     const isDenied = retries.length === 0 && unsaved.some((entry) => entry.saveError === 'permissionDenied');
     useOnReturn(
         useCallback(async () => {
-            const pictures = locations.list().find((row) => row.location === 'pictures');
-            setIsBlocked(isDenied && (await locations.status(pictures).catch(() => null)) === 'blocked');
+            setIsBlocked(isDenied && (await locations.status(locations.whereOf('pictures'))) === 'blocked');
         }, [isDenied]),
     );
 
