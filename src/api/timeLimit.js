@@ -14,7 +14,7 @@ export function withinTime(call) {
         let seconds = 0;
         timer = setInterval(() => {
             if (++seconds < (isHurried() ? HURRIED_SECONDS : LIMIT_SECONDS)) return;
-            reject(Object.assign(new AppError('stalled'), { outcome: call.catch(() => {}) }));
+            reject(new AppError('stalled', { outcome: call.catch(() => {}) }));
         }, 1000);
     });
     return Promise.race([call, stall]).finally(() => clearInterval(timer));

@@ -6,6 +6,8 @@ export class AppError extends Error {
         this.status = details.status;
         // What the message names: a file's type, a name, what a server sent.
         this.detail = details.detail;
+        // For work that was given up on: a promise that resolves if it ever ends.
+        this.outcome = details.outcome;
     }
 }
 

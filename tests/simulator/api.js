@@ -1,6 +1,13 @@
 import { startProcess } from './launch';
 
-const OPTIONS = { presetId: null, keepAspect: false, format: 'jpg', quality: 80, width: 40, height: 30 };
+export const OPTIONS = {
+    presetId: null,
+    keepAspect: false,
+    format: 'jpg',
+    quality: 80,
+    width: 40,
+    height: 30,
+};
 
 // The app's subjects without its screens, for suites that start it hundreds of times.
 export async function launchApi(phone) {

@@ -6,6 +6,7 @@ import { Disk } from './disk';
 
 const nextTurn = () => new Promise((resolve) => setImmediate(resolve));
 
+const CALM_TURNS = 10;
 const OTHER_ACTIVITIES = /^(launchImageLibrary|getDocument|share)Async$/;
 
 export const nativeError = (code, message) => Object.assign(new Error(message), { code });
@@ -38,6 +39,7 @@ export class Phone {
     // Called with each call's name before it runs; it may throw, or change the phone.
     beforeCall = null;
     appState = 'active';
+    #askedCount = 0;
     #blockingRun = 0;
     #stalls = new Set();
 
@@ -60,6 +62,7 @@ export class Phone {
                 return this.#run(app, name, work, true);
             },
             async: async (name, work) => {
+                this.#askedCount += 1;
                 await nextTurn();
                 const stalled = this.#waitIfStalled(app, name);
                 if (stalled) await stalled;
@@ -71,6 +74,15 @@ export class Phone {
                 return result;
             },
         };
+    }
+
+    // Resolves once the app has stopped asking for calls. Turns are counted, since a busy machine can
+    // let any amount of time pass between two of them.
+    async calm() {
+        for (let turn = 0, seen = this.#askedCount; turn < CALM_TURNS; turn++) {
+            await nextTurn();
+            if (seen !== this.#askedCount) [turn, seen] = [0, this.#askedCount];
+        }
     }
 
     // Asynchronous calls that match (a name, a pattern, or a function of the name) neither run nor

@@ -40,9 +40,10 @@ export function createAttempt(onChange) {
             { isCancelled: () => isCancelled, onChange: report },
         );
         await Promise.race([running, left]).finally(() => clearTimeout(timer));
+        if (!current) return;
         // Back in the queue, an item that may yet be saved would be saved twice.
-        if (current?.isHandedOver) onChange(current.id, { status: 'failed', error: new AppError('stalled') });
-        else if (current) onChange(current.id, { status: 'queued' });
+        const error = current.isHandedOver && new AppError('stalled', { outcome: running });
+        onChange(current.id, error ? { status: 'failed', error } : { status: 'queued' });
     }
 
     return {

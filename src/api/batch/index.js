@@ -23,6 +23,7 @@ const inRetryOrder = createLane();
 let currentRun = null;
 
 const items = () => state.get().items;
+const findItem = (id) => items().find((item) => item.id === id);
 const change = (fields) => state.set({ ...state.get(), ...fields });
 const room = () => MAX_QUEUE_LENGTH - items().length;
 
@@ -112,14 +113,17 @@ export const batch = {
 
     // The item reads 'processing' at once, and waits its turn behind earlier retries.
     async retry(id) {
-        const item = items().find((candidate) => candidate.id === id);
+        const item = findItem(id);
         if (item?.status !== 'failed') return;
         const { options } = currentRun;
         const attempt = createAttempt(changeItem);
         retries.add(attempt);
         changeItem(id, { status: 'processing', retryCount: (item.retryCount ?? 0) + 1 });
+        // A save that was given up on may still go through.
+        await item.error.outcome;
         await inRetryOrder(async () => {
-            if (retries.has(attempt)) await attempt.run([item], options, await attempt.open());
+            if (findItem(id)?.status === 'processing' && retries.has(attempt))
+                await attempt.run([item], options, await attempt.open());
         })
             .catch((error) => changeItem(id, { status: 'failed', error: toAppError(error, 'saveFailed') }))
             .finally(() => retries.delete(attempt));

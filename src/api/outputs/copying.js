@@ -7,9 +7,8 @@ import { locations } from '../locations';
 import { openDelivery } from './delivery';
 import { folderOf, hasSameBytes, inGroups, isInFolder, locate, locked, originalId } from './files';
 import { handOver } from './handOver';
-
 import { removeEntries, stage } from './staging';
-import { settle } from './writes';
+import { awaitStalled, settle } from './writes';
 
 const DETAILS = [
     'fileName',
@@ -37,9 +36,12 @@ async function originalContent(entry, twins) {
 
 // Resolves to `{ saved }` or `{ already }`: the id of the entry in that folder.
 async function copyOne(id, where, deliver) {
-    for (const twin of twinsOf(history.find(id))) await settle(twin.id);
-    const entry = history.find(id);
     const folder = folderOf(where);
+    for (const twin of twinsOf(history.find(id))) {
+        await awaitStalled(twin.id, folder);
+        await settle(twin.id);
+    }
+    const entry = history.find(id);
     const listed = twinsOf(entry).filter((twin) => !twin.isRemoved);
     const twins = await inGroups(listed, async (twin) => ({ twin, ...(await locate(twin)) }));
     const here = twins.filter(({ twin }) => isInFolder(twin, folder));

@@ -8,7 +8,7 @@ import { locations } from '../locations';
 import { folderOf, locate, requireIntact } from './files';
 import { handOver } from './handOver';
 import { namesIn, namesWaitingFor } from './names';
-import { adopt, carryOut, recordWrite, releaseStaged } from './writes';
+import { adopt, awaitStalled, carryOut, recordWrite, releaseStaged } from './writes';
 
 const MAX_NAME_ATTEMPTS = 100;
 
@@ -30,6 +30,8 @@ function writerFor(where) {
     const folder = folderOf(where);
     let listed;
     return async (entry, content) => {
+        await awaitStalled(entry.id, folder);
+        if (!isUnsaved(history.find(entry.id))) return;
         listed ??= await namesIn(folder);
         const waiting = namesWaitingFor(where, entry.id);
         const taken = { has: (key) => listed.has(key) || waiting.has(key) };

@@ -14,6 +14,7 @@ import { withinTime } from '../timeLimit';
 import {
     folderOf,
     hasSameBytes,
+    isInFolder,
     isSameFile,
     locate,
     locked,
@@ -28,8 +29,8 @@ import { findSent } from './handOver';
 const GIVE_UP_MS = 30 * 24 * 60 * 60 * 1000;
 const COMPARED_BYTES = 64 * 1024;
 
-// Writes whose call has not returned, and may still be running.
-const stalled = new Set();
+// Writes whose call has not returned, and may still be running, each with a promise of its end.
+const stalled = new Map();
 
 const writesOf = (id) => history.record(id)?.writes ?? [];
 
@@ -164,6 +165,15 @@ export async function settle(id) {
     }
 }
 
+// Before an output goes to `folder` again: a write that is still running there would land beside the
+// new one. It is waited for once, within the time limit, since a second file beats a lost one.
+export async function awaitStalled(id, folder) {
+    for (const write of writesOf(id).filter((open) => stalled.get(open) && isInFolder(open, folder))) {
+        await withinTime(stalled.get(write)).catch(() => stalled.has(write) && stalled.set(write, null));
+        await settle(id);
+    }
+}
+
 export async function repair() {
     for (const { id } of history.records().filter((entry) => entry.writes)) await locked(() => settle(id));
 }
@@ -184,7 +194,7 @@ export async function carryOut(id, write, perform) {
         throw new Error('The written file differs');
     } catch (error) {
         if (error.outcome && !hasEnded) {
-            stalled.add(write);
+            stalled.set(write, error.outcome);
             error.outcome.then(() => stalled.delete(write) && locked(() => settle(id)));
             throw error;
         }
