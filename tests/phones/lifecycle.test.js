@@ -23,6 +23,14 @@ function makeEveryLoopYield() {
 }
 afterEach(() => Date.now.mockRestore?.());
 
+// Resolves to a stall that holds the run just after its first file.
+async function startAndHold(app, folder) {
+    const held = app.phone.stall(() => folder.names().length > 0);
+    await app.tap('resize-start');
+    await app.eventually(() => held.count > 0);
+    return held;
+}
+
 async function expectWholeRun(app, folder) {
     await app.seeCount('results-done', 1);
     await app.see(`${COUNT} saved`);
@@ -32,10 +40,10 @@ async function expectWholeRun(app, folder) {
 
 test.each(['pictures', 'documents', 'custom'])('a run to %s finishes in the background', async (location) => {
     const { app, folder } = await withQueue(location);
-    await app.tap('resize-start');
-    await app.eventually(() => folder.names().length > 0);
+    const held = await startAndHold(app, folder);
     app.background();
     makeEveryLoopYield();
+    held.release();
     await app.eventually(
         () => folder.names().length === COUNT,
         () => `The run stopped after ${folder.names().length} files`,
@@ -46,9 +54,9 @@ test.each(['pictures', 'documents', 'custom'])('a run to %s finishes in the back
 
 test('a run that the system froze picks up on return', async () => {
     const { app, folder } = await withQueue();
-    await app.tap('resize-start');
-    await app.eventually(() => folder.names().length > 0);
+    const held = await startAndHold(app, folder);
     const frozen = app.suspend();
+    held.release();
     await app.eventually(() => frozen.count > 0);
     expect(folder.names().length).toBeLessThan(COUNT);
     app.foreground();

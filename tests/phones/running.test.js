@@ -48,20 +48,26 @@ test.each([/loadAsync/, /renderAsync/, /saveAsync/])(
     },
 );
 
-test('an output that is stuck on its way to the folder is not queued a second time', async () => {
+test('an output that is stuck on its way to the folder is neither queued nor retried into a second file', async () => {
     const app = await withQueue(await photos(2));
     app.takeOverClock();
-    const stall = app.phone.stall(/deleteAsync/);
+    // The last step of a save, which has no time limit of its own.
+    const stall = app.phone.stall(
+        (name) =>
+            name === 'deleteAsync' && JSON.parse(app.storage().history ?? '[]')[0]?.location === 'pictures',
+    );
     await app.tap('resize-start');
-    await app.eventually(async () => (await app.history())[0]?.folderUri);
+    await app.eventually(() => stall.count > 0);
     await app.tap('dialog-cancel');
     await app.see('Stopping…');
     app.skipTime(10_000);
-    await app.seeCount('results-done', 1);
+    await app.tapLabel('Retry photo1.jpg');
+    await app.see('Trying again…');
     stall.release();
     await app.seeCount('result-ok', 1);
     await app.done();
-    await app.seeCount('queue-item', 1);
+    await app.resize();
+    expect(app.folder('pictures').names()).toEqual(['photo1_40x30.jpg', 'photo2_40x30.jpg']);
 });
 
 test('retries wait their turn, and each shows that it ran', async () => {

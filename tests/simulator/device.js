@@ -63,6 +63,8 @@ export async function createDevice(options) {
         phone,
         // Kills the app if it runs, and starts it. `firstScreen` is a test id to wait for, or null.
         async launch(firstScreen = 'tab-resize') {
+            // No user restarts the app between a tap and the write that stores it.
+            await phone.calm();
             unmount();
             startProcess(phone);
             ActionSheetIOS.showActionSheetWithOptions = (sheetOptions, choose) =>

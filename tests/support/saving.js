@@ -14,20 +14,11 @@ export const pathOf = (name) =>
     ({ android: `${PRIMARY}/${name}`, ios: `${ICLOUD}/${name}` })[PLATFORM] ?? name;
 export const WORK = pathOf('Work');
 
-export async function installSmall(options, prepare, settings) {
-    const app = await install(options, async (device) => {
+export const installSmall = (options, prepare, settings) =>
+    install(options, async (device) => {
         await device.store('settings', JSON.stringify({ lastSize: { width: 40, height: 30 }, ...settings }));
         await prepare?.(device);
     });
-    const { launch, phone } = app;
-    // No user restarts the app between a tap and the write that stores it.
-    app.launch = async (...args) => {
-        let callCount;
-        if (phone) await app.eventually(() => callCount === (callCount = phone.calls.length));
-        return launch(...args);
-    };
-    return app;
-}
 
 // The folder picker's answer from now on. With no name it accepts the folder that it opens at.
 export async function willPick(app, name) {

@@ -1,6 +1,7 @@
-const { setTimeout: sleep } = require('node:timers/promises');
+const { setImmediate: nextTurn, setTimeout: sleep } = require('node:timers/promises');
 
-const POLL_MS = 15;
+// With 0 a test looks after every turn of the event loop, as it would on a very busy machine.
+const POLL_MS = Number(process.env.POLL_MS ?? 15);
 // Only so that a broken test ends; nothing passes or fails by being quick.
 const MAX_POLLS = 6000;
 
@@ -11,7 +12,7 @@ async function until(check, describe = () => 'Never true') {
     for (let poll = 0; poll < Number(process.env.MAX_POLLS ?? MAX_POLLS); poll++) {
         const result = await check();
         if (result) return result;
-        await sleep(POLL_MS);
+        await (POLL_MS ? sleep(POLL_MS) : nextTurn());
     }
     const message = await describe();
     const frames = origin.stack.split('\n').filter((line) => /\.test\.js|user\.js/.test(line));
