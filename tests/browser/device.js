@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { launchChromium } from '../../scripts/chromium';
 import { serveFolder } from '../support/server';
-import { until } from '../support/until';
+import { PATIENCE_MS, until } from '../support/until';
 import { DIST, folderIn, newPhoneContext, pickFiles } from './page';
 
 export const VARIANTS = [['Chromium', {}]];
@@ -53,6 +53,7 @@ function watchTexts(selector) {
 
 export async function createDevice({ firstScreen, ...options } = {}) {
     const context = await newPhoneContext(browser, options);
+    context.setDefaultTimeout(PATIENCE_MS);
     const page = await context.newPage();
     const crashes = [];
     let isOnline = true;

@@ -20,7 +20,8 @@ const isInView = (locator) =>
 async function doubleTap(app, id) {
     const target = app.page.getByTestId(id).first();
     await target.click({ trial: true });
-    await app.page.clock.pauseAt(await app.page.evaluate('Date.now() + 1000'));
+    // Far ahead, since pausing at a moment that has meanwhile passed is an error.
+    await app.page.clock.pauseAt(await app.page.evaluate('Date.now() + 600_000'));
     const { x, y, width, height } = await target.boundingBox();
     await app.page.mouse.click(x + width / 2, y + height / 2);
     await app.page.clock.runFor(200);

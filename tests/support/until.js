@@ -2,7 +2,8 @@ const { setImmediate: nextTurn, setTimeout: sleep } = require('node:timers/promi
 
 // With 0 a test looks after every turn of the event loop, as it would on a very busy machine.
 const POLL_MS = Number(process.env.POLL_MS ?? 15);
-// Only so that a broken test ends; nothing passes or fails by being quick.
+// Both only so that a broken test ends; nothing passes or fails by being quick.
+const PATIENCE_MS = 90_000;
 const MAX_POLLS = 6000;
 
 // Resolves to the first truthy result of `check`.
@@ -19,4 +20,4 @@ async function until(check, describe = () => 'Never true') {
     throw Object.assign(new Error(message), { stack: [`Error: ${message}`, ...frames].join('\n') });
 }
 
-module.exports = { until };
+module.exports = { PATIENCE_MS, until };
