@@ -38,6 +38,11 @@ function Results({ navigation }) {
     // Leaving by any way is "Done", from the moment that button shows.
     useLayoutEffect(() => navigation.addListener('beforeRemove', () => batch.close()), [navigation]);
 
+    function resizeAgain() {
+        batch.resizeAgain();
+        navigation.goBack();
+    }
+
     // A browser that can only download has no folder to choose.
     const canOnlyDownload = entries.some(isDownload);
     const copy = (chosenIds) =>
@@ -116,6 +121,13 @@ function Results({ navigation }) {
                 }
             />
             <ActionBar isAtScreenEdge>
+                <Button
+                    label="Resize again"
+                    look="tinted"
+                    testID="resize-again"
+                    className="flex-1"
+                    onPress={resizeAgain}
+                />
                 <Button
                     label="Done"
                     testID="results-done"

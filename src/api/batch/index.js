@@ -28,8 +28,6 @@ const change = (fields) => state.set({ ...state.get(), ...fields });
 const room = () => MAX_QUEUE_LENGTH - items().length;
 
 function changeItem(id, fields) {
-    // A source may hold the photo's location, so it goes as soon as no retry can need it.
-    if (fields.status === 'done') imports.discard(items().filter((item) => item.id === id));
     change({ items: items().map((item) => (item.id === id ? { ...item, ...fields } : item)) });
 }
 
@@ -65,6 +63,22 @@ async function add(load) {
     }
 }
 
+// Ends any retries, and queues again the items that `stays` picks.
+function endRun(stays) {
+    if (!currentRun) return;
+    retries.forEach((attempt) => attempt.leave());
+    retries.clear();
+    currentRun = null;
+    removeWhere((item) => !stays(item));
+    const queued = items().map(({ entryId, retryCount, ...item }) => ({
+        ...item,
+        status: 'queued',
+        error: null,
+    }));
+    change({ items: queued, phase: 'idle' });
+    outputs.tidy();
+}
+
 const keepFailure = (error) => change({ leftOut: { error } });
 
 export const batch = {
@@ -88,7 +102,15 @@ export const batch = {
 
     dismissLeftOut: () => change({ leftOut: null }),
 
-    remove: (id) => removeWhere((item) => item.id === id),
+    remove(id) {
+        removeWhere((item) => item.id === id);
+        // There is room again, so the word about the limit goes.
+        const { error, refusals = [] } = state.get().leftOut ?? {};
+        if (error && error.kind !== 'queueFull') return;
+        change({ leftOut: refusals.length > 0 ? { refusals, overLimitCount: 0 } : null });
+    },
+
+    moveCrop: (id, cropPosition) => changeItem(id, { cropPosition }),
 
     clear() {
         removeWhere(() => true);
@@ -107,6 +129,7 @@ export const batch = {
 
     cancel() {
         if (state.get().phase !== 'running') return;
+        currentRun.isCancelled = true;
         currentRun.attempt.cancel();
         change({ phase: 'stopping' });
     },
@@ -129,13 +152,11 @@ export const batch = {
             .finally(() => retries.delete(attempt));
     },
 
-    // Ends any retries. Images that a cancelled run never reached stay in the queue.
+    // Done. After Cancel, every image that gave no output stays in the queue.
     close() {
-        retries.forEach((attempt) => attempt.leave());
-        retries.clear();
-        currentRun = null;
-        removeWhere((item) => item.status !== 'queued');
-        change({ phase: 'idle' });
-        outputs.tidy();
+        const wasCancelled = currentRun?.isCancelled;
+        endRun((item) => wasCancelled && item.status !== 'done');
     },
+
+    resizeAgain: () => endRun(() => true),
 };
