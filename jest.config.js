@@ -1,4 +1,5 @@
 const JOURNEYS = '<rootDir>/tests/journeys/*.test.js';
+const APP_LOG = '<rootDir>/tests/support/appLog.js';
 const ENVIRONMENT = '<rootDir>/tests/jest/environment.js';
 
 const phoneProject = (os) => ({
@@ -8,6 +9,7 @@ const phoneProject = (os) => ({
     globalSetup: '<rootDir>/tests/jest/compileStyles.js',
     runtime: '<rootDir>/tests/jest/runtime.js',
     testEnvironment: ENVIRONMENT,
+    setupFilesAfterEnv: [APP_LOG],
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     transform: { '\\.[jt]sx?$': ['<rootDir>/tests/jest/transformer.js', { platform: os }] },
     setupFiles: ['<rootDir>/tests/simulator/setup.js'],
@@ -18,6 +20,7 @@ const phoneProject = (os) => ({
 const nodeProject = (displayName, rest) => ({
     displayName,
     testEnvironment: ENVIRONMENT,
+    setupFilesAfterEnv: [APP_LOG],
     // Nothing but imports is rewritten, so that functions handed to the browser run there as written.
     transform: {
         '\\.js$': [

@@ -83,7 +83,7 @@ export async function namedCopy(content, name) {
         await makeDirectoryAsync(folder, { intermediates: true });
         await new File(content).copy(new File(copy));
         const [from, to] = await Promise.all([getInfoAsync(content), getInfoAsync(copy)]);
-        if (from.size !== to.size) throw new Error('The copy is short');
+        if (from.size !== to.size) throw new AppError('saveFailed');
         return { folder, copy };
     } catch (error) {
         await discard(folder);

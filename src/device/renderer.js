@@ -52,7 +52,8 @@ function decodeFailureKind({ type, width, height }) {
 function renderFailure(cause) {
     if (cause.kind === 'noSpace') return cause;
     const isMemory = /OutOfMemory|Failed to allocate/.test(cause.message);
-    return toAppError(new Error(cause.message, { cause }), isMemory ? 'outOfMemory' : 'encodeFailed');
+    const kind = isMemory ? 'outOfMemory' : 'encodeFailed';
+    return cause instanceof AppError ? new AppError(kind, { cause }) : toAppError(cause, kind);
 }
 
 // Frees the bitmap it started from. A step that would change nothing is skipped, since it would copy.

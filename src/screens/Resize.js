@@ -20,7 +20,6 @@ import useBatch from '../state/useBatch';
 import useDrawnQueue from '../state/useDrawnQueue';
 import useResizeOptions from '../state/useResizeOptions';
 import useSaveLocation from '../state/useSaveLocation';
-import useSaveNotices from '../state/useSaveNotices';
 import { MAX_PAGE_WIDTH } from '../styles/tokens';
 import { countOf, describeSize } from '../utilities/display';
 import { usesQuality } from '../utilities/formats';
@@ -35,7 +34,6 @@ export default function Resize({ navigation }) {
     const { options, sizing, isSizeFormInvalid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
     const adding = useAdding();
     const location = useSaveLocation();
-    const saveNotices = useSaveNotices();
     const scroller = useRef(null);
 
     const [start] = useAction(() => batch.run(options));
@@ -83,7 +81,7 @@ export default function Resize({ navigation }) {
         <Page title="Resize" right={headerAction}>
             <QueueScroller
                 ref={scroller}
-                header={<Banners notices={[...adding.notices, ...saveNotices]} />}
+                header={<Banners notices={[...adding.notices, ...location.notices]} />}
                 items={drawn.items}
                 isDrawn={isDrawn}
                 sizing={drawn.sizing}

@@ -58,6 +58,10 @@ export async function createDevice({ firstScreen, ...options } = {}) {
     const crashes = [];
     let isOnline = true;
     page.on('pageerror', (error) => crashes.push(error.message));
+    page.on(
+        'console',
+        (line) => line.text().startsWith('[resizer] unexpected') && console.error(line.text()),
+    );
     // A page of the same origin, so that storage can be prepared before the first launch.
     await page.goto(`${server.origin}/other-tab.html`);
 

@@ -26,7 +26,13 @@ function claimOrAwait(shared) {
 exports.createTransformer = ({ platform }) => {
     const babel = babelJest.createTransformer({ caller: { name: 'metro', bundler: 'jest', platform } });
     const getCacheKey = (source, file, { instrument }) =>
-        hash(toolchain, file, source, instrument, source.includes('EXPO_OS') && platform);
+        hash(
+            toolchain,
+            path.relative(__dirname, file),
+            source,
+            instrument,
+            source.includes('EXPO_OS') && platform,
+        );
 
     function compile(source, file, options) {
         const shared = path.join(options.config.cacheDirectory, 'phones', getCacheKey(source, file, options));

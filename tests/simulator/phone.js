@@ -11,6 +11,13 @@ const OTHER_ACTIVITIES = /^(launchImageLibrary|getDocument|share)Async$/;
 
 export const nativeError = (code, message) => Object.assign(new Error(message), { code });
 
+// Expo gives a code to whatever native code throws (expo-modules-core, CodedException.kt and Exception.swift).
+function throwWithCode(error) {
+    throw error.code ? error : nativeError('ERR_UNEXPECTED', error.message);
+}
+
+const killed = () => nativeError('ERR_KILLED', 'The app was killed');
+
 export class Phone {
     // 'undetermined', 'granted', 'limited', 'denied', or 'blocked' once the system stops asking.
     permissions = { storage: 'undetermined', photosAdd: 'undetermined', photosRead: 'undetermined' };
@@ -67,8 +74,8 @@ export class Phone {
                 const stalled = this.#waitIfStalled(app, name);
                 if (stalled) await stalled;
                 const promptCount = this.prompts.length;
-                const result = await this.#run(app, name, work, false);
-                if (!app.isAlive) throw new Error('The app was killed');
+                const result = await Promise.resolve(this.#run(app, name, work, false)).catch(throwWithCode);
+                if (!app.isAlive) throw killed();
                 if (this.isAndroid && (this.prompts.length > promptCount || OTHER_ACTIVITIES.test(name)))
                     this.onCovered?.();
                 return result;
@@ -115,8 +122,16 @@ export class Phone {
         this.decodeCache.clear();
     }
 
-    #run(app, name, work, blocks) {
-        if (!app.isAlive) throw new Error('The app was killed');
+    #run(...call) {
+        try {
+            return this.#runWithFault(...call);
+        } catch (error) {
+            return throwWithCode(error);
+        }
+    }
+
+    #runWithFault(app, name, work, blocks) {
+        if (!app.isAlive) throw killed();
         this.beforeCall?.(name);
         const kind = this.fault?.at === this.calls.length ? this.fault.kind : null;
         const call = { name, blocks, writes: false };

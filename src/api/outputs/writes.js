@@ -6,6 +6,7 @@
 // `mayList`: a whole one is the app's too, and gets an entry even when this entry has its file.
 import { readBytes } from '../../device/content';
 import { newId } from '../../device/ids';
+import { AppError } from '../../utilities/errors';
 import { isUnsaved } from '../../utilities/locations';
 import { createPacer } from '../../utilities/scheduling';
 import { history } from '../history';
@@ -191,7 +192,7 @@ export async function carryOut(id, write, perform) {
         if (!write.mayRemove || folder.send) return found;
         const content = await folder.open(write.fileName);
         if (content && (await hasSameBytes(content, entry))) return found;
-        throw new Error('The written file differs');
+        throw new AppError('saveFailed');
     } catch (error) {
         if (error.outcome && !hasEnded) {
             stalled.set(write, error.outcome);

@@ -45,7 +45,7 @@ async function copyInto(fileUri, content) {
 // The call does not report a refusal.
 async function removeDocument(fileUri) {
     await deleteAsync(fileUri);
-    if (await exists(fileUri)) throw new Error('The provider kept the file');
+    if (await exists(fileUri)) throw new AppError('deleteFailed');
 }
 
 // A folder granted through the Storage Access Framework. It has no rename. Only the legacy calls are
