@@ -21,6 +21,7 @@ import TabBar from './src/components/TabBar';
 import { TapPatch } from './src/components/Tappable';
 import ChooseAgain from './src/screens/ChooseAgain';
 import ClearHistory from './src/screens/ClearHistory';
+import Crop from './src/screens/Crop';
 import DefaultLocation from './src/screens/DefaultLocation';
 import Delete from './src/screens/Delete';
 import History from './src/screens/History';
@@ -54,6 +55,7 @@ const ROOT_STYLE = { flex: 1, width: '100%', maxWidth: MAX_PAGE_WIDTH, marginHor
 
 const OVERLAYS = {
     PresetPicker,
+    Crop,
     UrlImport,
     Progress,
     SaveLocation,

@@ -31,25 +31,31 @@
             }
             /* FileName. The whole name stays in the page, unseen, for search and screen readers. */
             #root [data-name-end] {
-                display: grid;
-                grid-template-columns: 0 minmax(0, max-content) max-content;
-                white-space: pre;
-                -webkit-text-fill-color: transparent;
+                display: flex;
+                flex-wrap: wrap;
+                direction: ltr;
             }
-            #root [data-name-end]::before,
-            #root [data-name-end]::after {
-                order: 1;
+            #root [data-name-end] > * {
+                position: absolute;
+                inset: 0;
                 overflow: hidden;
-                text-overflow: ellipsis;
-                -webkit-text-fill-color: currentColor;
+                opacity: 0;
             }
+            /* The start takes what the end leaves. If that is under 3em, the end has a line of its own. */
             #root [data-name-end]::before {
                 content: attr(data-name-start);
                 content: attr(data-name-start) / '';
+                flex: 1 1 3em;
+                max-width: max-content;
+                overflow: hidden;
+                text-overflow: ellipsis;
+                white-space: pre;
+                unicode-bidi: plaintext;
             }
             #root [data-name-end]::after {
                 content: attr(data-name-end);
                 content: attr(data-name-end) / '';
+                min-width: 0;
             }
         </style>
     </head>

@@ -3,33 +3,47 @@ import { View } from 'react-native';
 import { outputSize } from '../utilities/geometry';
 import Thumbnail from './Thumbnail';
 
-// `source` in its real shape, as large as fits `box`. Whatever lies outside `kept` is dimmed.
-export default function CropPreview({ source, kept, box, isNearView, loadPreview }) {
-    const { width, height } = outputSize(source, box, 'fit');
-    const left = (kept.x * width) / source.width;
-    const top = (kept.y * height) / source.height;
-    const isCropped = Math.max(left, top) >= 0.5;
+// The axis along which a plan's crop can move: 'x', 'y' or null.
+export function cropAxis(source, { kept }) {
+    const [across, down] = [source.width - kept.width, source.height - kept.height];
+    if (Math.max(across, down) < 0.01) return null;
+    return across > down ? 'x' : 'y';
+}
+
+// What `plan` makes of `source`, as large as fits `box`: stretched, or dimmed outside the part that is kept.
+export default function CropPreview({ source, plan, box, isNearView = true, loadPreview }) {
+    const { width, height } = outputSize(plan.isStretched ? plan.target : source, box, 'fit');
+    const { kept } = plan;
+    const [across, down] = [width / source.width, height / source.height];
+    // A wide border around the kept part dims the rest. A transform places it, since right-to-left
+    // languages would mirror `left`.
+    const shade = {
+        borderWidth: Math.max(width, height),
+        transform: [
+            { translateX: (kept.x + (kept.width - source.width) / 2) * across },
+            { translateY: (kept.y + (kept.height - source.height) / 2) * down },
+        ],
+    };
     return (
-        <View testID="queue-picture" style={{ width, height }}>
+        <View
+            testID="crop-picture"
+            className="items-center justify-center overflow-hidden"
+            style={{ width, height }}
+        >
             <Thumbnail
                 subject={isNearView ? source : null}
                 loadPreview={loadPreview}
                 width={width}
                 height={height}
-                radius={0}
             />
-            {isCropped && (
-                // Crops are centred, so the margins are equal, and one border draws them.
-                <View
-                    className="absolute inset-0 border-black/55"
-                    style={{
-                        borderLeftWidth: left,
-                        borderRightWidth: left,
-                        borderTopWidth: top,
-                        borderBottomWidth: top,
-                    }}
-                >
-                    <View testID="queue-crop" className="flex-1 border-[1.5px] border-white" />
+            {cropAxis(source, plan) && (
+                <View testID="crop-shade" className="absolute border-black/55" style={shade}>
+                    <View
+                        testID="crop-kept"
+                        style={{ width: kept.width * across, height: kept.height * down }}
+                    >
+                        <View className="absolute inset-0 border-[1.5px] border-white" />
+                    </View>
                 </View>
             )}
         </View>

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import Slider from '../device/Slider';
-import { colors } from '../styles/tokens';
 import { OUTPUT_FORMATS } from '../utilities/formats';
 import AppText from './AppText';
 import Segments from './Segments';
@@ -36,8 +35,6 @@ export function QualitySlider({ label, value, onChange, idPrefix = '' }) {
                 max={100}
                 value={value}
                 onChange={onChange}
-                color={colors.raspberry}
-                trackColor={colors.muted}
             />
         </View>
     );

@@ -1,15 +1,19 @@
 import { View } from 'react-native';
 
+import { outputSize } from '../utilities/geometry';
 import AppText from './AppText';
 import ErrorText from './ErrorText';
 import FileName from './FileName';
+import Icon from './Icon';
 import Tappable from './Tappable';
 import Thumbnail from './Thumbnail';
 
 const BUTTON_SIDE = 48;
+const PICTURE_BOX = { width: 56, height: 56 };
 
 // A file in Results or History. `press` makes the card a button. The name has the whole width, and
 // `icons`, an array of 48-point buttons, lie beside the details. `action` is a row beneath.
+// `thumbnail` is `{ subject, loadPreview }`, or `{ icon }` when there is nothing to show.
 export default function OutputCard({
     name,
     thumbnail,
@@ -32,9 +36,20 @@ export default function OutputCard({
                     className={`flex-row items-center gap-2.5 py-1.5 pl-2.5 ${press ? 'active:opacity-70' : ''}`}
                     {...press}
                 >
-                    <Thumbnail side={48} {...thumbnail} />
+                    <View testID="output-picture" className="items-center justify-center" style={PICTURE_BOX}>
+                        {thumbnail.subject ? (
+                            <View className="overflow-hidden rounded">
+                                <Thumbnail
+                                    {...thumbnail}
+                                    {...outputSize(thumbnail.subject, PICTURE_BOX, 'fit')}
+                                />
+                            </View>
+                        ) : (
+                            <Icon name={thumbnail.icon} color="muted" />
+                        )}
+                    </View>
                     <View className="flex-1">
-                        <FileName strong name={name} className="mr-2.5" />
+                        <FileName strong size="small" name={name} className="mr-2.5" />
                         <View className="min-h-10" style={{ marginRight: icons.length * BUTTON_SIDE || 10 }}>
                             {details.map((detail) => (
                                 <AppText key={detail} size="small" tone="muted">

@@ -2,34 +2,58 @@ import { View } from 'react-native';
 
 import AppText from './AppText';
 import Button from './Button';
+import Icon from './Icon';
 import Tappable from './Tappable';
 
-// What Resize will write, and where. Its text stops growing early, since it never scrolls away.
-export default function PinnedSummary({ size, format, enlargedCount, folder, onPress, onChangeFolder }) {
-    const facts = [size, format.toUpperCase(), enlargedCount > 0 && `${enlargedCount}\u00a0enlarged`];
+// It never scrolls away, so its text stops growing early.
+const MAX_TEXT_SCALE = 1.3;
+
+const Line = (props) => (
+    <AppText size="small" tone="charcoal" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />
+);
+const Link = (props) => <Button look="link" maxTextScale={MAX_TEXT_SCALE} {...props} />;
+
+// What Resize will write, and where. `location` is what useSaveLocation returns.
+export default function PinnedSummary({ summary, location, onShowOptions, onChangeFolder }) {
     return (
-        <View testID="run-summary" className="-mt-1 mb-1 flex-row items-center">
+        <View testID="run-summary" className="-mt-2">
             <Tappable
                 role="button"
-                accessibilityHint="Shows the options"
-                onPress={onPress}
-                className="min-h-12 flex-1 justify-center pl-2 active:opacity-70"
+                testID="options-show"
+                onPress={onShowOptions}
+                className="mx-2 min-h-12 flex-row items-center gap-1 border-b border-black/10 active:opacity-70"
             >
-                <AppText strong size="small" tone="charcoal" maxFontSizeMultiplier={1.4}>
-                    {facts.filter(Boolean).join(' · ')}
-                </AppText>
-                <AppText size="small" tone="charcoal" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                    {folder}
-                </AppText>
+                <Line strong className="flex-1">
+                    {summary}
+                </Line>
+                <Icon name="tune" size={20} color="berry" />
+                <Line strong size="body" tone="berry">
+                    Options
+                </Line>
             </Tappable>
-            <Button
-                label="Change"
-                aria-label="Change save location"
-                look="link"
-                maxTextScale={1.4}
-                testID="location-change"
-                onPress={onChangeFolder}
-            />
+            <View className="flex-row flex-wrap items-center justify-end pl-2">
+                {location.warning ? (
+                    <Line role="alert" strong className="grow basis-48 py-1">
+                        {location.warning}
+                    </Line>
+                ) : (
+                    <Line numberOfLines={2} className="grow basis-24 py-1">
+                        {location.label}
+                    </Line>
+                )}
+                <View className="shrink flex-row flex-wrap justify-end">
+                    {location.warning && location.chooseAgain && (
+                        <Link label="Choose again" onPress={() => location.chooseAgain()} />
+                    )}
+                    {location.isTemporary && <Link label="Make default" onPress={location.makeDefault} />}
+                    <Link
+                        label="Change"
+                        aria-label="Change save location"
+                        testID="location-change"
+                        onPress={onChangeFolder}
+                    />
+                </View>
+            </View>
         </View>
     );
 }

@@ -57,7 +57,7 @@ function QueueTile({ item, sizing, number, width, pictureHeight, isNearView, loa
                     {plan ? (
                         <CropPreview
                             source={item}
-                            kept={plan.kept}
+                            plan={plan}
                             box={box}
                             isNearView={isNearView}
                             loadPreview={loadPreview}

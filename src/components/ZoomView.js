@@ -13,7 +13,7 @@ export default function ZoomView({ uri, width, height, label }) {
     const detail = Math.min(1, Math.sqrt(MAX_DECODED_PIXELS / (width * height)));
     return (
         <View className="flex-1 overflow-hidden" onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)}>
-            {uri && frame && (
+            {uri !== null && frame && (
                 <ResumableZoom maxScale={MAX_ZOOM}>
                     <ScaledImage
                         uri={uri}

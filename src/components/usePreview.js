@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { toAppError } from '../utilities/errors';
+
 // The URI that `load(isWanted)` produces, loaded again when `key` changes and released on the way out.
-// Null while loading, after a failure, or when `key` is null.
+// Null while loading or when `key` is null, and false after a failure.
 export default function usePreview(key, load) {
     const [shown, setShown] = useState(null);
     const loadLatest = useEffectEvent(load);
@@ -9,8 +11,11 @@ export default function usePreview(key, load) {
     useEffect(() => {
         if (key === null) return undefined;
         let isWanted = true;
-        // A picture that cannot be shown keeps its placeholder; the run or the row reports why.
-        const loading = loadLatest(() => isWanted).catch(() => null);
+        const loading = loadLatest(() => isWanted).catch((error) => {
+            // Logged only: the run or the row tells the user why.
+            toAppError(error, 'damaged');
+            if (isWanted) setShown({ key, uri: false });
+        });
         loading.then((preview) => isWanted && preview && setShown({ key, uri: preview.uri }));
         return () => {
             isWanted = false;

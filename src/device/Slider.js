@@ -1,6 +1,8 @@
 import NativeSlider from '@react-native-community/slider';
 
-export default function Slider({ label, min, max, color, trackColor, onChange, ...props }) {
+import { colors } from '../styles/tokens';
+
+export default function Slider({ label, min, max, onChange, ...props }) {
     return (
         <NativeSlider
             accessibilityLabel={label}
@@ -8,9 +10,9 @@ export default function Slider({ label, min, max, color, trackColor, onChange, .
             maximumValue={max}
             step={1}
             tapToSeek
-            minimumTrackTintColor={color}
-            maximumTrackTintColor={trackColor}
-            thumbTintColor={color}
+            minimumTrackTintColor={colors.raspberry}
+            maximumTrackTintColor={colors.muted}
+            thumbTintColor={colors.raspberry}
             onValueChange={(value) => onChange(Math.round(value))}
             style={{ height: 48 }}
             {...props}

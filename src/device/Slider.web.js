@@ -1,5 +1,7 @@
+import { colors } from '../styles/tokens';
+
 // The library's web slider ignores the keyboard and tells screen readers no value.
-export default function Slider({ label, min, max, color, value, onChange, testID }) {
+export default function Slider({ label, min, max, value, onChange, testID }) {
     return (
         <input
             type="range"
@@ -9,7 +11,7 @@ export default function Slider({ label, min, max, color, value, onChange, testID
             max={max}
             value={value}
             onChange={(event) => onChange(event.target.valueAsNumber)}
-            style={{ height: 48, width: '100%', accentColor: color }}
+            style={{ height: 48, width: '100%', accentColor: colors.raspberry }}
         />
     );
 }

@@ -50,6 +50,12 @@ export default function Resize({ navigation }) {
     const isDrawn = drawn.items.length >= count;
     const isBusy = isAdding || !isDrawn;
     const size = `${plan.isExact ? '' : 'up to '}${describeSize(plan.size)}`;
+    const facts = [
+        size,
+        options.format.toUpperCase(),
+        plan.enlargedCount > 0 && `${plan.enlargedCount}\u00a0enlarged`,
+        plan.stretchedCount > 0 && `${plan.stretchedCount}\u00a0stretched`,
+    ];
     const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
     const startLabel = count > 0 ? `Resize ${countOf(count, 'image')}` : 'Resize';
 
@@ -120,16 +126,6 @@ export default function Resize({ navigation }) {
                     {usesQuality(options.format) && (
                         <QualitySlider label="Quality" value={options.quality} onChange={setQuality} />
                     )}
-                    {location.isTemporary && (
-                        <SettingRow label="Save location" detail="Lasts until the app closes">
-                            <Button
-                                label="Make default"
-                                look="link"
-                                className="max-w-[50%]"
-                                onPress={location.makeDefault}
-                            />
-                        </SettingRow>
-                    )}
                 </View>
             </QueueScroller>
 
@@ -138,11 +134,9 @@ export default function Resize({ navigation }) {
             <ActionBar
                 above={
                     <PinnedSummary
-                        size={size}
-                        format={options.format}
-                        enlargedCount={plan.enlargedCount}
-                        folder={location.label}
-                        onPress={() => scroller.current.showOptions()}
+                        summary={facts.filter(Boolean).join(' · ')}
+                        location={location}
+                        onShowOptions={() => scroller.current.showOptions()}
                         onChangeFolder={() => navigation.navigate('SaveLocation')}
                     />
                 }

@@ -30,9 +30,28 @@ export function describeDay(moment, now = new Date()) {
 export const describeFile = (entry) =>
     [describeSize(entry), entry.format.toUpperCase(), describeBytes(entry.bytes)].join(' · ');
 
+// What the app puts after a source's name: the size, the number after a clash, and the extension.
+const NAME_ENDING = /(_\d{1,5}x\d{1,5})?(_\d{1,5})?(\.[a-z\d]{2,5})?$/i;
+// Similar names differ in their last characters. Scripts that join letters or run leftwards are not cut apart.
+const SOURCE_END = /[^\u0590-\u1cff]{0,5}$/u;
+const RIGHT_TO_LEFT = /[\u0590-\u08ff]/;
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
+// A file name in three parts. Only `start` may be shortened.
+export function nameParts(name) {
+    const ending = name.match(NAME_ENDING);
+    const end = name.slice(0, ending.index).match(SOURCE_END);
+    return { start: name.slice(0, end.index), end: end[0], ending: ending[0] };
+}
+
+// Arabic or Hebrew would pull the first number of the size into itself.
+export function inReadingOrder(name) {
+    const { start, end, ending } = nameParts(name);
+    return RIGHT_TO_LEFT.test(name) ? ['', start + end, ending].join(LEFT_TO_RIGHT_MARK) : name;
+}
+
 // For a name inside a sentence or a system menu, where FileName cannot draw it.
-export function shortenName(name, limit = 32) {
-    const characters = [...name];
-    if (characters.length <= limit) return name;
-    return [...characters.slice(0, limit / 2 - 1), '…', ...characters.slice(-limit / 2)].join('');
+export function shortenName(name) {
+    const { start, end, ending } = nameParts(name);
+    return inReadingOrder(start.replace(/^(.{14}).{2,}$/u, '$1…') + end + ending);
 }

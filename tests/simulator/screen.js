@@ -16,14 +16,15 @@ function collect(parent, views) {
     for (const child of children) {
         if (isHidden(child) || modals.some((modal) => modal !== child)) continue;
         views.push(child);
-        collect(child, views);
+        if (!isLine(child)) collect(child, views);
     }
     return views;
 }
 
-export const textOf = (view) => view.text ?? view.children.map(textOf).join(view.type === 'Text' ? '' : '\n');
+// A file name is two texts that read as one.
+const isLine = (view) => view.type === 'Text' || view.props?.testID === 'file-name';
 
-const hasText = (view) => view.type === 'Text' && textOf(view).trim() !== '';
+export const textOf = (view) => view.text ?? view.children.map(textOf).join(isLine(view) ? '' : '\n');
 
 // `rendered` is what the Testing Library's `render` gave.
 export function screenOf(rendered) {
@@ -34,7 +35,7 @@ export function screenOf(rendered) {
     return {
         byId: (id) => where(({ props }) => props.testID === id),
         byLabel: (label) => where(({ props }) => (props['aria-label'] ?? props.accessibilityLabel) === label),
-        lines: () => where((view) => hasText(view) && !view.children.some(hasText)).map(textOf),
+        lines: () => where((view) => isLine(view) && textOf(view).trim() !== '').map(textOf),
         // What `fireEvent` takes.
         elementOf: (view) => new TestInstance(view.internalInstanceHandle),
     };
