@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { AppError, toAppError } from '../utilities/errors';
-import { planResize } from '../utilities/geometry';
+import { inWholePixels } from '../utilities/geometry';
 import { planDecode } from '../utilities/images/decodeSize';
 import { partsWithoutExif, uprightTurn, WEBP_START_BYTES } from '../utilities/images/orientation';
 import { exists, withReader } from './content';
@@ -35,7 +35,7 @@ async function decode({ content, mend }, header, shrink) {
         return withFile(mending, (mended) => decode({ content: mended }, header, shrink));
     }
     if (header.exifChunk && header.type !== 'jpg') return decodeAndTurn(content, header);
-    return shrink ? decodeWithin(content, shrink.side) : transform(content);
+    return shrink ? decodeWithin(content, shrink) : transform(content);
 }
 
 // Sources wait in the cache, which the system may empty at any time. No decoder says so.
@@ -64,18 +64,10 @@ const reshape = (image, step, area) =>
 
 const areaOf = ({ width, height }) => width * height;
 
-// Rounding can leave a decode that only just covers the target a pixel over, and resampling by a pixel blurs.
-function planShape(decoded, { target, mode }, shrink) {
-    const [spareWidth, spareHeight] = [decoded.width - target.width, decoded.height - target.height];
-    if (mode !== 'fill' || !shrink?.isExact || Math.min(spareWidth, spareHeight) !== 1)
-        return planResize(decoded, target, mode);
-    return { crop: { x: spareWidth >> 1, y: spareHeight >> 1, ...target }, scaled: target, trim: target };
-}
-
 const needsWhite = ({ header, format }) => isAndroid && format === 'jpg' && header.hasAlpha;
 
-async function shape(decoded, job, shrink) {
-    const { crop, scaled, trim } = planShape(decoded, job, shrink);
+async function shape(decoded, job) {
+    const { crop, scaled, trim } = inWholePixels(job.plan, job.header, decoded);
     const steps = [
         (image) => reshape(image, cropTo, crop),
         (image) => reshape(image, resizeTo, scaled),
@@ -83,9 +75,7 @@ async function shape(decoded, job, shrink) {
     ];
     if (needsWhite(job)) {
         // Flattening costs by the pixel, so it goes wherever there are fewest.
-        steps.splice(areaOf(crop) < areaOf(job.target) ? 1 : steps.length, 0, (image) =>
-            withImage(image, onWhite),
-        );
+        steps.splice(areaOf(crop) < areaOf(trim) ? 1 : steps.length, 0, (image) => withImage(image, onWhite));
     }
     let image = decoded;
     for (const step of steps) image = await step(image);
@@ -97,7 +87,7 @@ async function draw(job, shrink) {
     const decoded = await decode(source, header, shrink).catch(async (error) => {
         throw await sourceFailure(source.content, error, decodeFailureKind(header));
     });
-    return shape(decoded, job, shrink).catch((error) => Promise.reject(renderFailure(error)));
+    return shape(decoded, job).catch((error) => Promise.reject(renderFailure(error)));
 }
 
 // Android truncates compress × 100, which would turn 29, 57 and 58 into one less.
@@ -125,8 +115,8 @@ export async function loadSource(content, check) {
 // Resolves once the decoded source is freed, so that the next one can be decoded while this encodes.
 // `encode()` gives a temporary file and frees the picture; call it exactly once.
 export async function drawImage(job) {
-    const { header, target, mode } = job;
-    const shrink = SHRINKS_WELL.includes(header.type) ? planDecode(header, target, mode) : null;
+    const { header, plan } = job;
+    const shrink = SHRINKS_WELL.includes(header.type) ? planDecode(header, plan) : null;
     // As late as can be, since the cache is written after the load has answered.
     const forget = () => (shrink || needsWhite(job)) && emptyImageCache();
     const picture = await draw(job, shrink).catch(async (error) => {

@@ -1,4 +1,5 @@
 import { AppError } from '../utilities/errors';
+import { planOutput } from '../utilities/geometry';
 import { assertWhole, readHeader } from '../utilities/images/inspect';
 import { createLane } from '../utilities/scheduling';
 import { decodeHeic, fetchHeicDecoder } from './browser/heicDecoding';
@@ -73,8 +74,7 @@ async function drawThumbnail(content, side) {
     const job = {
         source: await loadSource(content, (file) => assertWhole(file, header)),
         header,
-        target: { width: Math.ceil(width * scale), height: Math.ceil(height * scale) },
-        mode: 'stretch',
+        plan: planOutput(header, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }),
         format: hasAlpha ? 'png' : 'jpg',
         quality: 80,
     };

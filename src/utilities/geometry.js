@@ -1,4 +1,13 @@
+import { MAX_DIMENSION } from './limits';
+
+// Keeps floating-point noise from adding a whole pixel.
+const NOISE = 1e-6;
+// A reduced decode is often a pixel or two larger than the target, and resampling by so little only blurs.
+const NEGLIGIBLE_SURPLUS = 1.002;
+
 const roundToPixel = (length) => Math.max(1, Math.round(length));
+
+const upTo = (most, value) => Math.max(0, Math.min(most, value));
 
 // 'fill' crops to the size, 'fit' keeps the whole image inside it. A preset always fills.
 export function fitMode({ keepAspect, presetId, cropsToFill }) {
@@ -13,12 +22,92 @@ export const linkedWidth = (source, height) => roundToPixel((height * source.wid
 const hasRatioOf = (source, { width, height }) =>
     height === linkedHeight(source, width) || width === linkedWidth(source, height);
 
-// With linked fields the user has seen both numbers, so rounding must not change either.
+// In 'fit' a side may be null, for "Any".
 export function outputSize(source, { width, height }, mode, fieldsAreLinked = false) {
-    if (mode !== 'fit' || (fieldsAreLinked && hasRatioOf(source, { width, height })))
-        return { width, height };
-    const scale = Math.min(width / source.width, height / source.height);
+    // With linked fields the user has seen both numbers, so rounding must not change either.
+    const isAsShown = fieldsAreLinked && width && height && hasRatioOf(source, { width, height });
+    if (mode !== 'fit' || isAsShown) return { width, height };
+    const scale = Math.min(
+        (width ?? MAX_DIMENSION) / source.width,
+        (height ?? MAX_DIMENSION) / source.height,
+    );
     return { width: roundToPixel(source.width * scale), height: roundToPixel(source.height * scale) };
+}
+
+// The largest part of the source that has the target's shape.
+function cropFor(source, target) {
+    const { x = 0.5, y = 0.5 } = source.cropPosition ?? {};
+    const width = Math.min(source.width, (source.height * target.width) / target.height);
+    const height = Math.min(source.height, (source.width * target.height) / target.width);
+    return { x: (source.width - width) * x, y: (source.height - height) * y, width, height };
+}
+
+// What `options` make of one source. The tiles, the summary and the renderers all take their numbers from here.
+// `source.cropPosition` is `{ x, y }`, each a share of the room on that axis, and the centre if absent.
+// `kept` is the part of the upright source that reaches the output, in pixels that need not be whole.
+export function planOutput(source, options) {
+    const mode = fitMode(options);
+    const target = outputSize(source, options, mode, options.fieldsAreLinked);
+    const whole = { x: 0, y: 0, width: source.width, height: source.height };
+    return {
+        mode,
+        target,
+        kept: mode === 'fill' ? cropFor(source, target) : whole,
+        isEnlarged: target.width > source.width || target.height > source.height,
+        isStretched: mode === 'stretch' && !hasRatioOf(source, target),
+    };
+}
+
+// The queue as a whole: the size that every output has, or else the box that they all fit in.
+// A source whose header could not be read has no size, and gives no output.
+export function planQueue(sources, options) {
+    const plans = sources.filter((source) => source.width > 0).map((source) => planOutput(source, options));
+    const sizes = new Set(plans.map(({ target }) => `${target.width} ${target.height}`));
+    const { width, height } = sizes.size === 1 ? plans[0].target : options;
+    return {
+        size: { width, height },
+        isExact: sizes.size === 1 || fitMode(options) !== 'fit',
+        enlargedCount: plans.filter((plan) => plan.isEnlarged).length,
+        stretchedCount: plans.filter((plan) => plan.isStretched).length,
+    };
+}
+
+// The custom fields follow one image's ratio. For several they are a box.
+export const optionsForQueue = (options, sourceCount) => ({ ...options, fieldsAreLinked: sourceCount === 1 });
+
+// One axis of `inWholePixels`: `length` pixels from `start`, of the `available` ones, become `goal` pixels.
+function wholeSpan(start, length, available, goal, allowedSurplus) {
+    if (length >= goal) {
+        const size = length <= goal * allowedSurplus ? goal : Math.round(length);
+        const from = upTo(available - size, Math.round(start + (length - size) / 2 - NOISE));
+        return { from, size, scaled: goal, trimFrom: 0 };
+    }
+    // Enlarging magnifies a rounded crop into visible stretch, so more is taken and trimmed afterwards.
+    const from = Math.floor(start + NOISE);
+    const size = Math.ceil(start + length - NOISE) - from;
+    const scaled = Math.max(goal, Math.round((size * goal) / length));
+    return {
+        from,
+        size,
+        scaled,
+        trimFrom: upTo(scaled - goal, Math.round(((start - from) * goal) / length)),
+    };
+}
+
+// A plan's `kept` on a `decoded` picture, which may be smaller than its `source`:
+// take `crop` from it, resize that to `scaled`, and keep `trim` of the result.
+export function inWholePixels({ mode, target, kept }, source, decoded) {
+    const surplus = mode === 'fill' && decoded.width < source.width ? NEGLIGIBLE_SURPLUS : 1;
+    function along(axis, side) {
+        const toDecoded = (length) => (length * decoded[side]) / source[side];
+        return wholeSpan(toDecoded(kept[axis]), toDecoded(kept[side]), decoded[side], target[side], surplus);
+    }
+    const [across, down] = [along('x', 'width'), along('y', 'height')];
+    return {
+        crop: { x: across.from, y: down.from, width: across.size, height: down.size },
+        scaled: { width: across.scaled, height: down.scaled },
+        trim: { x: across.trimFrom, y: down.trimFrom, ...target },
+    };
 }
 
 // The most a JPEG decoder can shrink while decoding (1, 2, 4 or 8) and still cover the target.
@@ -28,13 +117,6 @@ export function decodeFactor(source, target) {
         Math.floor(source.height / factor) >= target.height;
     return [8, 4, 2].find(covers) ?? 1;
 }
-
-const centred = (outer, width, height) => ({
-    x: Math.floor((outer.width - width) / 2),
-    y: Math.floor((outer.height - height) / 2),
-    width,
-    height,
-});
 
 // One bilinear pass skips pixels beyond 2×, so larger reductions go by halves. The last size is `to`.
 export function resizeSteps(from, to) {
@@ -48,62 +130,3 @@ export function resizeSteps(from, to) {
     }
     return [...steps, { width: to.width, height: to.height }];
 }
-
-// Whole source pixels that hold `length`, with equal margins so that the crop stays centred.
-function enclosingLength(length, available) {
-    const whole = Math.min(available, Math.ceil(length - 1e-6));
-    return whole + ((available - whole) % 2);
-}
-
-// Take `crop` from the source, resize it to `scaled`, and keep `trim` of that. All in whole pixels.
-export function planResize(source, target, mode) {
-    const plan = (crop, scaled) => ({ crop, scaled, trim: centred(scaled, target.width, target.height) });
-    if (mode !== 'fill') return plan(centred(source, source.width, source.height), target);
-
-    const scale = Math.max(target.width / source.width, target.height / source.height);
-    const [width, height] = [target.width / scale, target.height / scale];
-    if (scale <= 1) return plan(centred(source, roundToPixel(width), roundToPixel(height)), target);
-
-    // Enlarging magnifies a rounded crop into visible stretch, so the surplus is trimmed afterwards.
-    const crop = centred(
-        source,
-        enclosingLength(width, source.width),
-        enclosingLength(height, source.height),
-    );
-    return plan(crop, {
-        width: Math.max(target.width, Math.round(crop.width * scale)),
-        height: Math.max(target.height, Math.round(crop.height * scale)),
-    });
-}
-
-// What `options` make of one source. The tiles, the summary and the run all take their numbers from here.
-// `kept` is the part of the source that reaches the output, in source pixels.
-export function planOutput(source, options) {
-    const mode = fitMode(options);
-    const target = outputSize(source, options, mode, options.fieldsAreLinked);
-    const { crop, scaled, trim } = planResize(source, target, mode);
-    const [across, down] = [crop.width / scaled.width, crop.height / scaled.height];
-    const kept = {
-        x: crop.x + trim.x * across,
-        y: crop.y + trim.y * down,
-        width: trim.width * across,
-        height: trim.height * down,
-    };
-    return { mode, target, kept, isEnlarged: target.width > source.width || target.height > source.height };
-}
-
-// The queue as a whole: the size that every output has, or else the box that they all fit in.
-// A source whose header could not be read has no size, and gives no output.
-export function planQueue(sources, options) {
-    const plans = sources.filter((source) => source.width > 0).map((source) => planOutput(source, options));
-    const sizes = new Set(plans.map(({ target }) => `${target.width} ${target.height}`));
-    const { width, height } = sizes.size === 1 ? plans[0].target : options;
-    return {
-        size: { width, height },
-        isExact: sizes.size === 1 || fitMode(options) !== 'fit',
-        enlargedCount: plans.filter((plan) => plan.isEnlarged).length,
-    };
-}
-
-// The custom fields follow one image's ratio. For several they are a box.
-export const optionsForQueue = (options, sourceCount) => ({ ...options, fieldsAreLinked: sourceCount === 1 });

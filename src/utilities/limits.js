@@ -1,4 +1,4 @@
-const MAX_DIMENSION = 10000;
+export const MAX_DIMENSION = 10000;
 export const MAX_QUEUE_LENGTH = 100;
 export const MAX_SOURCE_BYTES = 50 * 1024 * 1024;
 export const MAX_SOURCE_PIXELS = 100_000_000;

@@ -21,10 +21,8 @@ const read = ({ content, header }) =>
         throw toAppError(error, 'unreadable');
     });
 
-async function draw({ header }, source, options) {
-    const { mode, target } = planOutput(header, options);
-    const { format, quality } = options;
-    return { target, ...(await drawImage({ source, header, target, mode, format, quality })) };
+async function draw({ header }, source, plan, { format, quality }) {
+    return { target: plan.target, ...(await drawImage({ source, header, plan, format, quality })) };
 }
 
 // Android's encoder reports success for a short file, so the output has to prove itself.
@@ -40,16 +38,17 @@ async function verify(content, { target }, format) {
 // Each stage starts when the `previous` item has left it, so one source is decoded at a time, while one
 // picture encodes and one file is read. `output` resolves to nothing for an item that is no longer wanted.
 function prepare(item, options, isWanted, previous = {}) {
+    const plan = planOutput(item, options);
     const source = whenSettled(previous.drawStarted).then(() => isWanted() && read(item));
     const drawStarted = whenSettled(source, previous.makesRoom);
-    const picture = drawStarted.then(async () => isWanted() && draw(item, await source, options));
+    const picture = drawStarted.then(async () => isWanted() && draw(item, await source, plan, options));
     const encodeStarted = whenSettled(picture, previous.encoded);
     const content = encodeStarted.then(() => picture).then((drawn) => drawn && drawn.encode());
     const encoded = whenSettled(content);
     const output = content.then(async (file) => file && verify(file, await picture, options.format));
     // It may fail long before its turn.
     output.catch(() => {});
-    const isLarge = options.width * options.height > MAX_OVERLAPPED_PIXELS;
+    const isLarge = plan.target.width * plan.target.height > MAX_OVERLAPPED_PIXELS;
     return { drawStarted, makesRoom: isLarge ? encoded : encodeStarted, encoded, output };
 }
 

@@ -1,6 +1,6 @@
 import { AppError, toAppError } from '../../utilities/errors';
 import { mimeOf } from '../../utilities/formats';
-import { planResize, resizeSteps } from '../../utilities/geometry';
+import { inWholePixels, resizeSteps } from '../../utilities/geometry';
 import { uprightSize, uprightTurn } from '../../utilities/images/orientation';
 
 // Past this a browser may hand back a blank canvas without an error.
@@ -87,8 +87,9 @@ const suitsBilinear = (from, to) =>
 
 // `decoded` is `{ image, size, factor, orientation }`: `image` is `factor` times smaller than the
 // upright `size`, and still has to be turned by `orientation`.
-function draw(decoded, { header, target, mode, format }) {
-    const { crop, scaled, trim } = planResize(decoded.size, target, mode);
+function draw(decoded, { header, plan, format }) {
+    const { target } = plan;
+    const { crop, scaled, trim } = inWholePixels(plan, header, decoded.size);
     const factor = decoded.factor ?? 1;
     // Display P3 is converted only when it is encoded, by which time the next source is decoding.
     const isWide = decoded.image.colorSpace?.primaries === 'smpte432';

@@ -1,6 +1,6 @@
 // Decodes a share of a HEIC file's tiles. Several of these workers split one picture between them.
 import { toAppError } from '../../utilities/errors';
-import { decodeFactor, planResize } from '../../utilities/geometry';
+import { decodeFactor, inWholePixels } from '../../utilities/geometry';
 import { bitmapMakerFor } from './colourProfile';
 import { withHeic } from './libheif';
 import { serve } from './workers';
@@ -52,11 +52,11 @@ function shrink(pixels, factor) {
 }
 
 // Gives `parts`, placed in a picture that is `factor` times smaller than the upright `size`.
-async function decodeShare(picture, { header, target, mode, share, shareCount }) {
+async function decodeShare(picture, { header, plan, share, shareCount }) {
     const size = { width: picture.width, height: picture.height };
     const areas = header.tileCount > 1 ? tilesOf(picture.grid()) : [{ x: 0, y: 0, ...size }];
-    const factor = header.hasAlpha ? 1 : shrinkFactor(size, target, areas[0]);
-    const { crop } = planResize(size, target, mode);
+    const factor = header.hasAlpha ? 1 : shrinkFactor(size, plan.target, areas[0]);
+    const { crop } = inWholePixels(plan, header, size);
     const wanted = areas.filter((area) => isWithin(FILTER_REACH * factor, area, crop));
     const own = wanted.filter((_, index) => index % shareCount === share);
     const toBitmap = await bitmapMakerFor(picture.profile);

@@ -24,7 +24,7 @@ async function decodeFrame(data, stored, wantedFactor) {
     }
 }
 
-async function decode({ source, header, target }) {
+async function decode({ source, header, plan: { target } }) {
     const data = header.exifChunk ? withoutExifChunk(source, header) : source;
     const orientation = header.exifChunk ? header.orientation : 1;
     const factor = decodeFactor(header, target);

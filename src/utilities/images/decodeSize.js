@@ -4,8 +4,7 @@ import { decodeFactor } from '../geometry';
 const MAX_WHOLE_FACTOR_PIXELS = 6_000_000;
 
 // The longer side at which a phone should decode a photo, or null for its full size. Never below the target.
-// `isExact` marks a size that only just covers the target, so that filling it needs a crop and no resize.
-export function planDecode(source, target, mode) {
+export function planDecode(source, { target, mode }) {
     const [long, short] = [Math.max(source.width, source.height), Math.min(source.width, source.height)];
     const factor = decodeFactor(source, target);
     // A fitted output would often come out a pixel off, and resampling by a pixel blurs.
@@ -13,12 +12,9 @@ export function planDecode(source, target, mode) {
         const side = Math.ceil(
             Math.max((target.width * long) / source.width, (target.height * long) / source.height),
         );
-        if (side < long) return { side, isExact: true };
+        if (side < long) return side;
     }
     if (factor === 1) return null;
     // Cut so that both sides shrink by the whole factor; a pixel more and Android would sample at half of it.
-    return {
-        side: Math.floor(Math.min(long / factor, (Math.floor(short / factor) * long) / short)),
-        isExact: false,
-    };
+    return Math.floor(Math.min(long / factor, (Math.floor(short / factor) * long) / short));
 }
