@@ -3,10 +3,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import AppText from './AppText';
+import useAnnouncement from './useAnnouncement';
 
 // It covers the title and leaves the header's buttons free.
-const config = {
-    notice: ({ text1, isVisible }) => (
+function Notice({ text1, isVisible }) {
+    useAnnouncement(isVisible && text1);
+    return (
         <View
             role="alert"
             aria-live="polite"
@@ -16,8 +18,10 @@ const config = {
         >
             <AppText tone="white">{text1}</AppText>
         </View>
-    ),
-};
+    );
+}
+
+const config = { notice: (props) => <Notice {...props} /> };
 
 export default function AppToast() {
     const { top } = useSafeAreaInsets();

@@ -11,7 +11,7 @@ export function cropAxis(source, { kept }) {
 }
 
 // What `plan` makes of `source`, as large as fits `box`: stretched, or dimmed outside the part that is kept.
-export default function CropPreview({ source, plan, box, isNearView = true, loadPreview }) {
+export default function CropPreview({ source, plan, box, loadPreview }) {
     const { width, height } = outputSize(plan.isStretched ? plan.target : source, box, 'fit');
     const { kept } = plan;
     const [across, down] = [width / source.width, height / source.height];
@@ -30,14 +30,9 @@ export default function CropPreview({ source, plan, box, isNearView = true, load
             className="items-center justify-center overflow-hidden"
             style={{ width, height }}
         >
-            <Thumbnail
-                subject={isNearView ? source : null}
-                loadPreview={loadPreview}
-                width={width}
-                height={height}
-            />
+            <Thumbnail subject={source} loadPreview={loadPreview} width={width} height={height} />
             {cropAxis(source, plan) && (
-                <View testID="crop-shade" className="absolute border-black/55" style={shade}>
+                <View className="absolute border-black/55" style={shade}>
                     <View
                         testID="crop-kept"
                         style={{ width: kept.width * across, height: kept.height * down }}

@@ -1,99 +1,105 @@
-import { useEffect, useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { fitMode, linkedHeight, linkedWidth, planOutput } from '../utilities/geometry';
+import { fitMode, linkedHeight, linkedWidth, outputSize } from '../utilities/geometry';
 import { parseDimension } from '../utilities/limits';
 import { FIT_DESCRIPTIONS, messageFor } from '../utilities/messages';
 import AppText from './AppText';
 import Button from './Button';
-import FormField from './FormField';
 import Icon from './Icon';
 import Segments from './Segments';
+import TextField from './TextField';
 
-const LINKS = { width: ['height', linkedHeight], height: ['width', linkedWidth] };
+const OTHER_SIDE = { width: 'height', height: 'width' };
+const LINKED_LENGTH = { width: linkedWidth, height: linkedHeight };
 const MODES = [
     { value: false, label: 'Fit inside', testID: 'fit-inside' },
     { value: true, label: 'Crop to fill', testID: 'fit-crop' },
 ];
 
-const validate = (typed) => parseDimension(typed) !== null || messageFor({ kind: 'invalidDimension' });
-const asText = ({ width, height }) => ({ width: String(width), height: String(height) });
-
-// Starts from `sizing`, and changes nothing until `onApply`. With Fit inside and an `onlySource`,
-// the fields are linked: they hold that image's output size, and typing in one recomputes the other.
-export default function CustomSizeForm({ sizing, onlySource, onInvalidChange, onApply }) {
-    const [cropsToFill, setCropsToFill] = useState(sizing.cropsToFill);
-    const optionsFor = (size, crops) => ({
-        ...sizing,
-        ...size,
-        presetId: null,
-        cropsToFill: crops,
-        fieldsAreLinked: true,
-    });
-    const shownFor = (size, crops) =>
-        onlySource ? planOutput(onlySource, optionsFor(size, crops)).target : size;
-    const mode = fitMode(optionsFor(sizing, cropsToFill));
+// Starts from `custom`, as readSize gives it, and changes nothing until `onApply`. With Fit inside and an
+// `onlySource` the fields are linked: typing in one makes the other the "Any" side, which shows that image's length.
+export default function CustomSizeForm({ custom, keepAspect, onlySource, onInvalidChange, onApply }) {
+    // Only what the user gave. A length that follows from the link is never put here.
+    const [typed, setTyped] = useState({ width: custom.width, height: custom.height });
+    const [cropsToFill, setCropsToFill] = useState(custom.cropsToFill);
+    const [anySide, setAnySide] = useState(custom.anySide);
+    const given = { width: parseDimension(typed.width), height: parseDimension(typed.height) };
+    const mode = fitMode({ keepAspect, cropsToFill });
     const isLinked = Boolean(onlySource) && mode === 'fit';
+    const isAny = (side) => mode === 'fit' && side === anySide;
 
-    const { control, setValue, handleSubmit } = useForm({
-        mode: 'onChange',
-        defaultValues: asText(shownFor(sizing, cropsToFill)),
-    });
-    const [width, height] = useWatch({ control, name: ['width', 'height'] }).map(parseDimension);
-    const isInvalid = !width || !height;
-    const fill = (texts) =>
-        Object.entries(texts).forEach(([name, text]) => setValue(name, text, { shouldValidate: true }));
-    // What the user typed, before the link changed it.
-    const typed = useRef({});
+    function shown(side) {
+        const other = given[OTHER_SIDE[side]];
+        if (isAny(side)) return isLinked && other ? LINKED_LENGTH[side](onlySource, other) : '';
+        const isLinkedBox = isLinked && !anySide && given[side] && other;
+        return isLinkedBox ? outputSize(onlySource, given, mode, true)[side] : typed[side];
+    }
 
+    const isWrong = (side) => !parseDimension(shown(side)) && !(isAny(side) && shown(side) === '');
+    const isInvalid = isWrong('width') || isWrong('height');
     useEffect(() => {
         onInvalidChange(isInvalid);
         return () => onInvalidChange(false);
     }, [isInvalid, onInvalidChange]);
 
-    function chooseMode(crops) {
-        if (crops === cropsToFill) return;
-        setCropsToFill(crops);
-        if (crops) fill(typed.current);
-        else if (!isInvalid) fill(asText(shownFor({ width, height }, false)));
+    // The side's number waits behind "Any". Text that is no size is dropped.
+    function makeAny(side) {
+        setAnySide(side);
+        if (!given[side]) setTyped((texts) => ({ ...texts, [side]: custom[side] }));
     }
 
-    function follow(name, text) {
-        typed.current[name] = text;
-        const [other, compute] = LINKS[name];
-        const length = parseDimension(text);
-        if (isLinked && length) fill({ [other]: String(compute(onlySource, length)) });
+    function type(side, text) {
+        setTyped((texts) => ({ ...texts, [side]: text }));
+        if (isLinked) makeAny(OTHER_SIDE[side]);
+        else if (side === anySide) setAnySide(null);
     }
 
-    const apply = handleSubmit((texts) =>
-        onApply({ width: parseDimension(texts.width), height: parseDimension(texts.height), cropsToFill }),
+    function apply() {
+        const [width, height] = [given.width ?? custom.width, given.height ?? custom.height];
+        if (!isInvalid) onApply({ presetId: null, width, height, cropsToFill, anySide });
+    }
+
+    const field = (side, label) => (
+        <View className="flex-1">
+            <TextField
+                label={label}
+                testID={`${side}-input`}
+                value={String(shown(side))}
+                placeholder={isAny(side) && !isLinked ? 'Any' : undefined}
+                error={isWrong(side) && messageFor({ kind: 'invalidDimension' })}
+                suffix="px"
+                inputMode="numeric"
+                selectTextOnFocus
+                onChangeText={(text) => type(side, text)}
+                onSubmitEditing={apply}
+            />
+            {mode === 'fit' && !isLinked && (
+                <Button
+                    role="checkbox"
+                    aria-checked={isAny(side)}
+                    label={`Any ${side}`}
+                    icon={isAny(side) ? 'check-box' : 'check-box-outline-blank'}
+                    look="link"
+                    testID={`${side}-any`}
+                    className="-ml-2 self-start"
+                    onPress={() => (isAny(side) ? setAnySide(null) : makeAny(side))}
+                />
+            )}
+        </View>
     );
 
-    const field = (name, label) => (
-        <FormField
-            control={control}
-            name={name}
-            label={label}
-            testID={`${name}-input`}
-            suffix="px"
-            inputMode="numeric"
-            selectTextOnFocus
-            className="flex-1"
-            onSubmitEditing={apply}
-            rules={{ validate }}
-            onTyped={(text) => follow(name, text)}
-        />
-    );
-
+    const effect = isAny(anySide)
+        ? `Each image's ${anySide} follows from its own ratio`
+        : FIT_DESCRIPTIONS[mode];
     return (
         <>
-            {sizing.keepAspect && (
+            {keepAspect && (
                 <Segments
                     label="How images take the size"
                     choices={MODES}
                     value={cropsToFill}
-                    onChange={chooseMode}
+                    onChange={setCropsToFill}
                     fillsRow
                 />
             )}
@@ -110,7 +116,7 @@ export default function CustomSizeForm({ sizing, onlySource, onInvalidChange, on
                 {field('height', 'Height')}
             </View>
             <AppText size="small" tone="muted">
-                {isLinked ? "Linked to the image's ratio" : FIT_DESCRIPTIONS[mode]}
+                {isLinked ? "Linked to the image's ratio" : effect}
             </AppText>
             <Button label="Use this size" testID="size-apply" disabled={isInvalid} onPress={apply} />
         </>

@@ -5,6 +5,7 @@ import { messageFor } from '../utilities/messages';
 import AppText from './AppText';
 import FileName from './FileName';
 import IconButton from './IconButton';
+import useAnnouncement from './useAnnouncement';
 
 const MAX_NAMED = 20;
 
@@ -12,6 +13,8 @@ const Line = (props) => <AppText size="small" tone="charcoal" maxFontSizeMultipl
 
 // What the last add did not take, and why. It sits outside the page's scrolling, so it is always seen.
 export default function LeftOutNotice({ error, refusals = [], overLimitCount = 0, onDismiss }) {
+    const title = error ? messageFor(error) : `${countOf(refusals.length + overLimitCount, 'file')} left out`;
+    useAnnouncement(title);
     return (
         <View
             role="alert"
@@ -23,11 +26,7 @@ export default function LeftOutNotice({ error, refusals = [], overLimitCount = 0
                 className="max-h-32 flex-1"
                 contentContainerClassName="min-h-12 justify-center gap-1 py-2"
             >
-                <Line strong>
-                    {error
-                        ? messageFor(error)
-                        : `${countOf(refusals.length + overLimitCount, 'file')} left out`}
-                </Line>
+                <Line strong>{title}</Line>
                 {overLimitCount > 0 && <Line>{messageFor({ kind: 'queueFull' })}</Line>}
                 {refusals.slice(0, MAX_NAMED).map((refusal, index) => (
                     <View key={index} className="flex-row flex-wrap gap-x-2">
@@ -36,7 +35,6 @@ export default function LeftOutNotice({ error, refusals = [], overLimitCount = 0
                             size="small"
                             tone="charcoal"
                             maxFontSizeMultiplier={1.4}
-                            className="max-w-full"
                         />
                         <Line tone="berry" className="max-w-full">
                             {messageFor(refusal.error)}

@@ -2,14 +2,13 @@ import { View } from 'react-native';
 
 import { outputSize } from '../utilities/geometry';
 import AppText from './AppText';
-import ErrorText from './ErrorText';
 import FileName from './FileName';
 import Icon from './Icon';
 import Tappable from './Tappable';
 import Thumbnail from './Thumbnail';
 
 const BUTTON_SIDE = 48;
-const PICTURE_BOX = { width: 56, height: 56 };
+const PICTURE_BOX = { width: 48, height: 48 };
 
 // A file in Results or History. `press` makes the card a button. The name has the whole width, and
 // `icons`, an array of 48-point buttons, lie beside the details. `action` is a row beneath.
@@ -56,7 +55,11 @@ export default function OutputCard({
                                     {detail}
                                 </AppText>
                             ))}
-                            <ErrorText>{problem}</ErrorText>
+                            {problem && (
+                                <AppText size="small" tone="berry">
+                                    {problem}
+                                </AppText>
+                            )}
                         </View>
                     </View>
                 </Main>

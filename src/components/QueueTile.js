@@ -4,11 +4,13 @@ import { View } from 'react-native';
 import { describeBytes, describeSize } from '../utilities/display';
 import { planOutput } from '../utilities/geometry';
 import AppText from './AppText';
-import CropPreview from './CropPreview';
+import CropPreview, { cropAxis } from './CropPreview';
 import Icon from './Icon';
 import Tappable from './Tappable';
 
 const INSET = 4;
+const MAX_PICTURE_HEIGHT = 160;
+const MOVE_ICONS = { x: 'swap-horiz', y: 'swap-vert' };
 
 const Caption = (props) => <AppText size="tiny" tone="muted" maxFontSizeMultiplier={1.5} {...props} />;
 
@@ -37,33 +39,36 @@ export const TileGauge = ({ onMeasure }) => (
     </View>
 );
 
-function QueueTile({ item, sizing, number, width, pictureHeight, isNearView, loadPreview, onRemove }) {
+function QueueTile({ item, sizing, number, width, isNearView, loadPreview, onCrop, onRemove }) {
     const plan = item.width > 0 ? planOutput(item, sizing) : null;
     const sourceSize = plan ? describeSize(item) : 'Size unknown';
     const outputSize = plan ? describeSize(plan.target) : 'Damaged';
     const fileSize = describeBytes(item.bytes);
-    const box = { width: width - 2 * INSET, height: pictureHeight };
+    const changes = `${plan?.isEnlarged ? ', enlarged' : ''}${plan?.isStretched ? ', stretched' : ''}`;
+    const box = { width: width - 2 * INSET, height: Math.min(Math.round(width * 0.85), MAX_PICTURE_HEIGHT) };
+    const axis = plan && cropAxis(item, plan);
     return (
         <View testID="queue-item" className="rounded-[14px] bg-field" style={{ width }}>
-            <View
-                accessible
-                aria-label={`${item.name}, ${sourceSize}, ${fileSize}. Output: ${outputSize}${plan?.isEnlarged ? ', enlarged' : ''}`}
-                className="items-center px-0.5 pb-1.5"
+            <Tappable
+                role="button"
+                disabled={!axis}
+                aria-label={`${item.name}, ${sourceSize}, ${fileSize}. Output: ${outputSize}${changes}${axis ? '. Move crop' : ''}`}
+                testID="queue-open"
+                onPress={() => onCrop(item.id)}
+                className="items-center px-0.5 pb-1.5 active:opacity-70"
             >
                 <View className="min-h-8 justify-center px-7">
                     <Caption className="text-center">{fileSize}</Caption>
                 </View>
                 <View className="mb-1 items-center justify-center" style={box}>
-                    {plan ? (
-                        <CropPreview
-                            source={item}
-                            plan={plan}
-                            box={box}
-                            isNearView={isNearView}
-                            loadPreview={loadPreview}
-                        />
-                    ) : (
-                        <Icon name="broken-image" color="muted" />
+                    {!plan && <Icon name="broken-image" color="muted" />}
+                    {plan && isNearView && (
+                        <CropPreview source={item} plan={plan} box={box} loadPreview={loadPreview} />
+                    )}
+                    {axis && isNearView && (
+                        <View className="absolute bottom-0 right-0 rounded-full bg-raspberry p-[3px]">
+                            <Icon name={MOVE_ICONS[axis]} size={18} color="white" />
+                        </View>
                     )}
                 </View>
                 <Caption>{sourceSize}</Caption>
@@ -73,7 +78,8 @@ function QueueTile({ item, sizing, number, width, pictureHeight, isNearView, loa
                 >
                     {outputSize}
                 </OutputLine>
-            </View>
+                {plan?.isStretched && <Caption tone="berry">Stretched</Caption>}
+            </Tappable>
             <View
                 aria-hidden
                 className="absolute left-1 top-1 h-6 min-w-6 items-center justify-center rounded-full bg-mint px-0.5"

@@ -7,11 +7,12 @@ import Icon from './Icon';
 
 const SMALLEST_WITH_WORDS = 60;
 
+// The mark of a failure lies above a crop's shade.
 function Placeholder({ hasFailed, width, height }) {
     return (
         <View
             testID={hasFailed ? 'no-preview' : undefined}
-            className={`items-center justify-center overflow-hidden ${hasFailed ? 'bg-blush' : 'bg-field'}`}
+            className={`items-center justify-center overflow-hidden ${hasFailed ? 'z-10 bg-blush' : 'bg-field'}`}
             style={{ width, height }}
         >
             <Icon name={hasFailed ? 'broken-image' : 'image'} color={hasFailed ? 'berry' : 'muted'} />

@@ -1,7 +1,7 @@
 // A tap often changes what lies beneath the finger, and the second half of a double tap would land on that.
 // So each tap leaves an unseen patch over its own spot for a moment. The rest of the screen stays live.
 import { useSyncExternalStore } from 'react';
-import { Pressable, View } from 'react-native';
+import { I18nManager, Pressable, View } from 'react-native';
 
 import { createObservable } from '../utilities/observable';
 
@@ -44,7 +44,8 @@ export function TapPatch() {
             testID="tap-patch"
             className="absolute z-50 web:select-none"
             style={{
-                left: spot.x - PATCH_RADIUS,
+                // Right-to-left languages swap `left`, but taps are still measured from the left.
+                [I18nManager.isRTL ? 'end' : 'start']: spot.x - PATCH_RADIUS,
                 top: spot.y - PATCH_RADIUS,
                 width: 2 * PATCH_RADIUS,
                 height: 2 * PATCH_RADIUS,

@@ -8,6 +8,8 @@ const WRITE_BYTES = 512 * 1024;
 // For axios's fetch adapter. It judges by React Native's own Request and Response, so it would send
 // cookies, let go of the signal at the headers, and look for the body in `stream()`.
 export async function fetchAsStream(request, { stopSignal }) {
+    // The system's HTTP cache would give a stale image, and keep the link.
+    request.headers.set('Cache-Control', 'no-cache, no-store');
     const response = await fetch(request, { credentials: 'omit', signal: stopSignal });
     return Object.assign(response, { stream: () => response.body });
 }

@@ -10,7 +10,7 @@ import TextField from '../components/TextField';
 import useBatch from '../state/useBatch';
 import useClose from '../state/useClose';
 import useResizeOptions from '../state/useResizeOptions';
-import { describeSize } from '../utilities/display';
+import { describeOutputSize, describeSize } from '../utilities/display';
 import { outputSize } from '../utilities/geometry';
 import { searchPresets } from '../utilities/presets';
 
@@ -18,7 +18,7 @@ const SHAPE_BOX = { width: 30, height: 30 };
 
 export default function PresetPicker() {
     const { items } = useBatch();
-    const { sizing, setSize, setIsSizeFormInvalid } = useResizeOptions();
+    const { sizing, custom, setSize, setIsSizeFormInvalid } = useResizeOptions();
     const [query, setQuery] = useState('');
     const [isCustom, setIsCustom] = useState(false);
     const close = useClose();
@@ -34,7 +34,8 @@ export default function PresetPicker() {
         return (
             <Sheet title="Custom size" onClose={close} onBack={() => setIsCustom(false)}>
                 <CustomSizeForm
-                    sizing={sizing}
+                    custom={custom}
+                    keepAspect={sizing.keepAspect}
                     onlySource={items.length === 1 && items[0].width > 0 ? items[0] : null}
                     onInvalidChange={setIsSizeFormInvalid}
                     onApply={choose}
@@ -56,7 +57,9 @@ export default function PresetPicker() {
             />
             <ChoiceCard
                 title="Custom"
-                value={sizing.presetId ? 'Any width and height' : describeSize(sizing)}
+                value={
+                    sizing.presetId ? 'Your own size' : describeOutputSize({ size: sizing, isExact: true })
+                }
                 leading={<Icon name="edit" />}
                 isSelected={!sizing.presetId}
                 testID="size-custom"

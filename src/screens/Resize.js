@@ -1,40 +1,41 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useRef } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { View } from 'react-native';
 
 import { batch } from '../api/batch';
 import ActionBar from '../components/ActionBar';
-import AddButtons from '../components/AddButtons';
+import AppText from '../components/AppText';
 import Banners from '../components/Banners';
 import Button from '../components/Button';
+import { cropAxis } from '../components/CropPreview';
 import { FormatPicker, QualitySlider } from '../components/FormatControls';
 import LeftOutNotice from '../components/LeftOutNotice';
 import Page from '../components/Page';
 import PinnedSummary from '../components/PinnedSummary';
-import QueueScroller from '../components/QueueScroller';
+import QueueList from '../components/QueueList';
 import SettingRow from '../components/SettingRow';
 import SwitchRow from '../components/SwitchRow';
 import useAction from '../state/useAction';
 import useAdding from '../state/useAdding';
 import useBatch from '../state/useBatch';
-import useDrawnQueue from '../state/useDrawnQueue';
 import useResizeOptions from '../state/useResizeOptions';
 import useSaveLocation from '../state/useSaveLocation';
-import { MAX_PAGE_WIDTH } from '../styles/tokens';
-import { countOf, describeSize } from '../utilities/display';
+import { countOf, describeOutputs, describeOutputSize } from '../utilities/display';
 import { usesQuality } from '../utilities/formats';
-import { fitMode, optionsForQueue, planQueue } from '../utilities/geometry';
+import { fitMode, optionsForQueue, planOutput, planQueue } from '../utilities/geometry';
 import { FIT_DESCRIPTIONS } from '../utilities/messages';
 import { findPreset } from '../utilities/presets';
 
+// More tiles than this are redrawn between frames, just behind the rest of the screen.
+const MAX_TILES_AT_ONCE = 12;
+
 export default function Resize({ navigation }) {
-    const width = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH);
     const isFocused = useIsFocused();
     const { items, phase, isAdding, leftOut } = useBatch();
     const { options, sizing, isSizeFormInvalid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
     const adding = useAdding();
     const location = useSaveLocation();
-    const scroller = useRef(null);
+    const list = useRef(null);
 
     const [start] = useAction(() => batch.run(options));
     // Also brings back a run's screens after Android has recreated them.
@@ -46,107 +47,114 @@ export default function Resize({ navigation }) {
     const count = items.length;
     const queueSizing = useMemo(() => optionsForQueue(sizing, count), [sizing, count]);
     const plan = useMemo(() => planQueue(items, queueSizing), [items, queueSizing]);
-    const drawn = useDrawnQueue(items, queueSizing);
-    const isDrawn = drawn.items.length >= count;
-    const isBusy = isAdding || !isDrawn;
-    const size = `${plan.isExact ? '' : 'up to '}${describeSize(plan.size)}`;
-    const facts = [
-        size,
-        options.format.toUpperCase(),
-        plan.enlargedCount > 0 && `${plan.enlargedCount}\u00a0enlarged`,
-        plan.stretchedCount > 0 && `${plan.stretchedCount}\u00a0stretched`,
-    ];
+    const queue = useMemo(() => ({ items, sizing: queueSizing }), [items, queueSizing]);
+    const laterQueue = useDeferredValue(queue);
+    const tiles = Math.max(count, laterQueue.items.length) > MAX_TILES_AT_ONCE ? laterQueue : queue;
+    const hasCrops = items.some((item) => item.width > 0 && cropAxis(item, planOutput(item, queueSizing)));
+    const openCrop = useCallback((id) => navigation.navigate('Crop', { id }), [navigation]);
     const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
     const startLabel = count > 0 ? `Resize ${countOf(count, 'image')}` : 'Resize';
 
-    const headerAction = isAdding ? (
-        <Button
-            key="stop"
-            label="Stop"
-            aria-label="Stop adding"
-            look="header"
-            maxTextScale={1.3}
-            testID="add-stop"
-            onPress={batch.stopAdding}
-        />
-    ) : (
-        count > 0 && (
+    const headerAction = isAdding
+        ? { label: 'Stop', 'aria-label': 'Stop adding', testID: 'add-stop', onPress: batch.stopAdding }
+        : { label: 'Clear', 'aria-label': 'Clear the queue', testID: 'queue-clear', onPress: batch.clear };
+
+    const addLook = { look: 'tinted', className: 'grow', disabled: isAdding };
+    const openUrlImport = () => navigation.navigate('UrlImport');
+    const footer = (
+        <View className="flex-row flex-wrap gap-2 p-2">
+            {hasCrops && (
+                <AppText size="small" tone="muted" className="w-full text-center">
+                    Tap a photo to move its crop
+                </AppText>
+            )}
             <Button
-                key="clear"
-                label="Clear"
-                aria-label="Clear the queue"
-                look="header"
-                maxTextScale={1.3}
-                testID="queue-clear"
-                onPress={batch.clear}
+                label="Add from gallery"
+                icon="photo-library"
+                testID="add-gallery"
+                onPress={adding.addFromGallery}
+                {...addLook}
             />
-        )
+            <Button label="Add from URL" icon="link" testID="add-url" onPress={openUrlImport} {...addLook} />
+            {adding.addFromFiles && (
+                <Button
+                    label="From files"
+                    look="link"
+                    testID="add-files"
+                    className="-my-2 w-full"
+                    disabled={isAdding}
+                    onPress={adding.addFromFiles}
+                />
+            )}
+        </View>
+    );
+
+    const optionRows = (
+        <View className="px-4 pb-2">
+            <SettingRow label="Size" detail={describeOutputSize(plan)}>
+                <Button
+                    label={sizeName}
+                    aria-label={`Size: ${sizeName}`}
+                    look="pill"
+                    icon="aspect-ratio"
+                    testID="size-open"
+                    className="max-w-[62%] px-3"
+                    onPress={() => navigation.navigate('PresetPicker')}
+                />
+            </SettingRow>
+            <SwitchRow
+                label="Keep Aspect Ratio"
+                detail={FIT_DESCRIPTIONS[fitMode(options)]}
+                testID="keep-aspect"
+                value={options.keepAspect}
+                onChange={setKeepAspect}
+            />
+            <FormatPicker label="Format" value={options.format} onChange={setFormat} />
+            {usesQuality(options.format) && (
+                <QualitySlider label="Quality" value={options.quality} onChange={setQuality} />
+            )}
+        </View>
     );
 
     return (
-        <Page title="Resize" right={headerAction}>
-            <QueueScroller
-                ref={scroller}
+        <Page
+            title="Resize"
+            right={
+                (isAdding || count > 0) && (
+                    <Button key={headerAction.label} look="header" maxTextScale={1.3} {...headerAction} />
+                )
+            }
+        >
+            <QueueList
+                ref={list}
                 header={<Banners notices={[...adding.notices, ...location.notices]} />}
-                items={drawn.items}
-                isDrawn={isDrawn}
-                sizing={drawn.sizing}
-                width={width}
+                items={tiles.items}
+                sizing={tiles.sizing}
+                footer={footer}
+                options={optionRows}
                 loadPreview={batch.preview}
+                onCrop={openCrop}
                 onRemove={batch.remove}
-            >
-                <AddButtons
-                    disabled={isAdding}
-                    onGallery={adding.addFromGallery}
-                    onUrl={() => navigation.navigate('UrlImport')}
-                    onFiles={adding.addFromFiles}
-                />
-
-                {/* Options */}
-                <View className="px-4 pb-2">
-                    <SettingRow label="Size" detail={size}>
-                        <Button
-                            label={sizeName}
-                            aria-label={`Size: ${sizeName}`}
-                            look="pill"
-                            icon="aspect-ratio"
-                            testID="size-open"
-                            className="max-w-[60%] px-4"
-                            onPress={() => navigation.navigate('PresetPicker')}
-                        />
-                    </SettingRow>
-                    <SwitchRow
-                        label="Keep Aspect Ratio"
-                        detail={FIT_DESCRIPTIONS[fitMode(options)]}
-                        testID="keep-aspect"
-                        value={options.keepAspect}
-                        onChange={setKeepAspect}
-                    />
-                    <FormatPicker label="Format" value={options.format} onChange={setFormat} />
-                    {usesQuality(options.format) && (
-                        <QualitySlider label="Quality" value={options.quality} onChange={setQuality} />
-                    )}
-                </View>
-            </QueueScroller>
+            />
 
             {/* Pinned */}
             {leftOut && <LeftOutNotice {...leftOut} onDismiss={batch.dismissLeftOut} />}
             <ActionBar
                 above={
                     <PinnedSummary
-                        summary={facts.filter(Boolean).join(' · ')}
+                        summary={describeOutputs(plan, options.format)}
                         location={location}
-                        onShowOptions={() => scroller.current.showOptions()}
+                        onShowOptions={() => list.current.showOptions()}
                         onChangeFolder={() => navigation.navigate('SaveLocation')}
                     />
                 }
             >
                 <Button
-                    label={isBusy ? 'Adding…' : startLabel}
+                    label={isAdding ? 'Adding…' : startLabel}
                     testID="resize-start"
                     className="flex-1"
-                    isBusy={isBusy}
-                    disabled={count === 0 || isSizeFormInvalid || isBusy}
+                    isBusy={isAdding}
+                    disabled={count === 0 || isSizeFormInvalid || isAdding}
                     onPress={start}
                 />
             </ActionBar>

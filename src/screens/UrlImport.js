@@ -11,6 +11,7 @@ import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
 import useAction from '../state/useAction';
 import useClose from '../state/useClose';
+import { orElse } from '../utilities/errors';
 import { parseLink } from '../utilities/links';
 import { messageFor } from '../utilities/messages';
 import { hintForLink } from '../utilities/messages/adding';
@@ -38,7 +39,7 @@ export default function UrlImport() {
     const submit = () => handleSubmit((values) => void add(values))();
 
     async function paste() {
-        const text = await readClipboard().catch(() => '');
+        const text = await readClipboard().catch(orElse(''));
         if (!text.trim()) return showError({ kind: 'pasteFailed' });
         clearErrors();
         setValue('url', text.trim());

@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { batch } from '../api/batch';
 import { imports } from '../api/imports';
 import { openSystemSettings } from '../api/system';
+import { orElse } from '../utilities/errors';
 import { createObservable } from '../utilities/observable';
 import useObservable from './useObservable';
 import useOnReturn from './useOnReturn';
@@ -18,7 +19,7 @@ const DENIED_NOTICE = {
 const addFromGallery = () =>
     batch.addPicked(async (room) => {
         // The picker needs no permission, so a question that fails must not stop it.
-        galleryDenied.set(!(await imports.askForGallery().catch(() => true)));
+        galleryDenied.set(!(await imports.askForGallery().catch(orElse(true))));
         return imports.fromGallery(room);
     });
 
@@ -34,7 +35,7 @@ export default function useAdding() {
 
     useOnReturn(
         useCallback(async () => {
-            if (isDenied && (await imports.isGalleryAllowed().catch(() => false))) galleryDenied.set(false);
+            if (isDenied && (await imports.isGalleryAllowed().catch(orElse(false)))) galleryDenied.set(false);
         }, [isDenied]),
     );
 

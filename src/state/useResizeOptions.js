@@ -25,8 +25,8 @@ const SETTERS = {
     setKeepAspect: override('defaultKeepAspect'),
     setFormat: override('defaultFormat'),
     setQuality: override('defaultQuality'),
-    // `{ presetId }`, or `{ width, height, cropsToFill }`.
-    setSize: (lastSize) => settings.change({ lastSize }),
+    // `{ presetId }` alone leaves the custom size as it is.
+    setSize: (size) => settings.change({ lastSize: { ...settings.get().lastSize, ...size } }),
     setIsSizeFormInvalid: sizeFormInvalid.set,
 };
 
@@ -38,11 +38,11 @@ export default function useResizeOptions() {
     const valueOf = (name) => chosen[name]?.value ?? stored[name];
 
     const keepAspect = valueOf('defaultKeepAspect');
-    const sizing = useMemo(
-        () => ({ ...readSize(stored.lastSize), keepAspect }),
+    const { sizing, custom } = useMemo(
+        () => readSize(stored.lastSize, keepAspect),
         [stored.lastSize, keepAspect],
     );
     const options = { ...sizing, format: valueOf('defaultFormat'), quality: valueOf('defaultQuality') };
 
-    return { options, sizing, isSizeFormInvalid, ...SETTERS };
+    return { options, sizing, custom, isSizeFormInvalid, ...SETTERS };
 }

@@ -2,6 +2,23 @@ export const describeSize = ({ width, height }) => `${width}×${height}`;
 
 export const countOf = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+// `plan` is planQueue's. Its size lacks the side that is "Any".
+export function describeOutputSize({ size, isExact }) {
+    if (!size.height) return `${size.width} wide`;
+    if (!size.width) return `${size.height} high`;
+    return `${isExact ? '' : 'up to '}${describeSize(size)}`;
+}
+
+export const describeOutputs = (plan, format) =>
+    [
+        describeOutputSize(plan),
+        format.toUpperCase(),
+        plan.enlargedCount > 0 && `${plan.enlargedCount}\u00a0enlarged`,
+        plan.stretchedCount > 0 && `${plan.stretchedCount}\u00a0stretched`,
+    ]
+        .filter(Boolean)
+        .join(' · ');
+
 export function describeBytes(bytes) {
     if (bytes < 1024) return `${bytes} B`;
     const kilobytes = Math.round(bytes / 1024);

@@ -1,3 +1,4 @@
+import { fitMode } from './geometry';
 import { parseDimension } from './limits';
 
 export const PRESETS = [
@@ -16,31 +17,46 @@ export const PRESETS = [
 
 export const findPreset = (id) => PRESETS.find((preset) => preset.id === id) ?? null;
 
-// The size that a stored choice stands for. Anything that is not a known preset or a valid size gives the first.
-export function readSize(stored) {
-    const [width, height] = [stored?.width, stored?.height].map(
+// The stored `lastSize` is `{ presetId, width, height, cropsToFill, anySide }`: the preset in use, if any, and
+// the last custom size. This gives that `custom` size and the `sizing` of a run. Nonsense gives the first preset.
+export function readSize(stored, keepAspect) {
+    const hasCustom = [stored?.width, stored?.height].every(
         (side) => Number.isInteger(side) && parseDimension(side),
     );
-    const preset = findPreset(stored?.presetId) ?? (width && height ? null : PRESETS[0]);
-    if (preset)
-        return { presetId: preset.id, width: preset.width, height: preset.height, cropsToFill: false };
-    return { presetId: null, width, height, cropsToFill: stored.cropsToFill === true };
+    const preset = findPreset(stored?.presetId) ?? (hasCustom ? null : PRESETS[0]);
+    const last = hasCustom ? stored : preset;
+    const cropsToFill = last.cropsToFill === true;
+    const anySide = ['width', 'height'].includes(last.anySide) ? last.anySide : null;
+    const custom = { width: last.width, height: last.height, cropsToFill, anySide };
+
+    const { width, height } = preset ?? custom;
+    const sizing = { presetId: preset?.id ?? null, width, height, cropsToFill, keepAspect };
+    if (anySide && fitMode(sizing) === 'fit') sizing[anySide] = null;
+    return { custom, sizing };
 }
 
-// "Stories 1080x1920px" gives stor, 1080 and 1920.
+const SHORT_NAMES = new Map([
+    ['ig', 'instagram'],
+    ['fb', 'facebook'],
+    ['yt', 'youtube'],
+]);
+
+// "IG stories 1080 x 1920px" gives instagram, stor and 1080×1920.
 const searchWords = (query) =>
     query
         .normalize('NFKC')
         .toLowerCase()
-        .replace(/(\d)\s*(px|[x×*](?![a-z]))/g, '$1 ')
-        .split(/[\s/,×]+/)
-        .map((word) => word.replace(/^(.{4,}?)(ie?s?|s)$/, '$1'));
+        .replace(/(\d)\s*px/g, '$1')
+        .trim()
+        .replace(/(\d)(?:\s*(?:[x×*,]|by)\s*|\s+)(?=\d|$)/g, '$1×')
+        .split(/[\s/,]+/)
+        .map((word) => SHORT_NAMES.get(word) ?? word.replace(/^(.{4,}?)(ie?s?|s)$/, '$1'));
 
 // Presets whose platform, name or size holds every typed word, grouped by platform.
 export function searchPresets(query) {
     const words = searchWords(query);
     const matches = PRESETS.filter(({ platform, name, width, height }) =>
-        words.every((word) => `${platform} ${name} ${width} ${height}`.toLowerCase().includes(word)),
+        words.every((word) => `${platform} ${name} ${width}×${height}`.toLowerCase().includes(word)),
     );
     return [...new Set(matches.map((preset) => preset.platform))].map((platform) => ({
         platform,

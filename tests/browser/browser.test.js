@@ -87,8 +87,10 @@ test('at 320 points every control has a name and a 48-point target, and nothing 
             )),
         );
     }
-    await app.addPhotos([await photo(`${'long_name_'.repeat(20)}.jpg`)]);
+    await app.addPhotos([await photo(`${'long_name_'.repeat(20)}.jpg`), await photo('short.jpg')]);
     for (const step of [
+        'queue-open',
+        'crop-apply',
         'size-open',
         'size-custom',
         'sheet-close',

@@ -51,6 +51,19 @@ function watchTexts(selector) {
     return seen;
 }
 
+// Runs in the page.
+const measureClearParts = (pictures) =>
+    pictures.map((picture) => {
+        const whole = picture.getBoundingClientRect();
+        const part = (picture.querySelector('[data-testid=crop-kept]') ?? picture).getBoundingClientRect();
+        return {
+            x: (part.x - whole.x) / whole.width,
+            y: (part.y - whole.y) / whole.height,
+            width: part.width / whole.width,
+            height: part.height / whole.height,
+        };
+    });
+
 export async function createDevice({ firstScreen, ...options } = {}) {
     const context = await newPhoneContext(browser, options);
     context.setDefaultTimeout(PATIENCE_MS);
@@ -107,6 +120,7 @@ export async function createDevice({ firstScreen, ...options } = {}) {
         toggle: (id) => byId(id).click(),
         slide: (id, value) => byId(id).fill(String(value)),
         layOutLists() {},
+        clearParts: () => byId('crop-picture').evaluateAll(measureClearParts),
         isMenuItemDisabled: (label) => menuItem(label).isDisabled(),
         async chooseFromMenu(label) {
             const item = await menuItem(label).elementHandle();

@@ -44,6 +44,10 @@ test('each failure has its message, and adds nothing', async () => {
         [`${server.origin}/fake.jpg`, 'Not a supported image'],
         [`${server.origin}/huge`, 'Image too large'],
         [`${server.origin}/empty.jpg`, 'Not a supported image'],
+        [
+            `${server.origin}/loop`,
+            PLATFORM === 'browser' ? 'or redirect in a loop' : 'The link redirects in a loop',
+        ],
         ['', 'Enter a link that starts with'],
     ]) {
         await app.importLink(link);
@@ -64,6 +68,16 @@ test.each([
     const request = await requestFor(app, path);
     await app.eventually(() => request.isClosed);
     expect(request.sentMegabytes).toBeLessThan(400);
+});
+
+test('a download that the server cuts off says so', async () => {
+    const app = await online();
+    const hasBegun = app.page?.waitForResponse('**/drip');
+    await app.importLink(`${server.origin}/drip`);
+    await (hasBegun ??
+        app.eventually(() => app.phone.calls.some(({ name }) => name === 'FileHandle.writeBytes')));
+    (await requestFor(app, '/drip')).drop();
+    await app.see('The download was cut off');
 });
 
 test.each(['/stall', '/drip'])('%s times out after 30 seconds in all', async (path) => {

@@ -2,7 +2,7 @@
 // tests/browser/device.js offers the same methods for Chromium.
 import { fireEvent, render } from '@testing-library/react-native/pure';
 import { createElement, Profiler } from 'react';
-import { ActionSheetIOS, BackHandler } from 'react-native';
+import { ActionSheetIOS, BackHandler, StyleSheet } from 'react-native';
 
 import { until } from '../support/until';
 import { folderOn } from './folders';
@@ -18,6 +18,10 @@ export const VARIANTS =
         : [['iOS', {}]];
 
 const ROW_HEIGHT = 150;
+const LIST_HEIGHT = 600;
+const QUEUE_HEIGHT = 50 * ROW_HEIGHT;
+
+const layout = (y, height) => ({ nativeEvent: { layout: { x: 0, y, width: 390, height } } });
 
 export async function createDevice(options) {
     const phone = new Phone({ os: PLATFORM, ...options });
@@ -27,7 +31,28 @@ export async function createDevice(options) {
     let backHandlers = [];
     const watchers = [];
 
-    const byId = (id) => screen.byId(id);
+    const laidOut = new WeakSet();
+
+    // Nothing has a size here, and the queue draws further rows only once it has one.
+    function layOutQueue() {
+        const [list] = screen.byId('resize-scroll');
+        if (!list) return;
+        const rows = list.children[0].children.slice(1, -1).filter((row) => row.props.onFocusCapture);
+        if (!laidOut.has(list)) {
+            list.props.onLayout(layout(0, LIST_HEIGHT));
+            list.props.onContentSizeChange(390, QUEUE_HEIGHT);
+        }
+        rows.forEach(
+            (row, index) => laidOut.has(row) || row.props.onLayout(layout(index * ROW_HEIGHT, ROW_HEIGHT)),
+        );
+        [list, ...rows].forEach((node) => laidOut.add(node));
+    }
+
+    function byId(id) {
+        if (id.startsWith('queue-')) layOutQueue();
+        return screen.byId(id);
+    }
+
     const found = (what, query, index = 0) =>
         until(
             () => query()[index],
@@ -93,7 +118,7 @@ export async function createDevice(options) {
             watchers.push(() => device.texts(id).forEach((text) => seen.add(text)));
             return () => [...seen];
         },
-        findAll: (predicate) => view.root.findAll(predicate),
+        findAll: (predicate) => view.UNSAFE_root.findAll(predicate),
         valueOf: (id) => byId(id)[0].props.value,
         isDisabled: (id) => Boolean(byId(id)[0].props.accessibilityState?.disabled),
         tap: async (id, index) => act(await found(id, () => byId(id), index), 'press'),
@@ -108,11 +133,10 @@ export async function createDevice(options) {
         slide: (id, value) => act(byId(id)[0], 'valueChange', value),
         // Nothing has a size here, so a list stays at its first rows until this gives it one.
         layOutLists() {
-            const layout = (y, height) => ({ nativeEvent: { layout: { x: 0, y, width: 390, height } } });
             for (const list of view.root.findAll(
                 (node) => node.type === 'RCTScrollView' && node.props.data,
             )) {
-                list.props.onLayout(layout(0, options?.height ?? 600));
+                list.props.onLayout(layout(0, options?.height ?? LIST_HEIGHT));
                 list.props.onContentSizeChange(390, list.props.data.length * ROW_HEIGHT);
                 list.findAll((node) => node.props.onCellLayout && node.props.cellKey).forEach(
                     ({ props: { onCellLayout, cellKey, index } }) =>
@@ -120,6 +144,32 @@ export async function createDevice(options) {
                 );
             }
         },
+        scrollQueue: (y) =>
+            byId('resize-scroll')[0].props.onScroll({
+                timeStamp: Date.now(),
+                nativeEvent: {
+                    contentOffset: { x: 0, y },
+                    contentSize: { width: 390, height: QUEUE_HEIGHT },
+                    layoutMeasurement: { width: 390, height: LIST_HEIGHT },
+                },
+            }),
+        // The clear part of each picture, in shares of its width and height.
+        clearParts: () =>
+            byId('crop-picture').map((picture) => {
+                const shade = picture.children[1];
+                if (!shade) return { x: 0, y: 0, width: 1, height: 1 };
+                const [whole, { transform }, part] = [picture, shade, shade.children[0]].map((node) =>
+                    StyleSheet.flatten(node.props.style),
+                );
+                const { translateX, translateY } = Object.assign({}, ...transform);
+                const [width, height] = [part.width / whole.width, part.height / whole.height];
+                return {
+                    x: (1 - width) / 2 + translateX / whole.width,
+                    y: (1 - height) / 2 + translateY / whole.height,
+                    width,
+                    height,
+                };
+            }),
         pressBack: () => backHandlers.some((handler) => handler()),
         async isMenuItemDisabled(label) {
             if (!phone.isAndroid) return sheet.options.disabledButtonIndices.includes(menuIndex(label));
@@ -177,9 +227,9 @@ export async function createDevice(options) {
         setClipboard: (text) => (phone.clipboard = text),
         storage: () => Object.fromEntries(phone.database),
         store: (key, text) => phone.database.set(key, text),
-        takeOverClock() {
+        takeOverClock({ isRunning = true } = {}) {
             jest.useFakeTimers({
-                advanceTimers: true,
+                advanceTimers: isRunning,
                 doNotFake: [
                     'setImmediate',
                     'nextTick',

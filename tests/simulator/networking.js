@@ -7,7 +7,11 @@ import { Headers, Request, Response } from 'whatwg-fetch';
 // React Native's own, which have no streams. axios chooses its ways by them.
 Object.assign(global, { Headers, Request, Response });
 
+const MAX_REDIRECTS = 20;
+
 export function createNetworking(phone, bridge) {
+    phone.cachedLinks ??= [];
+
     class NativeResponse extends EventEmitter {
         native = { state: 'started', queued: [], head: null };
 
@@ -52,7 +56,7 @@ export function createNetworking(phone, bridge) {
             );
         }
 
-        get(url, headers, resolve, reject) {
+        get(url, headers, resolve, reject, redirectCount = 0) {
             const { response } = this;
             const { native } = response;
             const end = (state, ...event) => {
@@ -63,11 +67,25 @@ export function createNetworking(phone, bridge) {
             if (!phone.isOnline || new URL(url).hostname !== '127.0.0.1')
                 return reject(new Error('Unable to resolve host'));
             if (this.isCancelled) return reject(new Error('Fetch request has been canceled'));
+            if (redirectCount > MAX_REDIRECTS)
+                return reject(
+                    new Error(
+                        phone.isAndroid ? 'Too many follow-up requests: 21' : 'too many HTTP redirects',
+                    ),
+                );
             this.socket = http.get(url, { headers, agent: false }, (head) => {
                 if (head.headers.location) {
                     head.resume();
-                    return this.get(new URL(head.headers.location, url).href, headers, resolve, reject);
+                    return this.get(
+                        new URL(head.headers.location, url).href,
+                        headers,
+                        resolve,
+                        reject,
+                        redirectCount + 1,
+                    );
                 }
+                // Both use the system's HTTP cache (OkHttpClientProvider.kt, ExpoFetchModule.swift).
+                if (!headers['cache-control']?.includes('no-store')) phone.cachedLinks.push(url);
                 Object.assign(native, { state: 'received', head });
                 head.on('data', (chunk) => {
                     if (native.state === 'streaming')

@@ -11,7 +11,11 @@ export const createSystemUi = (phone, bridge) => ({
     ExpoFetchModule: createNetworking(phone, bridge),
     ExpoSharing: createSharing(phone, bridge),
     ExpoCrypto: { randomUUID },
-    ExpoClipboard: { getStringAsync: async () => phone.clipboard },
+    ExpoClipboard: {
+        // ClipboardModule.swift reads text and URLs separately. Android has text only.
+        getStringAsync: async () => phone.clipboard ?? '',
+        ...(!phone.isAndroid && { getUrlAsync: async () => phone.clipboardUrl ?? null }),
+    },
     ExpoKeepAwake: {
         activate: async (tag) => phone.awakeTags.add(tag),
         deactivate: async (tag) => phone.awakeTags.delete(tag),

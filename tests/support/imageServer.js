@@ -43,6 +43,7 @@ export async function startImageServer() {
 
         const routes = {
             '/redirect': () => reply(302, 'text/plain', { location: '/beach.jpg' }).end(),
+            '/loop': () => reply(302, 'text/plain', { location: '/loop' }).end(),
             '/404': () => reply(404, 'text/html').end('Not found'),
             '/500': () => reply(500, 'image/jpeg').end(bytes),
             '/page': () => reply(200, 'text/html; charset=utf-8').end('<html></html>'),

@@ -4,6 +4,7 @@ import { parseDimension } from '../../src/utilities/limits';
 import { nameFromLink, parseLink } from '../../src/utilities/links';
 import { describeLocation } from '../../src/utilities/locations';
 import { describePlan } from '../../src/utilities/messages/outcomes';
+import { searchPresets } from '../../src/utilities/presets';
 
 const SIZE = { width: 80, height: 60 };
 
@@ -47,6 +48,29 @@ test('a dimension is a whole number from 1 to 10000, in the digits of any keypad
     expect(['', '0', '10001', '-1', '1e3', '0x10', '8.5', '1,080', '80px'].map(parseDimension)).toEqual(
         Array(9).fill(null),
     );
+});
+
+test.each([
+    [['1080 x 1080', '1080×1080px', '1080 1080', '1080px by 1080px'], ['instagram-square']],
+    [
+        ['IG', 'insta'],
+        ['instagram-post', 'instagram-square', 'story-reel'],
+    ],
+    [
+        ['fb', 'Facebook '],
+        ['facebook-cover', 'facebook-post'],
+    ],
+    [['  COVER ', 'FB cover', '851', '851 x', '315 '], ['facebook-cover']],
+    [['reels', 'ig stories'], ['story-reel']],
+    [
+        ['1080x1920', '1920'],
+        ['story-reel', 'tiktok'],
+    ],
+    [['x post', 'twitter 1600'], ['x-post']],
+    [['1920x1080', 'myspace'], []],
+])('searching %j finds %j', (queries, ids) => {
+    for (const query of queries)
+        expect(searchPresets(query).flatMap(({ presets }) => presets.map(({ id }) => id))).toEqual(ids);
 });
 
 test('only http and https links are taken', () => {

@@ -22,38 +22,44 @@ function assertImage(headers) {
     if (Number(headers['content-length']) > MAX_SOURCE_BYTES) throw new AppError('tooLarge');
 }
 
-// The app's only use of the network. Resolves to content: a temporary file on phones, a Blob in the browser.
+// Phones tell a redirect loop only by their wording, and browsers do not tell it at all.
+function requestFailure({ response, message }) {
+    if (response) return 'http';
+    return /too many (follow-up requests|HTTP redirects)/i.test(message) ? 'redirectLoop' : 'offline';
+}
+
+// Resolves to content: a temporary file on phones, a Blob in the browser.
 // The limits are kept here, since axios applies neither of its own to a streamed body on phones.
 export async function fetchImage(url, cancelSignal) {
     const controller = new AbortController();
     const stop = () => controller.abort();
     const deadline = Date.now() + DOWNLOAD_TIMEOUT_MS;
-    let isLate = false;
-    const timer = setTimeout(() => {
-        isLate = true;
-        stop();
-    }, DOWNLOAD_TIMEOUT_MS);
+    const timer = setTimeout(stop, DOWNLOAD_TIMEOUT_MS);
+    // Android holds the timer while the app is in the background, but bytes still arrive.
+    const isOver = () => controller.signal.aborted || Date.now() >= deadline;
     cancelSignal.addEventListener('abort', stop);
 
-    function failNetwork(cause) {
-        const status = cause.response?.status;
-        if (cancelSignal.aborted) throw new AppError('cancelled');
-        if (isLate || Date.now() >= deadline) throw new AppError('timeout');
-        throw new AppError(status ? 'http' : 'offline', { cause, status });
+    // `kind` is the cause, unless the user or the time limit ended the download.
+    function fail(kind, cause) {
+        if (cancelSignal.aborted) throw new AppError('cancelled', { cause });
+        if (isOver()) throw new AppError('timeout', { cause });
+        throw new AppError(kind, { cause, status: cause.response?.status });
     }
 
     let received = 0;
     try {
         const fetchOptions = { stopSignal: controller.signal };
-        const { data, headers } = await client.get(url, { fetchOptions }).catch(failNetwork);
+        const { data, headers } = await client
+            .get(url, { fetchOptions })
+            .catch((cause) => fail(requestFailure(cause), cause));
         assertImage(headers);
         const reader = data?.getReader();
         // Expo's stream neither ends nor hears the signal if the connection dropped before the first read.
-        controller.signal.addEventListener('abort', () => reader?.cancel().catch(() => {}));
+        // Cancelling a broken stream only repeats the error that `read` has given.
+        controller.signal.addEventListener('abort', () => Promise.allSettled([reader?.cancel()]));
         return await storeChunks(async () => {
-            const chunk = (await reader?.read().catch(failNetwork))?.value;
-            // Android holds the timer while the app is in the background, but bytes still arrive.
-            if (controller.signal.aborted || Date.now() >= deadline) failNetwork({});
+            const chunk = (await reader?.read().catch((cause) => fail('cutOff', cause)))?.value;
+            if (isOver()) fail('timeout');
             received += chunk?.length ?? 0;
             if (received > MAX_SOURCE_BYTES) throw new AppError('tooLarge');
             return chunk;

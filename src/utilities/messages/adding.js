@@ -22,6 +22,8 @@ export const ADDING_MESSAGES = {
     offline: "You're offline — URL import needs a connection",
     notImageLink: 'Link is not an image',
     timeout: 'Download timed out',
+    cutOff: 'The download was cut off. Try again',
+    redirectLoop: 'The link redirects in a loop',
     downloadFailed: "Couldn't keep the downloaded image",
     http: ({ status }) => `Couldn't download (HTTP ${status})`,
 };
@@ -30,7 +32,7 @@ export const ADDING_MESSAGES = {
 export function hintForLink({ kind, detail }, isBrowser) {
     if (kind === 'notImageLink') return `The server sent ${detail || 'no content type'}.`;
     if (kind !== 'offline') return null;
-    return `If you are online, check the link.${isBrowser ? ' Some sites also block downloads from web apps.' : ''}`;
+    return `If you are online, check the link.${isBrowser ? ' The site may also block web apps, or redirect in a loop.' : ''}`;
 }
 
 export const FIT_DESCRIPTIONS = {
