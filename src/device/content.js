@@ -8,9 +8,9 @@ import {
     readAsStringAsync,
 } from 'expo-file-system/legacy';
 
-import { AppError } from '../utilities/errors';
+import { AppError, orElse } from '../utilities/errors';
 import { encodeName } from '../utilities/fileNames';
-import { CACHE_URI, SCRATCH_URI } from './appFolders';
+import { CACHE_URI, SCRATCH_URI, TEMPORARY_URI, withoutPrivate } from './appFolders';
 import { newId } from './ids';
 
 const SPARE_BYTES = 2 * 1024 * 1024;
@@ -53,7 +53,20 @@ export async function fingerprint(content) {
     return { bytes: size, digest: md5 };
 }
 
-export const discard = (content) => deleteAsync(content, { idempotent: true }).catch(() => {});
+const isIn = (folderUri, content) => withoutPrivate(content).startsWith(withoutPrivate(folderUri));
+
+export const isInCache = (content) => isIn(CACHE_URI, content);
+
+// Deletes one of the app's temporary files. Any other file is left alone, since a picker may hand over
+// the user's own. The legacy call asks for the parent's permission, which iOS may refuse for `tmp/`.
+async function deleteTemporary(content) {
+    if (isInCache(content)) return deleteAsync(content, { idempotent: true });
+    if (isIn(TEMPORARY_URI, content))
+        (content.endsWith('/') ? new Directory(content) : new File(content)).delete();
+}
+
+// What cannot be deleted now goes at the next start.
+export const discard = (content) => deleteTemporary(content).catch(orElse());
 
 // A URI that no file has had before, which also keeps image caches from answering for it.
 export function scratchUri(extension) {

@@ -1,19 +1,17 @@
 // The system's pickers. A picked file is `{ name, bytes, take, drop }`: `take()` resolves to content that
 // the app owns, `drop()` lets the file go unread, and `bytes` is set where the size is known before copying.
 import * as DocumentPicker from 'expo-document-picker';
-import { File } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { copyAsync, readDirectoryAsync } from 'expo-file-system/legacy';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 
-import { AppError } from '../utilities/errors';
+import { AppError, orElse } from '../utilities/errors';
 import { MAX_QUEUE_LENGTH } from '../utilities/limits';
-import { CACHE_URI } from './appFolders';
-import { discard, scratchUri } from './content';
+import { CACHE_URI, TEMPORARY_URI } from './appFolders';
+import { discard, isInCache, scratchUri } from './content';
 
 const IS_ANDROID = Platform.OS === 'android';
 const GALLERY_COPIES_URI = `${CACHE_URI}ImagePicker/`;
-const IOS_TEMPORARY_URI = CACHE_URI.replace(/Library\/Caches\/$/, 'tmp/');
 
 const GALLERY_OPTIONS = {
     mediaTypes: ['images'],
@@ -31,18 +29,16 @@ const deliveredNames = new Set();
 let isGalleryOpen = false;
 let endOpenPick = null;
 
-async function discardIn(folder, isUnwanted) {
-    const names = await readDirectoryAsync(folder).catch(() => []);
-    await Promise.all(names.filter(isUnwanted).map((name) => discard(folder + name)));
-}
+const namesIn = (folderUri) => readDirectoryAsync(folderUri).catch(orElse([]));
 
-// A content:// URI is the user's own file. A file:// one is a copy that iOS put in the app's inbox.
+// The user's own file, which `discard` leaves alone, or a copy that iOS put in the app's inbox.
 function documentAt(uri, name, bytes) {
-    const drop = async () => uri.startsWith('file:') && discard(uri);
+    const drop = () => discard(uri);
     async function take() {
         const copy = scratchUri('source');
         try {
-            await new File(uri).copy(new File(copy));
+            // The newer call copies nothing from a pipe, which is what some cloud providers give.
+            await copyAsync({ from: uri, to: copy });
             return copy;
         } catch (error) {
             await discard(copy);
@@ -57,14 +53,15 @@ function documentAt(uri, name, bytes) {
 // The module copies each photo into the cache, except one of unknown type on Android.
 const filesOf = (result) =>
     (result?.assets ?? []).map(({ uri, fileName: name }) => {
-        if (!uri.startsWith('file:')) return documentAt(uri, name);
+        if (!isInCache(uri)) return documentAt(uri, name);
         deliveredNames.add(uri.split('/').pop());
         return { name, take: async () => uri, drop: () => discard(uri) };
     });
 
 // One photo that cannot be loaded fails the selection, and the copies made before it stay behind.
 async function failSelection(error) {
-    await discardIn(GALLERY_COPIES_URI, (name) => !deliveredNames.has(name));
+    const strays = (await namesIn(GALLERY_COPIES_URI)).filter((name) => !deliveredNames.has(name));
+    await Promise.all(strays.map((name) => discard(GALLERY_COPIES_URI + name)));
     throw error;
 }
 
@@ -91,15 +88,16 @@ export async function pickFromGallery() {
         new Promise((resolve) => (endOpenPick = resolve)),
     ]);
     if (!interruption) return picking;
-    picking.then((late) => late.forEach((file) => file.drop())).catch(() => {});
+    picking.then((late) => late.forEach((file) => file.drop())).catch(orElse());
     throw interruption;
 }
 
-// Android may end the app behind the picker, and hands over that selection on the next start. If it only
-// recreates the Activity, the open pick never settles and its selection is lost.
+// When Android destroys the Activity behind the picker, the open pick never settles, and its selection
+// may be handed over later. When it kills the process outright, the selection is lost.
 export async function takeInterruptedPick() {
     endOpenPick?.(new AppError('pickInterrupted'));
-    if (!IS_ANDROID) await discardIn(IOS_TEMPORARY_URI, (name) => name.endsWith('-Inbox'));
+    const inbox = !IS_ANDROID && (await namesIn(TEMPORARY_URI)).find((name) => name.endsWith('-Inbox'));
+    if (inbox) await discard(`${TEMPORARY_URI}${inbox}/`);
     return ImagePicker.getPendingResultAsync().then(filesOf, failSelection);
 }
 

@@ -117,7 +117,9 @@ export function createFileSystem(phone, bridge) {
             return bridge.async('File.copy', () => {
                 if (isContentUri(destination.uri)) throw new Error('Unable to open output stream');
                 if (disk.stat(pathOf(destination.uri))) throw new Error('Destination already exists');
-                disk.write(pathOf(destination.uri), disk.read(pathOf(this.uri)));
+                // It copies as many bytes as the channel reports, which is none for a pipe (fsops/Utilities.kt).
+                const isPipe = phone.pipes.has(this.uri);
+                disk.write(pathOf(destination.uri), isPipe ? Buffer.alloc(0) : disk.read(pathOf(this.uri)));
             });
         }
 
@@ -152,6 +154,10 @@ export function createFileSystem(phone, bridge) {
 
         get exists() {
             return bridge.sync('Directory.exists', () => exists(this.uri, disk.isFolder));
+        }
+
+        delete() {
+            bridge.sync('Directory.delete', () => disk.remove(pathOf(this.uri)));
         }
 
         create({ idempotent = false } = {}) {

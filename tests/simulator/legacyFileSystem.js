@@ -12,7 +12,7 @@ export function createLegacyFileSystem(phone, bridge) {
     const { disk } = phone;
 
     function folderAt(uri) {
-        const path = allowedPath(phone, uri);
+        const path = checkedPath(uri, 'readable');
         if (!disk.isFolder(path)) throw new Error(`Uri '${uri}' doesn't exist or isn't a directory`);
         return path;
     }
@@ -65,10 +65,13 @@ export function createLegacyFileSystem(phone, bridge) {
                 return documentUriOf(uri, path);
             }),
 
-        // A provider's refusal is not reported.
+        // A provider's refusal is not reported. Outside Caches and Documents, iOS asks whether "<path>/.."
+        // can be written, which a file's cannot.
         deleteAsync: (uri, { idempotent }) =>
             bridge.async('deleteAsync', () => {
                 const path = allowedPath(phone, uri);
+                if (path.includes(`${disk.home}/tmp/`) && disk.isFile(path))
+                    throw new Error(`File '${uri}/..' is not writable`);
                 if (!idempotent && !disk.stat(path)) throw new Error(`File '${uri}' could not be found`);
                 if (isContentUri(uri) && disk.readOnly.has(posix.dirname(path))) return;
                 if (isContentUri(uri)) phone.mediaRows.delete(rowAt(phone, path)?.id);
@@ -78,6 +81,12 @@ export function createLegacyFileSystem(phone, bridge) {
         // Replaces what is there, on both systems.
         moveAsync: ({ from, to }) =>
             bridge.async('moveAsync', () => disk.move(allowedPath(phone, from), allowedPath(phone, to))),
+
+        // Streams, so a pipe works too.
+        copyAsync: ({ from, to }) =>
+            bridge.async('copyAsync', () =>
+                disk.write(allowedPath(phone, to), disk.read(checkedPath(from, 'readable'))),
+            ),
 
         makeDirectoryAsync: (uri) =>
             bridge.async('makeDirectoryAsync', () => void disk.makeFolder(allowedPath(phone, uri))),

@@ -25,6 +25,7 @@ export class Phone {
     answers = { permission: 'granted', folder: undefined, photos: [], confirmsDeletion: true };
     prompts = [];
     grants = new Set();
+    pipes = new Set();
     mediaRows = new Map();
     pendingMediaRows = 0;
     photos = new Map();
@@ -102,6 +103,16 @@ export class Phone {
             stall.release = () => resolve(this.#stalls.delete(stall));
         });
         this.#stalls.add(stall);
+        return stall;
+    }
+
+    // The same for the first matching call, when it is busy and not waiting for the user. On Android it holds
+    // the one thread that Expo's asynchronous calls share (expo-modules-core/…/AppContext.kt), and so all of
+    // them. AsyncStorage has a thread of its own.
+    block(wanted) {
+        const stall = this.stall((name) =>
+            stall.count === 0 ? wanted.test(name) : this.isAndroid && !name.startsWith('AsyncStorage'),
+        );
         return stall;
     }
 

@@ -1,5 +1,6 @@
 // The native halves of the gallery and document pickers. Both answer with `phone.answers.photos`, each
-// `{ name, bytes }`. A photo may also be `isUnavailable` (only in the cloud) or `hasNoType`.
+// `{ name, bytes }`. A photo may also be `isUnavailable` (only in the cloud), `hasNoType`,
+// `isPipe` (streamed by a cloud provider) or `isByPath` (from an old file manager).
 import { randomUUID } from 'node:crypto';
 
 import { documentUriOf, treeUriOf } from './access';
@@ -10,10 +11,13 @@ export const DOWNLOADS = `${PRIMARY}/Download`;
 export const inboxOn = ({ disk }) => `${disk.home}/tmp/app.offlineimageresizer-Inbox`;
 
 // Android lends the user's own file. A grant on its folder stands in for the grant on the one document.
-function lendDocument(phone, { name, bytes, isUnavailable }) {
+function lendDocument(phone, { name, bytes, isUnavailable, isPipe, isByPath }) {
     if (!isUnavailable) phone.disk.plant(`${DOWNLOADS}/${name}`, bytes);
+    if (isByPath) return toUri(`${DOWNLOADS}/${name}`);
     phone.grants.add(treeUriOf(DOWNLOADS));
-    return documentUriOf(treeUriOf(DOWNLOADS), `${DOWNLOADS}/${name}`);
+    const uri = documentUriOf(treeUriOf(DOWNLOADS), `${DOWNLOADS}/${name}`);
+    if (isPipe) phone.pipes.add(uri);
+    return uri;
 }
 
 export function createImagePicker(phone, bridge) {
@@ -59,6 +63,7 @@ export function createImagePicker(phone, bridge) {
                 isOpen = false;
             }
         },
+        // Set only when the Activity was destroyed in an orderly way (ActivityResultsManager.kt, onHostDestroy).
         ...(phone.isAndroid && {
             getPendingResultAsync: () =>
                 bridge.async('getPendingResultAsync', () =>
