@@ -19,7 +19,6 @@ import FailurePage from './src/components/FailurePage';
 import RenderGuard from './src/components/RenderGuard';
 import TabBar from './src/components/TabBar';
 import { TapPatch } from './src/components/Tappable';
-import ChooseAgain from './src/screens/ChooseAgain';
 import ClearHistory from './src/screens/ClearHistory';
 import Crop from './src/screens/Crop';
 import DefaultLocation from './src/screens/DefaultLocation';
@@ -41,6 +40,7 @@ import UrlImport from './src/screens/UrlImport';
 import { showError } from './src/state/toast';
 import useObservable from './src/state/useObservable';
 import { MAX_PAGE_WIDTH } from './src/styles/tokens';
+import { AppError } from './src/utilities/errors';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -62,7 +62,6 @@ const OVERLAYS = {
     DefaultLocation,
     SaveCopy,
     SaveElsewhere,
-    ChooseAgain,
     Rename,
     Delete,
     ClearHistory,
@@ -121,7 +120,7 @@ export default function App() {
 
     useEffect(() => {
         startup.start();
-        return storageFailures.subscribe(() => showError({ kind: 'storageFailed' }));
+        return storageFailures.subscribe(() => showError(new AppError('storageFailed')));
     }, []);
 
     if (!(isReady || failure) || !(areFontsLoaded || fontError)) return null;

@@ -1,5 +1,5 @@
 import { hasRoomFor } from '../device/content';
-import { AppError, toAppError } from '../utilities/errors';
+import { AppError, orElse, toAppError } from '../utilities/errors';
 
 const WRITE_FAILURES = [
     'saveFailed',
@@ -11,9 +11,9 @@ const WRITE_FAILURES = [
 ];
 
 // A full disk can show as a short file or as a message in the phone's language, so free space decides.
-export async function explain(error, fallbackKind, bytesNeeded = 0) {
-    const failure = toAppError(error, fallbackKind);
+export async function explain(error, refusalKind, bytesNeeded = 0) {
+    const failure = toAppError(error, refusalKind);
     const isDiskFull =
-        WRITE_FAILURES.includes(failure.kind) && !(await hasRoomFor(bytesNeeded).catch(() => true));
+        WRITE_FAILURES.includes(failure.kind) && !(await hasRoomFor(bytesNeeded).catch(orElse(true)));
     return isDiskFull ? new AppError('noSpace', { cause: error }) : failure;
 }

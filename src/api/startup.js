@@ -2,7 +2,7 @@
 import { clearTemporaryFiles } from '../device/content';
 import { startRenderer } from '../device/renderer';
 import { becomeOnlyInstance } from '../device/singleInstance';
-import { AppError } from '../utilities/errors';
+import { AppError, toAppError } from '../utilities/errors';
 import { createObservable } from '../utilities/observable';
 import { outputs } from './outputs';
 import { settings } from './settings';
@@ -18,21 +18,20 @@ async function run() {
         await withinTime(Promise.all([settings.load(), clearTemporaryFiles(), startRenderer()]));
     } catch (cause) {
         starting = null;
+        const { kind } = toAppError(cause, 'startFailed');
         const error =
-            cause.kind === 'insecurePage'
-                ? cause
-                : new AppError('startFailed', { cause, detail: cause.message });
+            kind === 'insecurePage' ? cause : new AppError('startFailed', { cause, detail: cause.message });
         return state.set({ isReady: false, error });
     }
     // The first screen does not wait for History.
-    const repairing = outputs.start();
+    const settling = outputs.start();
     state.set({ isReady: true, error: null });
-    await repairing;
+    await settling;
 }
 
 export const startup = {
     get: state.get,
     subscribe: state.subscribe,
-    // Resolves when the repairs that follow a start have ended, too.
+    // Resolves once interrupted saves are settled, too.
     start: () => (starting ??= run()),
 };

@@ -1,5 +1,7 @@
 import keyValue from '../device/keyValue';
+import { orElse } from '../utilities/errors';
 import { createObservable } from '../utilities/observable';
+import { twice } from '../utilities/scheduling';
 
 // Counts failed writes, so that the screen can report each one.
 export const storageFailures = createObservable(0);
@@ -9,8 +11,9 @@ export const reportStorageFailure = () => storageFailures.set(storageFailures.ge
 export function parseJson(text) {
     try {
         return JSON.parse(text);
-    } catch {
-        return undefined;
+    } catch (error) {
+        if (error instanceof SyntaxError) return undefined;
+        throw error;
     }
 }
 
@@ -19,7 +22,7 @@ export function parseJson(text) {
 export async function readStored(key, salvage) {
     let value = salvage(undefined).value;
     try {
-        const text = await keyValue.getItem(key).catch(() => keyValue.getItem(key));
+        const text = await twice(() => keyValue.getItem(key));
         if (text === null) return { value, isWhole: true, isWritable: true };
         const salvaged = salvage(parseJson(text));
         value = salvaged.value;
@@ -28,7 +31,7 @@ export async function readStored(key, salvage) {
             await keyValue.setItem(key, JSON.stringify(value));
         }
         return { ...salvaged, isWritable: true };
-    } catch {
-        return { value, isWhole: false, isWritable: false };
+    } catch (error) {
+        return orElse({ value, isWhole: false, isWritable: false })(error);
     }
 }

@@ -13,7 +13,7 @@ export default function Banners({ notices }) {
             testID="banner"
             className="flex-row border-b border-divider bg-blush pl-4"
         >
-            <View className={`flex-1 justify-center pr-2 pt-3 ${action ? '' : 'pb-3'}`}>
+            <View className={`flex-1 justify-center pr-2 pt-3 ${action || otherAction ? '' : 'pb-3'}`}>
                 <AppText size="small" tone="charcoal">
                     {message}
                 </AppText>

@@ -13,7 +13,7 @@ export default function FailureList({ failures }) {
         <>
             {failures.slice(0, MAX_SHOWN).map(({ name, error }, index) => (
                 <View key={index}>
-                    <FileName strong size="small" name={name} />
+                    <FileName isWhole strong size="small" name={name} />
                     <ErrorText>{messageFor(error)}</ErrorText>
                 </View>
             ))}

@@ -2,7 +2,7 @@ import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { describeFile, describeTime } from '../utilities/display';
-import { describeWhereabouts, isOutOfReach, isUnsaved } from '../utilities/locations';
+import { describeWhereabouts, isOutOfReach, isUnsaved, whyUnsaved } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
 import AppText from './AppText';
 import Button from './Button';
@@ -11,11 +11,22 @@ import IconButton from './IconButton';
 import OutputCard from './OutputCard';
 
 // `isSelected` is undefined unless rows are being selected. `day` heads the first row of each day.
-function HistoryRow({ entry, day, problem, isSelected, isRetrying, loadPreview, onShown, onAction }) {
+// `waitsFor` names the folder of an output that is not saved yet.
+function HistoryRow({
+    entry,
+    waitsFor,
+    day,
+    problem,
+    isSelected,
+    isRetrying,
+    loadPreview,
+    onShown,
+    onAction,
+}) {
     useEffect(() => onShown(entry.id), [onShown, entry.id]);
     const on = (action) => () => onAction(action, entry);
     const isSelecting = isSelected !== undefined;
-    const shownProblem = problem ?? (isUnsaved(entry) && entry.saveError);
+    const shownProblem = problem ?? whyUnsaved(entry);
     const repair =
         (problem === 'folderUnavailable' && {
             label: 'Reconnect',
@@ -43,7 +54,7 @@ function HistoryRow({ entry, day, problem, isSelected, isRetrying, loadPreview, 
                 thumbnail={isOutOfReach(problem) ? { icon: 'broken-image' } : { subject: entry, loadPreview }}
                 details={[
                     describeFile(entry),
-                    `${describeTime(entry.createdAt)} · ${describeWhereabouts(entry)}`,
+                    `${describeTime(entry.createdAt)} · ${describeWhereabouts(entry, waitsFor)}`,
                 ]}
                 problem={shownProblem && messageFor({ kind: shownProblem })}
                 isSelected={isSelected}

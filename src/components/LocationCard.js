@@ -23,15 +23,15 @@ function namesOf({ location, folderName, isDownload }) {
     return [title, folderName?.toLowerCase() !== title.toLowerCase() && folderName];
 }
 
-// `onPickAnother` and `onForget` are given only where they are on offer.
-export default function LocationCard({ row, onPickAnother, onForget, onOpenSettings, ...props }) {
+// `onChangeFolder` and `onForget` are given only where they are on offer.
+export default function LocationCard({ row, onChangeFolder, onForget, onOpenSettings, ...props }) {
     const [title, path] = namesOf(row);
     const action =
         (row.status === 'blocked' && { label: 'Open settings', onPress: onOpenSettings }) ||
-        (onPickAnother && {
+        (onChangeFolder && {
             label: 'Change folder',
             'aria-label': `Change folder for ${title}`,
-            onPress: onPickAnother,
+            onPress: onChangeFolder,
         });
 
     return (
@@ -41,7 +41,12 @@ export default function LocationCard({ row, onPickAnother, onForget, onOpenSetti
             isSelected={row.isSelected}
             trailing={
                 onForget && (
-                    <IconButton icon="close" label={`Forget ${title}`} color="muted" onPress={onForget} />
+                    <IconButton
+                        icon="close"
+                        label={`Forget ${path || title}`}
+                        color="muted"
+                        onPress={onForget}
+                    />
                 )
             }
             footer={action && <Button look="link" className="border-t border-divider" {...action} />}
@@ -50,6 +55,11 @@ export default function LocationCard({ row, onPickAnother, onForget, onOpenSetti
             {Boolean(path) && (
                 <AppText size="small" tone="muted">
                     {path}
+                </AppText>
+            )}
+            {row.goesWithApp && (
+                <AppText size="small" tone="muted">
+                    Removing this app also removes what is saved here
                 </AppText>
             )}
             {STATUS_TEXT[row.status] && (

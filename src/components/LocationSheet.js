@@ -13,7 +13,7 @@ export default function LocationSheet({
     title,
     note,
     busyNote,
-    canReplaceFolders = false,
+    onChangeFolder,
     rows,
     problem,
     isApplying,
@@ -50,10 +50,10 @@ export default function LocationSheet({
                         row={row}
                         testID={isCustom && row !== latest ? 'location-recent' : `location-${row.location}`}
                         onPress={() => onChoose(row)}
-                        onPickAnother={
-                            isPicked && !isCustom && canReplaceFolders && (() => onPick(row.location))
+                        onChangeFolder={
+                            isPicked && !isCustom && onChangeFolder && (() => onChangeFolder(row))
                         }
-                        onForget={isPicked && isCustom && !row.isSelected && (() => onForget(row.folderUri))}
+                        onForget={isPicked && isCustom && !row.isDefault && (() => onForget(row.folderUri))}
                         onOpenSettings={onOpenSettings}
                     />
                 );
@@ -64,7 +64,7 @@ export default function LocationSheet({
                     icon="create-new-folder"
                     look="tinted"
                     testID="location-pick"
-                    onPress={() => onPick('custom')}
+                    onPress={() => onPick({ location: 'custom' })}
                 />
             )}
         </Sheet>

@@ -1,5 +1,6 @@
 import { Component } from 'react';
 
+import { toAppError } from '../utilities/errors';
 import FailurePage from './FailurePage';
 
 // Without this, an error while drawing leaves a blank page in a browser and closes the app on a phone.
@@ -9,6 +10,8 @@ export default class RenderGuard extends Component {
     static getDerivedStateFromError = (error) => ({
         error: { kind: 'screenFailed', detail: error?.message },
     });
+
+    componentDidCatch = (error) => void toAppError(error);
 
     retry = () => {
         this.props.onRetry();

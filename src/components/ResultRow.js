@@ -1,7 +1,7 @@
 import { memo, useEffect } from 'react';
 
 import { describeSaving, describeSize } from '../utilities/display';
-import { isOutOfReach, isUnsaved } from '../utilities/locations';
+import { describeWhereabouts, isOutOfReach, isUnsaved, whyUnsaved } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
 import Button from './Button';
 import IconButton from './IconButton';
@@ -27,12 +27,12 @@ export function FailedRow({ item, onRetry }) {
     );
 }
 
-function ResultRow({ entry, problem, isRetrying, loadPreview, onShown, onAction }) {
+function ResultRow({ entry, waitsFor, problem, isRetrying, loadPreview, onShown, onAction }) {
     useEffect(() => onShown(entry.id), [onShown, entry.id]);
     const on = (action) => () => onAction(action, entry);
     const name = entry.fileName;
     const isSaved = !isUnsaved(entry);
-    const shownProblem = problem ?? (!isSaved && entry.saveError);
+    const shownProblem = problem ?? whyUnsaved(entry);
     const icon = (action, label, glyph) => (
         <IconButton key={action} icon={glyph} label={`${label} ${name}`} color="berry" onPress={on(action)} />
     );
@@ -42,7 +42,11 @@ function ResultRow({ entry, problem, isRetrying, loadPreview, onShown, onAction 
             testID={isSaved ? 'result-ok' : 'result-failed'}
             name={name}
             thumbnail={isOutOfReach(problem) ? { icon: 'broken-image' } : { subject: entry, loadPreview }}
-            details={[describeSize(entry), describeSaving(entry.sourceBytes, entry.bytes)]}
+            details={[
+                describeSize(entry),
+                describeSaving(entry.sourceBytes, entry.bytes),
+                ...(isSaved ? [] : [describeWhereabouts(entry, waitsFor)]),
+            ]}
             problem={shownProblem && messageFor({ kind: shownProblem })}
             press={{ role: 'button', testID: 'result-open', onPress: on('open') }}
             icons={[

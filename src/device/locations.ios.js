@@ -1,13 +1,12 @@
-import { iosFolder, OWN_DOCUMENTS, pickIosFolder } from './folders/iosFolders';
+import { iosFolder, OWN_DOCUMENTS } from './folders/iosFolders';
 import { iosPhotos } from './folders/iosPhotos';
 
-export const receiver = iosPhotos;
-
-export const pickFolder = (location, currentUri) => pickIosFolder(currentUri);
+export { pickIosFolder as pickFolder } from './folders/iosFolders';
+export { keptCopies } from './folders/iosPhotos';
 
 // The folder of a location that the user does not have to pick.
 export const fixedFolderUri = (location) =>
-    ({ pictures: receiver.uri, documents: OWN_DOCUMENTS })[location] ?? null;
+    ({ pictures: iosPhotos.uri, documents: OWN_DOCUMENTS })[location] ?? null;
 
-// Throws for a URI that names no folder.
-export const createFolder = (uri) => (uri === receiver.uri ? receiver : iosFolder(uri));
+// Null for a URI that names no folder.
+export const createFolder = (uri) => (uri === iosPhotos.uri ? iosPhotos : iosFolder(uri));

@@ -10,9 +10,7 @@ export default function ClearHistory() {
     return (
         <PlanDialog title="Clear history?" confirmLabel="Clear" {...dialog}>
             <AppText className="text-center">Every entry is removed from History.</AppText>
-            {!isWhole && (
-                <AppText className="text-center">{"The part that couldn't be read is cleared too."}</AppText>
-            )}
+            {!isWhole && <AppText className="text-center">{"What couldn't be read is cleared too."}</AppText>}
         </PlanDialog>
     );
 }

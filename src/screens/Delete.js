@@ -2,15 +2,15 @@ import { useState } from 'react';
 
 import { history } from '../api/history';
 import { outputs } from '../api/outputs';
+import { settings } from '../api/settings';
 import FileName from '../components/FileName';
 import PlanDialog from '../components/PlanDialog';
 import usePlan from '../state/usePlan';
-import useSettings from '../state/useSettings';
 import { countOf } from '../utilities/display';
 
 export default function Delete({ route }) {
     const { ids } = route.params;
-    const alsoFiles = useSettings().deleteFileWithEntry;
+    const alsoFiles = settings.get().deleteFileWithEntry;
     const [onlyName] = useState(() => ids.length === 1 && history.find(ids[0])?.fileName);
     const { run, ...dialog } = usePlan(() => outputs.planDelete(ids, { alsoFiles }), outputs.delete);
 
@@ -26,7 +26,7 @@ export default function Delete({ route }) {
             onRemoveEntries={() => run(removeEntries)}
             {...dialog}
         >
-            {onlyName && <FileName strong name={onlyName} className="self-center" />}
+            {onlyName && <FileName isWhole strong name={onlyName} className="text-center" />}
         </PlanDialog>
     );
 }

@@ -1,8 +1,10 @@
 import { useActionSheet } from '@expo/react-native-action-sheet';
 import { useNavigationState } from '@react-navigation/native';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { history } from '../api/history';
 import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import Banners from '../components/Banners';
@@ -14,8 +16,7 @@ import IconButton from '../components/IconButton';
 import Page from '../components/Page';
 import useEntryActions from '../state/useEntryActions';
 import useFileCheck from '../state/useFileCheck';
-import useHistoryList from '../state/useHistoryList';
-import useSaveNotices from '../state/useSaveNotices';
+import useHistory from '../state/useHistory';
 import useSelection from '../state/useSelection';
 import useStableCallback from '../state/useStableCallback';
 import useToday from '../state/useToday';
@@ -23,6 +24,7 @@ import useUnsaved from '../state/useUnsaved';
 import { colors, fonts } from '../styles/tokens';
 import { describeDay, isSameDay, shortenName } from '../utilities/display';
 import { isOutOfReach } from '../utilities/locations';
+import { describeUnreadable } from '../utilities/messages/outcomes';
 
 const MENU = {
     options: ['Rename', 'Share', 'Delete', 'Cancel'],
@@ -33,25 +35,36 @@ const MENU = {
     titleTextStyle: { fontFamily: fonts.strong, color: colors.muted },
 };
 
-const PART_UNREADABLE = {
-    message: "Part of History couldn't be read. The rest is here, and no file was touched.",
-};
+const FEW_ROWS = 10;
 
 function History({ route }) {
     // Unlike focus, this holds under a dialog, where the banners and the selection stay.
     const isOnTab = useNavigationState(({ routes, index }) => routes[index].key === route.key);
-    const { entries, isLoaded, isWhole } = useHistoryList();
+    const latest = useHistory();
+    const deferred = useDeferredValue(latest);
+    // A run or a delete can bring a screenful of new rows into view, and those are built between frames.
+    const hasNewRows = latest.entries.length > FEW_ROWS && latest.entries.length !== deferred.entries.length;
+    const { entries, isLoaded, isWhole } = hasNewRows ? deferred : latest;
     const selection = useSelection(entries, isOnTab);
     const unsaved = useUnsaved(entries);
-    const saveNotices = useSaveNotices({ staysUnderDialogs: true });
     const actions = useEntryActions();
     const onRowShown = useFileCheck();
     const today = useToday();
     const { showActionSheetWithOptions } = useActionSheet();
     const { bottom } = useSafeAreaInsets();
 
+    // A new output is at the top, so that is where the list opens.
+    const list = useRef(null);
+    const newestSeen = useRef('');
+    const newest = entries[0]?.createdAt ?? '';
+    useEffect(() => {
+        if (!isOnTab) return;
+        if (newest > newestSeen.current) list.current.scrollToOffset({ offset: 0, animated: false });
+        newestSeen.current = newest;
+    }, [isOnTab, newest]);
+
     function openMenu(entry) {
-        const problem = outputs.problemOf(entry);
+        const problem = outputs.problemOf(history.find(entry.id));
         const handlers = [
             () => actions.rename(entry.id),
             () => actions.share([entry.id]),
@@ -79,7 +92,8 @@ function History({ route }) {
 
     const renderRow = ({ item: entry, index }) => (
         <HistoryRow
-            entry={entry}
+            entry={outputs.asNow(entry)}
+            waitsFor={unsaved.folderFor(entry)}
             day={
                 (index === 0 || !isSameDay(entry.createdAt, entries[index - 1].createdAt)) &&
                 describeDay(entry.createdAt, today)
@@ -129,6 +143,7 @@ function History({ route }) {
     return (
         <Page {...header}>
             <FlatList
+                ref={list}
                 data={entries}
                 keyExtractor={(entry) => entry.id}
                 renderItem={renderRow}
@@ -140,15 +155,15 @@ function History({ route }) {
                     isOnTab && (
                         <Banners
                             notices={[
-                                ...(isWhole ? [] : [PART_UNREADABLE]),
-                                ...saveNotices,
+                                ...(isWhole ? [] : [{ message: describeUnreadable(entries) }]),
                                 ...unsaved.notices,
                             ]}
                         />
                     )
                 }
                 ListEmptyComponent={
-                    isLoaded && (
+                    isLoaded &&
+                    isWhole && (
                         <View className="flex-1 justify-center">
                             <EmptyState
                                 title="No resized images yet"

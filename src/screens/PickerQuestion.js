@@ -1,18 +1,19 @@
 import { View } from 'react-native';
 
+import { locations } from '../api/locations';
 import AppText from '../components/AppText';
 import StripedDialog from '../components/StripedDialog';
 import useAndroidBack from '../state/useAndroidBack';
-import useLocations from '../state/useLocations';
+import useObservable from '../state/useObservable';
 import { describeQuestion } from '../utilities/messages/outcomes';
 
 // Explains a folder picker that the user did not ask for. It is no route: it lies over whichever
 // screen `children` show, and outlives them when Android recreates the Activity.
 export default function PickerQuestion({ children }) {
-    const { question, labelOf } = useLocations();
+    const { question } = useObservable(locations);
     const decline = () => question.answer(false);
     useAndroidBack(Boolean(question), decline);
-    const words = question && describeQuestion(question.kind, labelOf(question.where));
+    const words = question && describeQuestion(question.kind, locations.labelOf(question.destination));
 
     return (
         <>

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { history } from '../api/history';
+import { locations } from '../api/locations';
 import { outputs } from '../api/outputs';
 import ActionBar from '../components/ActionBar';
 import AppText from '../components/AppText';
@@ -25,11 +26,15 @@ export default function Preview({ navigation, route }) {
     const { id } = route.params;
     useHistory();
     const actions = useEntryActions();
-    const entry = history.find(id);
-    const problem = entry && outputs.problemOf(entry);
-    const canShow = Boolean(entry) && !isOutOfReach(problem);
-    const uri = usePreview(canShow ? `${entry.fileUri} ${problem}` : null, () => outputs.preview(entry));
-    useOnReturn(useCallback(() => outputs.verify([id]), [id]));
+    const recorded = history.find(id);
+    const problem = recorded && outputs.problemOf(recorded);
+    const entry = recorded && outputs.asNow(recorded);
+    const [isOffloaded, setIsOffloaded] = useState(false);
+    const canShow = Boolean(entry) && !isOutOfReach(problem) && !isOffloaded;
+    const uri = usePreview(canShow ? `${entry.fileUri} ${entry.digest}` : null, () => outputs.preview(entry));
+    useOnReturn(
+        useCallback(async () => setIsOffloaded((await outputs.open(id))?.isOffloaded), [id, setIsOffloaded]),
+    );
 
     const isDeleted = useIsFocused() && !entry;
     useEffect(() => void (isDeleted && navigation.goBack()), [isDeleted, navigation]);
@@ -52,7 +57,7 @@ export default function Preview({ navigation, route }) {
             ) : (
                 <View className="flex-1 items-center justify-center">
                     <EmptyState
-                        title={messageFor({ kind: problem })}
+                        title={messageFor({ kind: problem ?? 'fileOffloaded' })}
                         hint="There is nothing to show for this entry."
                     />
                     {problem === 'folderUnavailable' && (
@@ -66,9 +71,9 @@ export default function Preview({ navigation, route }) {
                 </View>
             )}
             <View testID="preview-details" className="px-4 py-2">
-                <FileName strong name={entry.fileName} />
+                <FileName isWhole strong name={entry.fileName} />
                 <AppText size="small" tone="muted">
-                    {`${describeFile(entry)}\n${describeWhereabouts(entry)}`}
+                    {`${describeFile(entry)}\n${describeWhereabouts(entry, locations.labelOf(locations.meantFor(entry)))}`}
                 </AppText>
                 <ErrorText>{canShow && problem && messageFor({ kind: problem })}</ErrorText>
             </View>

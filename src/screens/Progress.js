@@ -30,10 +30,9 @@ export default function Progress({ navigation }) {
 
     return (
         <StripedDialog
-            title="Resizing"
+            title={phase === 'stopping' ? 'Stopping after this image' : 'Resizing'}
             cancel={{
-                label: phase === 'stopping' ? 'Stopping…' : 'Cancel',
-                disabled: phase === 'stopping',
+                label: phase === 'stopping' ? 'Stop now' : 'Cancel',
                 onPress: batch.cancel,
             }}
             list={

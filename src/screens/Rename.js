@@ -12,8 +12,8 @@ import useDialogWork from '../state/useDialogWork';
 import { baseName } from '../utilities/fileNames';
 import { messageFor } from '../utilities/messages';
 
-// After these the file has another name than the dialog opened with, so "Cancel" would mislead.
-const PARTLY_DONE = ['renameStopped', 'renameLeftOld'];
+// After these the file may have another name than the dialog opened with, so "Cancel" would mislead.
+const PARTLY_DONE = ['renameStopped', 'renameLeftOld', 'renameStalled'];
 
 export default function Rename({ route }) {
     const [entry] = useState(() => history.find(route.params.id));
@@ -51,7 +51,7 @@ export default function Rename({ route }) {
                 testID="rename-input"
                 onSubmitEditing={submit}
             />
-            {outputs.isHandedOver(entry) && (
+            {outputs.keepsOwnName(entry) && (
                 <AppText size="small" tone="muted">
                     {`No app can rename what is in ${entry.folderName ?? 'Downloads'}. The new name applies in History and when you share.`}
                 </AppText>

@@ -17,21 +17,25 @@ import useBatch from '../state/useBatch';
 import useEntryActions from '../state/useEntryActions';
 import useFileCheck from '../state/useFileCheck';
 import useHistory from '../state/useHistory';
-import useSaveNotices from '../state/useSaveNotices';
+import useSaveLocation from '../state/useSaveLocation';
 import useStableCallback from '../state/useStableCallback';
 import useUnsaved from '../state/useUnsaved';
 import { isDownload, isUnsaved } from '../utilities/locations';
+import { describeFallback } from '../utilities/messages/outcomes';
 
 function Results({ navigation }) {
     const { items } = useBatch();
     useHistory();
     const processed = items.filter((item) => item.status !== 'queued');
-    const failed = processed.filter((item) => !item.entryId);
+    const failed = processed.filter((item) => item.status !== 'done');
     // An output may since have been deleted in Preview.
-    const entries = processed.map((item) => history.find(item.entryId)).filter(Boolean);
+    const entries = processed
+        .map((item) => item.status === 'done' && history.find(item.entryId))
+        .filter(Boolean);
     const ids = entries.map((entry) => entry.id);
-    const unsaved = useUnsaved(entries);
-    const saveNotices = useSaveNotices({ staysUnderDialogs: true });
+    // "Save all" is the one button that retries them all.
+    const unsaved = useUnsaved(entries, { offersRetry: false });
+    const { label, chooseAgain } = useSaveLocation();
     const actions = useEntryActions();
     const onRowShown = useFileCheck();
 
@@ -49,10 +53,23 @@ function Results({ navigation }) {
         canOnlyDownload
             ? reportOutcome(outputs.copy(chosenIds, locations.get().current), 'copied')
             : navigation.navigate('SaveCopy', { ids: chosenIds });
+    const waiting = entries.filter(isUnsaved);
+    const saved = entries.filter((entry) => !isUnsaved(entry));
     const saveAll =
-        unsaved.ids.length > 0
-            ? { label: 'Save all unsaved', onPress: () => unsaved.retry(unsaved.ids) }
+        waiting.length > 0
+            ? {
+                  label: 'Save all unsaved',
+                  isBusy: ids.some(unsaved.isRetrying),
+                  onPress: () => unsaved.retry(ids),
+              }
             : { label: canOnlyDownload ? 'Save all again' : 'Save all as copies', onPress: () => copy(ids) };
+
+    const isLost = chooseAgain && locations.get().current.location !== 'pictures';
+    const fellBack = isLost ? saved.filter(({ location }) => location === 'pictures') : [];
+    const fallbackNotice = {
+        message: describeFallback(label, fellBack),
+        action: { label: 'Choose again', onPress: chooseAgain },
+    };
 
     const rowActions = {
         open: actions.open,
@@ -67,7 +84,8 @@ function Results({ navigation }) {
             <FailedRow item={row} onRetry={() => batch.retry(row.id).catch(showError)} />
         ) : (
             <ResultRow
-                entry={row}
+                entry={outputs.asNow(row)}
+                waitsFor={unsaved.folderFor(row)}
                 problem={outputs.problemOf(row)}
                 isRetrying={unsaved.isRetrying(row.id)}
                 loadPreview={outputs.preview}
@@ -79,11 +97,7 @@ function Results({ navigation }) {
     return (
         <Page title="Results">
             <FlatList
-                data={[
-                    ...failed,
-                    ...entries.filter(isUnsaved),
-                    ...entries.filter((entry) => !isUnsaved(entry)),
-                ]}
+                data={[...failed, ...waiting, ...saved]}
                 keyExtractor={({ id }) => id}
                 renderItem={renderRow}
                 // At most 100 rows: they fill in by batches, and then all stay for fast scrolling.
@@ -92,7 +106,9 @@ function Results({ navigation }) {
                 contentContainerClassName="pb-2.5"
                 ListHeaderComponent={
                     <>
-                        <Banners notices={[...saveNotices, ...unsaved.notices]} />
+                        <Banners
+                            notices={[...(fellBack.length > 0 ? [fallbackNotice] : []), ...unsaved.notices]}
+                        />
                         <ResultsSummary
                             entries={entries}
                             failedCount={failed.length}

@@ -1,5 +1,6 @@
 import { ScrollView } from 'react-native';
 
+import { locations } from '../api/locations';
 import { settings } from '../api/settings';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
@@ -8,8 +9,7 @@ import Page from '../components/Page';
 import SettingRow from '../components/SettingRow';
 import SwitchRow from '../components/SwitchRow';
 import useHistory from '../state/useHistory';
-import useLocations from '../state/useLocations';
-import useSettings from '../state/useSettings';
+import useObservable from '../state/useObservable';
 
 const Heading = ({ children }) => (
     <AppText role="heading" strong size="small" tone="berry" className="mt-5">
@@ -18,8 +18,8 @@ const Heading = ({ children }) => (
 );
 
 export default function Settings({ navigation }) {
-    const values = useSettings();
-    const { standard, labelOf } = useLocations();
+    const values = useObservable(settings);
+    const { byDefault } = useObservable(locations);
     const { entries, isWhole } = useHistory();
     const bind = (name) => ({
         value: values[name],
@@ -37,7 +37,7 @@ export default function Settings({ navigation }) {
                     testID="default-keep-aspect"
                     {...bind('defaultKeepAspect')}
                 />
-                <SettingRow label="Default save location" detail={labelOf(standard)}>
+                <SettingRow label="Default save location" detail={locations.labelOf(byDefault)}>
                     <Button
                         label="Change"
                         aria-label="Change default save location"

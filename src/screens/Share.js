@@ -11,6 +11,7 @@ import useClose from '../state/useClose';
 import useEntryActions from '../state/useEntryActions';
 import useHistory from '../state/useHistory';
 import { countOf } from '../utilities/display';
+import { toAppError } from '../utilities/errors';
 import { isOutOfReach } from '../utilities/locations';
 
 // iOS cannot open a sheet over a dialog that is still appearing.
@@ -39,7 +40,7 @@ export default function Share({ route }) {
         const record = (result) => setResults((before) => new Map(before).set(next.id, result));
         outputs.share(next.id).then(
             (wasShared) => wasShared && record(null),
-            (error) => !isOutOfReach(error.kind) && record({ name: next.fileName, error }),
+            (error) => !isOutOfReach(error.kind) && record({ name: next.fileName, error: toAppError(error) }),
         );
     }
 
@@ -69,7 +70,7 @@ export default function Share({ route }) {
             cancel={{ label: next ? 'Stop' : 'Close' }}
             confirm={next && { label: 'Share', onPress: shareNext }}
         >
-            {next && <FileName name={next.fileName} className="self-center" />}
+            {next && <FileName isWhole name={next.fileName} className="text-center" />}
             {skipped && (
                 <AppText size="small" tone="muted" className="text-center">
                     {skipped}

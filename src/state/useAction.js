@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { toAppError } from '../utilities/errors';
 import { showError } from './toast';
 
 // Wraps async work for a button: a second tap is ignored while it runs, and a failure is shown.
@@ -14,7 +15,7 @@ export default function useAction(action, onError = showError) {
         try {
             await action(...args);
         } catch (error) {
-            onError(error);
+            onError(toAppError(error));
         } finally {
             isRunning.current = false;
             setIsBusy(false);

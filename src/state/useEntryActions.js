@@ -4,15 +4,16 @@ import { history } from '../api/history';
 import { outputs } from '../api/outputs';
 import { openSystemSettings } from '../api/system';
 import { isOutOfReach } from '../utilities/locations';
-import { showError } from './toast';
+import { reportFound, showError } from './toast';
 import useAction from './useAction';
 
 // What Results, History and Preview can do with outputs.
 export default function useEntryActions() {
     const navigation = useNavigation();
 
-    const [reconnect] = useAction(outputs.reconnect, (error) =>
-        error.kind === 'accessBlocked' ? openSystemSettings() : showError(error),
+    const [reconnect] = useAction(
+        (entry) => outputs.findFolderOf(entry).then(reportFound),
+        (error) => (error.kind === 'accessBlocked' ? openSystemSettings() : showError(error)),
     );
 
     return {

@@ -16,7 +16,7 @@ export default function useFileCheck() {
         ids.forEach((id) => unread.add(id));
         clearTimeout(timer);
         rows.current.timer = setTimeout(() => {
-            outputs.verify([...unread]);
+            outputs.readRows([...unread]);
             unread.clear();
         }, SETTLE_MS);
     }, []);

@@ -1,40 +1,50 @@
 import { useCallback, useState } from 'react';
 
 import { locations } from '../api/locations';
+import { outputs } from '../api/outputs';
 import { openSystemSettings } from '../api/system';
 import { isDownload } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
+import { reportFound } from './toast';
 import useAction from './useAction';
 import useClose from './useClose';
-import useLocations from './useLocations';
+import useObservable from './useObservable';
 import useOnReturn from './useOnReturn';
 
 const keyOf = ({ location, folderUri }) => `${location} ${folderUri}`;
 
-// LocationSheet's props. A choice is handed to `apply`, which alone decides what it changes.
+// A tap on a lost folder is the same action as "Choose again".
+async function reach(destination) {
+    if ((await locations.status(destination)) !== 'lost') return locations.connect(destination);
+    const outcome = await outputs.findFolder(destination);
+    reportFound(outcome);
+    return outcome.found;
+}
+
+// LocationSheet's props. A choice joins the recent folders, and `apply` decides what else it changes.
 export default function useLocationList(apply, selected = null) {
-    useLocations();
+    const { byDefault } = useObservable(locations);
     const close = useClose();
     const [statuses, setStatuses] = useState({});
     const [problem, setProblem] = useState(null);
     const [isApplying, setIsApplying] = useState(false);
 
     const refresh = useCallback(() => {
-        for (const row of locations.list(selected)) {
+        for (const row of locations.list())
             locations
                 .status(row)
                 .then((status) => setStatuses((known) => ({ ...known, [keyOf(row)]: status })));
-        }
-    }, [selected]);
+    }, []);
     useOnReturn(refresh);
 
     const [choose] = useAction(
-        async (ask) => {
+        async (ask, onChosen) => {
             setProblem(null);
-            const where = await ask();
-            if (!where) return refresh();
+            const destination = await ask();
+            if (!destination) return refresh();
+            locations.remember(destination);
             setIsApplying(true);
-            await apply(where);
+            await onChosen(destination);
             close();
         },
         (error) => {
@@ -44,16 +54,22 @@ export default function useLocationList(apply, selected = null) {
     );
 
     return {
-        rows: locations.list(selected).map((row) => ({
-            ...row,
-            key: keyOf(row),
-            status: statuses[keyOf(row)],
-            isDownload: isDownload(locations.describe(row)),
+        rows: locations.list().map((destination) => ({
+            ...destination,
+            key: keyOf(destination),
+            status: statuses[keyOf(destination)],
+            folderName: locations.describe(destination).folderName,
+            isDownload: isDownload(locations.describe(destination)),
+            goesWithApp:
+                Boolean(destination.folderUri) && locations.folderAt(destination.folderUri).goesWithApp,
+            canPick: locations.canPick(destination.location),
+            isSelected: locations.isSame(selected, destination),
+            isDefault: locations.isSame(byDefault, destination),
         })),
         problem,
         isApplying,
-        onChoose: ({ location, folderUri }) => choose(() => locations.connect({ location, folderUri })),
-        onPick: (location) => choose(() => locations.pick(location)),
+        onChoose: ({ location, folderUri }) => choose(() => reach({ location, folderUri }), apply),
+        onPick: (start, onChosen = apply) => choose(() => locations.pick(start), onChosen),
         onForget: locations.forget,
         onOpenSettings: openSystemSettings,
         onClose: close,

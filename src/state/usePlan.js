@@ -11,19 +11,19 @@ export default function usePlan(makePlan, runPlan) {
     const [plan, setPlan] = useState(null);
     const [failures, setFailures] = useState([]);
 
-    const start = useEffectEvent(() =>
-        makePlan().then(setPlan, (error) => {
-            showError(error);
-            close();
-        }),
-    );
+    function fail(error) {
+        showError(error);
+        close();
+    }
+
+    const start = useEffectEvent(() => makePlan().then(setPlan, fail));
     useEffect(() => void start(), []);
 
     const [run, isBusy] = useDialogWork(async (work) => {
         const failed = await work();
         if (failed.length > 0) setFailures(failed);
         return failed.length === 0;
-    });
+    }, fail);
 
     return { plan, failures, isBusy, run, onConfirm: () => run(() => runPlan(plan)), onClose: close };
 }

@@ -5,36 +5,34 @@ import { locations } from '../api/locations';
 import { outputs } from '../api/outputs';
 import { openSystemSettings } from '../api/system';
 import { isUnsaved } from '../utilities/locations';
-import { describeOutcome, describeUnsaved } from '../utilities/messages/outcomes';
-import { showError, showToast } from './toast';
+import { describeUnsaved } from '../utilities/messages/outcomes';
+import { reportOutcome } from './toast';
 import useOnReturn from './useOnReturn';
 
+const DENIALS = ['permissionDenied', 'fallbackDenied'];
+
 // The outputs among `entries` that wait in app storage, the ways to save them, and their banners.
-export default function useUnsaved(entries) {
+export default function useUnsaved(entries, { offersRetry = true } = {}) {
     const navigation = useNavigation();
-    const unsaved = useMemo(() => entries.filter((entry) => isUnsaved(entry) && entry.fileExists), [entries]);
+    const unsaved = useMemo(() => entries.filter(isUnsaved), [entries]);
     const ids = unsaved.map((entry) => entry.id);
     const [retries, setRetries] = useState([]);
     const [isBlocked, setIsBlocked] = useState(false);
 
     // A refusal is when the system may stop asking, so this is looked up again after each retry.
-    const isDenied = retries.length === 0 && unsaved.some((entry) => entry.saveError === 'permissionDenied');
+    const isDenied = retries.length === 0 && unsaved.some((entry) => DENIALS.includes(entry.saveError));
     useOnReturn(
         useCallback(async () => {
-            setIsBlocked(isDenied && (await locations.status(locations.whereOf('pictures'))) === 'blocked');
+            setIsBlocked(
+                isDenied && (await locations.status(locations.destinationOf('pictures'))) === 'blocked',
+            );
         }, [isDenied]),
     );
 
     async function retry(chosenIds) {
         const running = new Set(chosenIds);
         setRetries((others) => [...others, running]);
-        // Success shows in the rows; a second failure would look like no response.
-        await outputs
-            .retry(chosenIds)
-            .then(
-                (outcome) => outcome.failures.length > 0 && showToast(describeOutcome(outcome, 'saved')),
-                showError,
-            );
+        await reportOutcome(outputs.retry(chosenIds), 'saved');
         setRetries((all) => all.filter((other) => other !== running));
     }
 
@@ -45,7 +43,7 @@ export default function useUnsaved(entries) {
         },
         ids.length > 0 && {
             message: describeUnsaved(unsaved),
-            action: {
+            action: offersRetry && {
                 label: 'Retry all',
                 testID: 'retry-all',
                 isBusy: retries.length > 0,
@@ -59,5 +57,10 @@ export default function useUnsaved(entries) {
         },
     ].filter(Boolean);
 
-    return { ids, retry, isRetrying: (id) => retries.some((running) => running.has(id)), notices };
+    return {
+        retry,
+        isRetrying: (id) => retries.some((running) => running.has(id)),
+        folderFor: (entry) => isUnsaved(entry) && locations.labelOf(locations.meantFor(entry)),
+        notices,
+    };
 }

@@ -5,9 +5,9 @@
 // Both go to the console, which is the app's only log.
 export class AppError extends Error {
     // `detail` is what the message names: a file's type, a name, what a server sent.
-    constructor(kind, { cause, status, detail, outcome } = {}) {
+    constructor(kind, { cause, status, detail } = {}) {
         super(kind, { cause });
-        Object.assign(this, { kind, status, detail, outcome });
+        Object.assign(this, { kind, status, detail });
     }
 }
 

@@ -35,12 +35,13 @@ export function outputName(sourceName, { width, height }, format) {
     return (cutToBytes(base, MAX_NAME_BYTES - CLASH_SUFFIX_BYTES - ending.length).trim() || 'image') + ending;
 }
 
-// The name itself, or the first of name_1, name_2… whose key is not in `takenKeys`.
-// A name that has such a number counts on from it. One of four digits is more likely a year.
-export function freeName(fileName, takenKeys) {
-    const [, base, last = 0] = baseName(fileName).match(/^([^]*?)(?:_([1-9]\d{0,2}))?$/);
+// The output's name, or the first of name_1, name_2… that is not taken. Only a number after the app's own
+// <W>x<H> is counted on from: the one in SKU_114.jpg belongs to a product.
+export function freeName({ fileName, width, height }, isTaken) {
+    const numbered = baseName(fileName).match(`^([^]*_${width}x${height})_([1-9]\\d{0,4})$`);
+    const [, base, last] = numbered ?? [null, baseName(fileName), 0];
     let candidate = fileName;
-    for (let number = Number(last) + 1; takenKeys.has(nameKey(candidate)); number++) {
+    for (let number = Number(last) + 1; isTaken(candidate); number++) {
         const ending = `_${number}.${extensionOf(fileName)}`;
         candidate = cutToBytes(base, MAX_NAME_BYTES - ending.length) + ending;
     }

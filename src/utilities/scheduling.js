@@ -24,7 +24,10 @@ export function createLane() {
     let last = Promise.resolve();
     return (task) => {
         const result = last.then(task);
-        last = result.catch(() => {});
+        last = Promise.allSettled([result]);
         return result;
     };
 }
+
+// For a read whose failure would cost much, and may be a passing one. A lasting failure is thrown again.
+export const twice = (read) => read().catch(() => read());

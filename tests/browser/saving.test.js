@@ -53,11 +53,13 @@ test('a folder whose permission lapsed shows as unavailable, and reconnects with
         let state = 'prompt';
         window.FileSystemHandle.prototype.queryPermission = async () => state;
         window.FileSystemHandle.prototype.requestPermission = async () => (state = 'granted');
-        const { getFileHandle } = window.FileSystemDirectoryHandle.prototype;
-        window.FileSystemDirectoryHandle.prototype.getFileHandle = async function (...args) {
-            if (state !== 'granted') throw new DOMException('', 'NotAllowedError');
-            return getFileHandle.apply(this, args);
-        };
+        const { prototype } = window.FileSystemDirectoryHandle;
+        for (const [name, method] of ['getFileHandle', 'keys'].map((key) => [key, prototype[key]])) {
+            prototype[name] = function (...args) {
+                if (state !== 'granted') throw new DOMException('', 'NotAllowedError');
+                return method.apply(this, args);
+            };
+        }
     });
     await app.launch();
     await app.openHistory(1);

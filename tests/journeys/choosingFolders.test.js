@@ -1,7 +1,9 @@
 // Picking a folder adds it to the recent list. The sheet that asked decides what else changes.
+import { makeReadOnly } from '../support/mishaps';
 import { photos } from '../support/pictures';
 import {
     installSmall,
+    IS_BROWSER,
     IS_IOS,
     ONE,
     pathOf,
@@ -76,6 +78,25 @@ if (!IS_IOS) {
         await app.tapLabel('Change folder for Documents');
         await app.see('Default save location\nClients (Documents)');
     });
+
+    test('"Change folder" changes that alone, and a waiting output follows it', async () => {
+        const [location, name] = IS_BROWSER ? ['pictures', 'Pictures'] : ['documents', 'Documents'];
+        const { app } = await withWorkFolder();
+        await willPick(app);
+        await app.chooseLocation(location);
+        await makeReadOnly(app, location);
+        await app.resizeAndFinish(await photos(1));
+        await app.tap('tab-settings');
+        await app.tap('default-location');
+        await willPick(app, 'Shots');
+        await app.tapLabel(`Change folder for ${name}`);
+        await app.see('Default save location\nWork');
+        await app.openHistory(1);
+        await app.see(`Not saved yet to Shots (${name})`);
+        await app.tap('retry-all');
+        await app.see('1 saved to Shots');
+        expect(await app.folder(pathOf('Shots')).names()).toEqual([ONE]);
+    });
 }
 
 test('the five latest folders survive a restart; one tap uses one, and one forgets it', async () => {
@@ -109,4 +130,22 @@ test('the five latest folders survive a restart; one tap uses one, and one forge
     await app.tap('location-change');
     await app.seeCount('location-recent', 3);
     expect(await listed()).toEqual(['C', 'F', 'D', 'B']);
+});
+
+test('the default stays listed behind five later folders, and two of one name are told apart', async () => {
+    const { app } = await withWorkFolder();
+    for (const name of ['A', 'B', 'C', 'Client A/Instagram', 'Client B/Instagram']) {
+        await app.tap('location-change');
+        await pickFolder(app, name);
+    }
+    const [first, second] = IS_BROWSER
+        ? ['Instagram', 'Instagram (2)']
+        : ['Client A › Instagram', 'Client B › Instagram'];
+    await seeNextFolder(app, second);
+    await app.tap('location-change');
+    await app.seeCount('location-recent', 5);
+    expect((await app.texts('location-recent')).at(-1)).toContain('Work');
+    await app.tapLabel(`Forget ${first}`);
+    await app.seeCount('location-recent', 4);
+    expect(await app.texts('location-custom')).toEqual([expect.stringContaining(second)]);
 });

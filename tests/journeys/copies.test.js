@@ -53,6 +53,20 @@ test('a clash counts on from the number that the name has', async () => {
     expect(await app.folder(WORK).names()).toEqual(['a_40x30_1.jpg', 'a_40x30_2.jpg']);
 });
 
+test("a product's number is not counted on from", async () => {
+    const app = await withResults(await photos(1));
+    await app.tap('result-open');
+    await app.tapLabel('Rename');
+    await app.type('rename-input', 'SKU_114');
+    await app.tap('dialog-confirm');
+    await app.dialogClosed();
+    await app.tapLabel('Back');
+    await app.folder(WORK).write('SKU_114.jpg', 'not ours');
+    await app.tap('save-all');
+    await pickFolder(app, 'Work');
+    expect(await app.folder(WORK).names()).toEqual(['SKU_114.jpg', 'SKU_114_1.jpg']);
+});
+
 test('copies that fail after the sheet was closed give one short message', async () => {
     const app = await withResults(await photos(5));
     await app.tap('save-all');

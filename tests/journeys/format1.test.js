@@ -1,7 +1,7 @@
 // What the release of commit d65b4aa stored opens whole. tests/fixtures/record-format1.js made it.
 import { createHash } from 'node:crypto';
 
-import { readFormat1, restoreFormat1 } from '../support/format1';
+import { readFixture, restoreFixture } from '../support/storedFormats';
 import { photo } from '../support/pictures';
 import { install } from '../support/user';
 
@@ -32,7 +32,7 @@ async function userFiles(device) {
 }
 
 describe.each(FIXTURES)('%s', (fixture, options) => {
-    const stored = readFormat1(fixture);
+    const stored = readFixture(`format1-${fixture}`);
     const named = stored.entries.slice(
         0,
         stored.entries.findIndex(({ fileName }) => fileName.includes('xxx')),
@@ -42,7 +42,7 @@ describe.each(FIXTURES)('%s', (fixture, options) => {
     async function upgrade() {
         let before;
         const app = await install({ ...options, height: TALL }, async (device) => {
-            await restoreFormat1(device, stored);
+            await restoreFixture(device, stored);
             before = await userFiles(device);
         });
         return { app, before };

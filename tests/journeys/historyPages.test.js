@@ -52,7 +52,7 @@ test('a page that cannot be read is reported, and does not come back after Clear
     await app.see(NOTICE);
     await app.tap('tab-settings');
     await app.tap('clear-history');
-    await app.see("The part that couldn't be read is cleared too.");
+    await app.see("What couldn't be read is cleared too.");
     await app.tap('dialog-confirm');
     await app.dialogClosed();
 

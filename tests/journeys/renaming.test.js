@@ -47,12 +47,11 @@ if (!IS_IOS) {
         expect((await app.texts('history-row'))[0]).toContain(names[0]);
     });
 
-    test('an old file that will not go is reported, and listed', async () => {
+    test('an old file that will not go is reported', async () => {
         const { app, folder } = await withOutputs(1);
         await lockFile(app, ONE);
         await app.rename(0, 'banner');
         await app.see(`${ONE} is still there too`);
-        await app.seeCount('history-row', 2);
         expect(await folder.names()).toEqual(['banner.jpg', ONE]);
     });
 }

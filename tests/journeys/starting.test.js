@@ -23,6 +23,13 @@ test.each([
     expect(aside.map(([, value]) => value)).toEqual([text]);
 });
 
+test('History that is wholly unreadable does not say that the rest is here', async () => {
+    const app = await install({}, (device) => device.store('history', '[{"id":'));
+    await app.tap('tab-history');
+    await app.see("History couldn't be read. No file was touched.");
+    expect(await app.screenText()).not.toContain('The rest');
+});
+
 test('malformed folder URIs and locations count as folders that are out of reach', async () => {
     const uris = [
         '%E0%A4%A',

@@ -45,9 +45,9 @@ function actionsIn(world, { below, oneOf }) {
     }
 
     const withEntry = (work) => () => entry() && work(entry());
-    const withWhere = (work) => async () => {
-        const where = await world.whereOf(oneOf(FOLDERS));
-        return where && work(where);
+    const withDestination = (work) => async () => {
+        const destination = await world.destinationOf(oneOf(FOLDERS));
+        return destination && work(destination);
     };
     const pictures = (count) =>
         Array.from({ length: count }, () => [oneOf(['a.jpg', 'A.jpg', 'b.jpg']), below(steps.COLOUR_COUNT)]);
@@ -69,11 +69,13 @@ function actionsIn(world, { below, oneOf }) {
         'run two': () => act(steps.run(world, pictures(2)), 90),
         cancel: () => act(steps.run(world, pictures(3), 1), 90),
         retry: () => act(steps.retry(world, unsaved()), 25),
-        'send elsewhere': withWhere((where) =>
-            act(steps.retry(world, unsaved(), where), 25, world.pathOf(where.folderUri)),
+        'send elsewhere': withDestination((destination) =>
+            act(steps.retry(world, unsaved(), destination), 25, world.pathOf(destination.folderUri)),
         ),
-        copy: withWhere(
-            (where) => entry() && act(steps.copy(world, entry(), where), 35, world.pathOf(where.folderUri)),
+        copy: withDestination(
+            (destination) =>
+                entry() &&
+                act(steps.copy(world, entry(), destination), 35, world.pathOf(destination.folderUri)),
         ),
         rename: withEntry((chosen) => {
             const name = oneOf(['banner', 'Banner', 'a_8x6', chosen.fileName.slice(0, -4).toUpperCase()]);
@@ -92,8 +94,8 @@ function actionsIn(world, { below, oneOf }) {
             ),
         ),
         clear: () => below(4) === 0 && act(steps.clear(world), 10),
-        'change folder': withWhere((where) => world.api.locations.useForNow(where)),
-        'change default': withWhere((where) => world.api.locations.setDefault(where)),
+        'change folder': withDestination((destination) => world.api.locations.useForNow(destination)),
+        'change default': withDestination((destination) => world.api.locations.setDefault(destination)),
         'open History': () => act(() => world.api.outputs.check(), 15),
         restart: () => act(() => world.launch(), 15),
         revoke: () => world.lose(oneOf(world.folders)),

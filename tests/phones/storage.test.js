@@ -20,10 +20,8 @@ const idsIn = (api) => api.entries().map((entry) => entry.id);
 const clear = async ({ outputs }) => outputs.clear(await outputs.planClear());
 
 async function addEntries({ history }, count, first = 0) {
-    for (let index = first; index < first + count; index++) {
-        history.add(longNamed(index));
-        if (index % 200 === 199) await history.store();
-    }
+    for (let index = first; index < first + count; index += 200)
+        await Promise.all(Array.from({ length: 200 }, (_, offset) => history.add(longNamed(index + offset))));
 }
 
 // 400 entries, most of them in one page.
@@ -119,7 +117,7 @@ test('a rename that cannot be recorded anywhere is not made', async () => {
     await api.resize([await photo('one.jpg')]);
     phone.beforeCall = failing(/AsyncStorage.set|moveAsync/);
     await expect(api.outputs.rename(idsIn(api)[0], 'banner')).rejects.toMatchObject({
-        kind: 'storageFailed',
+        kind: 'renameNotStored',
     });
     expect(folderOn(phone, 'documents').names()).toEqual(['one_40x30.jpg']);
 });
@@ -135,6 +133,27 @@ test('History that cannot be read is left alone, and rejoins the new entries whe
 
     phone.unreadableKeys = [];
     expect((await launchApi(phone)).history.get()).toMatchObject({ entries: { length: 2 }, isWhole: true });
+});
+
+test('an output retried while its entry was unreadable is saved, also after a restart', async () => {
+    const phone = newPhone();
+    let api = await launchApi(phone);
+    await api.setDefault('documents');
+    const folder = folderOn(phone, 'documents');
+    folder.setReadOnly();
+    await api.resize([await photo('one.jpg')]);
+    folder.setReadOnly(false);
+
+    phone.unreadableKeys = ['history'];
+    api = await launchApi(phone);
+    await api.outputs.retry(idsIn(api));
+    phone.unreadableKeys = [];
+    for (let launch = 0; launch < 2; launch++) {
+        api = await launchApi(phone);
+        await api.outputs.check();
+        expect(api.entries()).toMatchObject([{ location: 'documents', fileExists: true }]);
+    }
+    expect(folder.names()).toEqual(['one_40x30.jpg']);
 });
 
 test('settings that cannot be read are left alone, and a change says it was not stored', async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { startProcess } from './launch';
 
 export const OPTIONS = {
@@ -14,7 +16,6 @@ export async function launchApi(phone) {
     startProcess(phone);
 
     const { history } = require('../../src/api/history');
-
     const { locations } = require('../../src/api/locations');
     const { outputs } = require('../../src/api/outputs');
     const { settings } = require('../../src/api/settings');
@@ -31,7 +32,9 @@ export async function launchApi(phone) {
         startup,
         entries: () => history.get().entries,
         async setDefault(location) {
-            locations.setDefault(await locations.connect(locations.whereOf(location)));
+            const destination = await locations.connect(locations.destinationOf(location));
+            locations.remember(destination);
+            locations.setDefault(destination);
         },
         async pick(photos) {
             const { imports } = require('../../src/api/imports');
@@ -43,8 +46,12 @@ export async function launchApi(phone) {
             const { runBatch } = require('../../src/api/batch/pipeline');
             const results = new Map(items.map((item) => [item.id, item]));
             const onChange = (id, changes) => results.set(id, { ...results.get(id), ...changes });
-            const saver = await outputs.openSaver(isCancelled);
-            await runBatch(items, { ...OPTIONS, ...options }, saver, { onChange, isCancelled });
+            const route = await outputs.openRoute();
+            function save(item, output) {
+                onChange(item.id, { entryId: randomUUID() });
+                return outputs.save(route, results.get(item.id).entryId, output);
+            }
+            await runBatch(items, { ...OPTIONS, ...options }, { save, onChange, isCancelled });
             return [...results.values()];
         },
         resize: async (photos, options) => api.run(await api.pick(photos), options),

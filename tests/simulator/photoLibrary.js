@@ -33,6 +33,13 @@ export function createPhotoLibrary(phone, bridge) {
         phone.permissions.photosRead === 'granted' ||
         (phone.permissions.photosRead === 'limited' && photo.isSelected);
 
+    // A picture that the app may not see is "not found" too (objects/asset/Asset.swift).
+    function requirePhoto(id) {
+        const photo = phone.photos.get(id);
+        if (!photo || !isVisible(photo)) throw new Error(`Asset not found: ${id}`);
+        return photo;
+    }
+
     class Asset {
         constructor(id) {
             this.id = id;
@@ -46,7 +53,8 @@ export function createPhotoLibrary(phone, bridge) {
                 if (phone.rejectsWebp && path.endsWith('.webp'))
                     throw new Error('PHPhotosErrorDomain error 3302');
                 const id = `ph://${randomUUID()}/L0/001`;
-                const bytes = phone.disk.read(path);
+                // No source promises that Photos stores the bytes that it is given.
+                const bytes = Buffer.concat([phone.disk.read(path), Buffer.from(phone.photosAppends ?? '')]);
                 if (bytes.length > phone.disk.freeBytes) throw new Error('PHPhotosErrorDomain error 3305');
                 const isSelected = phone.permissions.photosRead === 'limited';
                 phone.photos.set(id, {
@@ -69,15 +77,20 @@ export function createPhotoLibrary(phone, bridge) {
             });
         }
 
-        // A picture out of sight is "not found" too (objects/asset/Asset.swift). The file is the picture as
-        // it is now, edits included (UriExtractor.swift).
+        getIsInCloud() {
+            return bridge.async('Asset.getIsInCloud', () => Boolean(requirePhoto(this.id).isInCloud));
+        }
+
+        // The picture as it is now, edits included. An offloaded one is downloaded (UriExtractor.swift).
         getUri() {
             return bridge.async('Asset.getUri', () => {
-                const photo = phone.photos.get(this.id);
-                if (!photo || !isVisible(photo)) throw new Error(`Asset not found: ${this.id}`);
+                const photo = requirePhoto(this.id);
+                if (photo.isInCloud && !phone.isOnline)
+                    throw new Error('Missing content editing input for image');
+                photo.isInCloud = false;
                 const path = `${PHOTOS_STORE}/${this.id.replace(/\W/g, '')}`;
                 phone.disk.plant(path, photo.bytes);
-                phone.app.pickedFolders.add(path);
+                if (!phone.hidesPhotoFiles) phone.app.pickedFolders.add(path);
                 return toUri(path);
             });
         }

@@ -45,7 +45,7 @@ export async function duringNextWrite(app, place, mishap) {
 // The next write to a picked folder does not return until `release()`. `reached()` waits for it to begin.
 export async function holdNextWrite(app, place) {
     if (app.phone) {
-        const stall = app.phone.stall(/^(writeAsStringAsync|File\.copy)$/);
+        const stall = app.phone.block(/^(writeAsStringAsync|File\.copy)$/);
         return { reached: () => until(() => stall.count > 0), release: stall.release };
     }
     await app.page.evaluate(interceptNextWrite, [place, 'hold']);

@@ -50,8 +50,11 @@ async function run({ wait, side = 100, faults = [], cancelAt }) {
     await runBatch(
         IDS.map((id) => ({ id, name: id, content: id, header: size })),
         { ...size, format: 'jpg', keepAspect: false },
-        { save: async (id) => saved.push(await stage('save', id)) },
         {
+            save: async ({ id }) => {
+                saved.push(await stage('save', id));
+                files.delete(id);
+            },
             onChange: (id, { status }) => (statuses[id] = status),
             isCancelled: () => Boolean(currentAtCancel),
         },

@@ -2,24 +2,27 @@
 //
 // State: `{ items, phase, isAdding, leftOut }`.
 // - An item's `status` is 'queued', 'processing', 'done' (with `entryId`) or 'failed' (with `error`, and
-//   `retryCount` once it has been tried again). The batch owns each item's content until the item is done or removed.
+//   `retryCount` once it has been tried again). The batch owns an item's content for as long as it has the item.
 // - `phase` is 'idle', 'running', 'stopping' after Cancel, or 'finished' while Results shows.
 // - `leftOut` is what the last add did not take: `{ refusals, overLimitCount }`, `{ error }` or null.
+import { newId } from '../../device/ids';
 import { createPreview } from '../../device/renderer';
 import { AppError, toAppError } from '../../utilities/errors';
 import { optionsForQueue } from '../../utilities/geometry';
 import { MAX_QUEUE_LENGTH } from '../../utilities/limits';
 import { createObservable } from '../../utilities/observable';
 import { createLane } from '../../utilities/scheduling';
+import { history } from '../history';
 import { imports } from '../imports';
 import { outputs } from '../outputs';
-import { createAttempt } from './attempt';
+import { runBatch } from './pipeline';
+
+// On Android the picker copies on the one thread that resizing and saving need too.
+const STILL_FINISHING = { error: { kind: 'pickFinishing' } };
 
 const state = createObservable({ items: [], phase: 'idle', isAdding: false, leftOut: null });
 const awaitedAdds = new Set();
-const retries = new Set();
-const inRetryOrder = createLane();
-// `{ options, attempt }` from Resize until Done.
+// `{ options, inRetryOrder, isCancelled, hasEnded }` from Resize until Done.
 let currentRun = null;
 
 const items = () => state.get().items;
@@ -60,14 +63,38 @@ async function add(load) {
     } finally {
         awaitedAdds.delete(ticket);
         change({ isAdding: awaitedAdds.size > 0 });
+        if (state.get().leftOut === STILL_FINISHING) change({ leftOut: null });
     }
 }
 
-// Ends any retries, and queues again the items that `stays` picks.
-function endRun(stays) {
+// Takes items through the pipeline. A native call may never return, so the work can be abandoned: from
+// when `isAbandoned()` holds, it starts no save and reports nothing.
+function resize(chosen, route, { isCancelled, isAbandoned }) {
+    async function save(item, output) {
+        if (isAbandoned()) throw new AppError('cancelled');
+        const entryId = newId();
+        changeItem(item.id, { entryId });
+        await outputs.save(route, entryId, output);
+    }
+    function onChange(id, fields) {
+        if (isAbandoned()) return;
+        changeItem(id, fields);
+        if (state.get().phase === 'stopping') finish();
+    }
+    return runBatch(chosen, currentRun.options, { save, onChange, isCancelled });
+}
+
+// Leads to Results. An item that is still under way counts as done if its output is in History by now.
+function finish() {
+    currentRun.hasEnded = true;
+    const { id, entryId } = items().find((item) => item.status === 'processing') ?? {};
+    changeItem(id, { status: history.find(entryId) ? 'done' : 'queued' });
+    change({ phase: 'finished' });
+}
+
+// Leaves Results, and queues again the items that `stays` picks.
+function leaveRun(stays) {
     if (!currentRun) return;
-    retries.forEach((attempt) => attempt.leave());
-    retries.clear();
     currentRun = null;
     removeWhere((item) => !stays(item));
     const queued = items().map(({ entryId, retryCount, ...item }) => ({
@@ -76,7 +103,6 @@ function endRun(stays) {
         error: null,
     }));
     change({ items: queued, phase: 'idle' });
-    outputs.tidy();
 }
 
 const keepFailure = (error) => change({ leftOut: { error } });
@@ -97,7 +123,7 @@ export const batch = {
     // A picker may never answer. Whatever arrives later is dropped.
     stopAdding() {
         awaitedAdds.clear();
-        change({ isAdding: false });
+        change({ isAdding: false, leftOut: STILL_FINISHING });
     },
 
     dismissLeftOut: () => change({ leftOut: null }),
@@ -118,19 +144,24 @@ export const batch = {
     },
 
     async run(options) {
-        const attempt = createAttempt(changeItem);
-        const saver = await attempt.open();
+        const route = await outputs.openRoute();
         // A prompt can stay open for long, and across a remount.
         if (currentRun || items().length === 0) return;
-        currentRun = { options: optionsForQueue(options, items().length), attempt };
+        const run = { options: optionsForQueue(options, items().length), inRetryOrder: createLane() };
+        currentRun = run;
         change({ phase: 'running', leftOut: null });
-        await attempt.run(items(), currentRun.options, saver).finally(() => change({ phase: 'finished' }));
+        // Not awaited, so that a run which is stuck for good does not keep Resize from starting another.
+        resize(items(), route, { isCancelled: () => run.isCancelled, isAbandoned: () => run.hasEnded })
+            .catch(toAppError)
+            .then(() => run.hasEnded || finish());
     },
 
+    // The first call stops after the current item, and a second one without it.
     cancel() {
-        if (state.get().phase !== 'running') return;
+        const { phase } = state.get();
+        if (phase === 'stopping') finish();
+        if (phase !== 'running') return;
         currentRun.isCancelled = true;
-        currentRun.attempt.cancel();
         change({ phase: 'stopping' });
     },
 
@@ -138,25 +169,20 @@ export const batch = {
     async retry(id) {
         const item = findItem(id);
         if (item?.status !== 'failed') return;
-        const { options } = currentRun;
-        const attempt = createAttempt(changeItem);
-        retries.add(attempt);
+        const run = currentRun;
+        const isOver = () => currentRun !== run;
         changeItem(id, { status: 'processing', retryCount: (item.retryCount ?? 0) + 1 });
-        // A save that was given up on may still go through.
-        await item.error.outcome;
-        await inRetryOrder(async () => {
-            if (findItem(id)?.status === 'processing' && retries.has(attempt))
-                await attempt.run([item], options, await attempt.open());
-        })
-            .catch((error) => changeItem(id, { status: 'failed', error: toAppError(error, 'saveFailed') }))
-            .finally(() => retries.delete(attempt));
+        await run.inRetryOrder(async () => {
+            const route = !isOver() && (await outputs.openRoute());
+            if (!isOver()) await resize([item], route, { isCancelled: isOver, isAbandoned: isOver });
+        });
     },
 
     // Done. After Cancel, every image that gave no output stays in the queue.
     close() {
         const wasCancelled = currentRun?.isCancelled;
-        endRun((item) => wasCancelled && item.status !== 'done');
+        leaveRun((item) => wasCancelled && item.status !== 'done');
     },
 
-    resizeAgain: () => endRun(() => true),
+    resizeAgain: () => leaveRun(() => true),
 };

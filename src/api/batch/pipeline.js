@@ -2,7 +2,7 @@
 // it is saved. The next two are prepared meanwhile, unseen, and are thrown away if the run is cancelled.
 import { discard } from '../../device/content';
 import { drawImage, loadSource } from '../../device/renderer';
-import { AppError, toAppError } from '../../utilities/errors';
+import { AppError, orElse, toAppError } from '../../utilities/errors';
 import { outputName } from '../../utilities/fileNames';
 import { planOutput } from '../../utilities/geometry';
 import { assertWhole } from '../../utilities/images/inspect';
@@ -26,8 +26,8 @@ async function draw({ header }, source, plan, { format, quality }) {
 }
 
 // Android's encoder reports success for a short file, so the output has to prove itself.
-async function verify(content, { target }, format) {
-    const { type, width, height } = await inspectWhole(content).catch(() => ({}));
+async function checkEncoded(content, { target }, format) {
+    const { type, width, height } = await inspectWhole(content).catch(orElse({}));
     if (type === format && width === target.width && height === target.height) return { content, target };
     // Before the file is discarded, while a full disk is still full.
     const failure = await explain(new AppError('encodeFailed'));
@@ -45,38 +45,27 @@ function prepare(item, options, isWanted, previous = {}) {
     const encodeStarted = whenSettled(picture, previous.encoded);
     const content = encodeStarted.then(() => picture).then((drawn) => drawn && drawn.encode());
     const encoded = whenSettled(content);
-    const output = content.then(async (file) => file && verify(file, await picture, options.format));
-    // It may fail long before its turn.
-    output.catch(() => {});
+    const output = content.then(async (file) => file && checkEncoded(file, await picture, options.format));
+    // It may fail long before its turn, which is when its error is taken up.
+    whenSettled(output);
     const isLarge = plan.target.width * plan.target.height > MAX_OVERLAPPED_PIXELS;
     return { drawStarted, makesRoom: isLarge ? encoded : encodeStarted, encoded, output };
 }
 
-async function save(item, { content, target }, { format, quality, presetId }, saver) {
-    try {
-        return await saver.save(content, {
-            fileName: outputName(item.name, target, format),
-            ...target,
-            format,
-            quality,
-            sourceName: item.name,
-            sourceBytes: item.bytes,
-            presetName: findPreset(presetId)?.name ?? null,
-        });
-    } catch (error) {
-        throw await explain(error, 'saveFailed');
-    } finally {
-        await discard(content);
-    }
-}
+const detailsOf = (item, target, { format, quality, presetId }) => ({
+    fileName: outputName(item.name, target, format),
+    ...target,
+    format,
+    quality,
+    sourceName: item.name,
+    sourceBytes: item.bytes,
+    presetName: findPreset(presetId)?.name ?? null,
+});
 
-const throwAway = ({ output }) =>
-    output.then(
-        (encoded) => encoded && discard(encoded.content),
-        () => {},
-    );
+const throwAway = ({ output }) => output.then((encoded) => encoded && discard(encoded.content), orElse());
 
-export async function runBatch(items, options, saver, { onChange, isCancelled }) {
+// `save(item, { content, details })` uses the content up, or throws.
+export async function runBatch(items, options, { save, onChange, isCancelled }) {
     // The current item's preparation comes first.
     const underWay = [];
     let current = null;
@@ -89,12 +78,15 @@ export async function runBatch(items, options, saver, { onChange, isCancelled })
         onChange(item.id, { status: 'processing', error: null });
         for (const next of items.slice(index + underWay.length, index + 1 + PREPARED_AHEAD))
             underWay.push(prepare(next, options, () => next === current || !stops(), underWay.at(-1)));
+        const prepared = underWay.shift();
         try {
-            const entryId = await save(item, await underWay.shift().output, options, saver);
-            onChange(item.id, { status: 'done', entryId });
+            const { content, target } = await prepared.output;
+            await save(item, { content, details: detailsOf(item, target, options) });
+            onChange(item.id, { status: 'done' });
         } catch (error) {
             onChange(item.id, { status: 'failed', error: await explain(error, 'encodeFailed') });
+            await whenSettled(throwAway(prepared));
         }
     }
-    await Promise.all(underWay.map(throwAway));
+    await whenSettled(...underWay.map(throwAway));
 }

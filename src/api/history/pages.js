@@ -2,9 +2,9 @@
 // the next revision is checked and moved in first, so an interruption leaves a whole one.
 import { createContent, discard, readText } from '../../device/content';
 import { privateFolder } from '../../device/folders/privateFolder';
-import { AppError } from '../../utilities/errors';
+import { AppError, orElse } from '../../utilities/errors';
 import { salvageEntries } from '../../utilities/records';
-import { createPacer } from '../../utilities/scheduling';
+import { createPacer, twice } from '../../utilities/scheduling';
 import { parseJson } from '../storage';
 
 const folder = privateFolder('history');
@@ -13,7 +13,6 @@ const aside = privateFolder('unreadable');
 const revisions = new Map();
 
 const nameOf = (page, revision) => `${page}.${revision}.json`;
-const twice = (read) => read().catch(read);
 
 async function listPages() {
     const pages = new Map();
@@ -47,12 +46,9 @@ async function readPage(page, found) {
 export async function readPages() {
     const pace = createPacer();
     const pages = new Map();
-    const listed = await listPages().catch(() => null);
+    const listed = await listPages().catch(orElse(null));
     for (const [page, found] of listed ?? []) {
-        await readPage(page, found).then(
-            (salvaged) => pages.set(page, salvaged),
-            () => {},
-        );
+        await readPage(page, found).then((salvaged) => pages.set(page, salvaged), orElse());
         await pace();
     }
     return { pages, hasUnread: pages.size !== listed?.size };

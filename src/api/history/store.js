@@ -1,7 +1,9 @@
-// Where History's entries are stored: the recent ones under one key, the older ones in pages.
-// Changes that could not be written there wait in one more page, the patch, which wins at the next start.
+// History is stored in parts: the recent entries under one key, the older ones in pages. Changes that
+// could not be written there wait in one more page, the patch, which wins at the next start.
 import { newId } from '../../device/ids';
 import keyValue from '../../device/keyValue';
+import { orElse } from '../../utilities/errors';
+import { isUnsaved } from '../../utilities/locations';
 import { salvageEntries } from '../../utilities/records';
 import { createPacer } from '../../utilities/scheduling';
 import { readStored, reportStorageFailure } from '../storage';
@@ -14,20 +16,58 @@ const PATCH = 'patch';
 const RECENT_CHARACTERS = 200_000;
 const PAGE_LENGTH = 500;
 
-// Which part holds each entry: the key or a page.
+// Each part's entries by id, oldest first, and the part that holds each id.
+const parts = new Map();
 const partOf = new Map();
 const changedParts = new Set();
+// What the patch would hold, by id.
 const unstored = new Map();
+// Also those that were read as removed: the patch marks them so, and format 2 did in every part.
+export const removedIds = new Set();
 let recentPart = KEY;
 let hasPatch = false;
 
-export function markChanged(entry) {
-    if (!partOf.has(entry.id)) partOf.set(entry.id, recentPart);
+export const newestFirst = (a, b) => (a.createdAt < b.createdAt) - (a.createdAt > b.createdAt);
+
+const entriesIn = (part) => [...(parts.get(part)?.values() ?? [])].reverse().sort(newestFirst);
+const held = (id) => parts.get(partOf.get(id))?.get(id);
+
+function place(entry, part) {
+    partOf.set(entry.id, part);
+    parts.set(part, (parts.get(part) ?? new Map()).set(entry.id, entry));
+}
+
+function takeOut(id) {
+    if (parts.get(partOf.get(id))?.delete(id)) changedParts.add(partOf.get(id));
+}
+
+// A new or changed entry, for the next write.
+export function hold(entry) {
+    place(entry, partOf.get(entry.id) ?? recentPart);
     changedParts.add(partOf.get(entry.id));
     unstored.set(entry.id, entry);
 }
 
-// Resolves to `{ entries, isWhole }`, in no order.
+export function letGo(entry) {
+    takeOut(entry.id);
+    removedIds.add(entry.id);
+    unstored.set(entry.id, { ...entry, isRemoved: true });
+}
+
+// An entry can be in two parts: after an interrupted move to a page, or when it was saved during a launch
+// that could not read its part. The first counts, unless only the second is saved.
+function placeRead(entry, part) {
+    const earlier = held(entry.id);
+    if (entry.isRemoved) letGo(entry);
+    if (entry.isRemoved || (earlier && (isUnsaved(entry) || !isUnsaved(earlier)))) {
+        changedParts.add(part);
+    } else {
+        takeOut(entry.id);
+        place(entry, part);
+    }
+}
+
+// Resolves to `{ entries, isWhole }`.
 export async function readEntries() {
     const [recent, { pages, hasUnread }] = await Promise.all([readStored(KEY, salvageEntries), readPages()]);
     const isWhole = !hasUnread && [recent, ...pages.values()].every((part) => part.isWhole);
@@ -37,25 +77,13 @@ export async function readEntries() {
     hasPatch = pages.delete(PATCH);
 
     const pace = createPacer();
-    const byId = new Map();
-    for (const [part, { value, isWhole: isPartWhole }] of [[recentPart, recent], ...pages]) {
-        if (!isPartWhole && pages.has(part)) changedParts.add(part);
-        for (const entry of value) {
-            // An interrupted move to a page leaves an entry in both parts.
-            if (byId.has(entry.id)) {
-                changedParts.add(part);
-            } else {
-                byId.set(entry.id, entry);
-                partOf.set(entry.id, part);
-            }
-        }
+    for (const [part, read] of [[recentPart, recent], ...pages]) {
+        if (!read.isWhole && pages.has(part)) changedParts.add(part);
+        read.value.reverse().forEach((entry) => placeRead(entry, part));
         await pace();
     }
-    for (const entry of patch) {
-        byId.set(entry.id, entry);
-        markChanged(entry);
-    }
-    return { entries: [...byId.values()], isWhole };
+    patch.forEach((entry) => (entry.isRemoved ? letGo(entry) : hold(entry)));
+    return { entries: [...parts.keys()].flatMap(entriesIn), isWhole };
 }
 
 async function writePart(part, write) {
@@ -69,11 +97,9 @@ async function writePart(part, write) {
 }
 
 // Pages go first: an entry leaves the key only once its page is safe.
-async function writeParts(list) {
-    const entriesIn = (part) => list().filter((entry) => partOf.get(entry.id) === part);
-    for (const page of [...changedParts].filter((part) => part !== KEY)) {
+async function writeParts() {
+    for (const page of [...changedParts].filter((part) => part !== KEY))
         await writePart(page, () => writePage(page, entriesIn(page)));
-    }
     if (!changedParts.has(KEY)) return;
     const recent = entriesIn(KEY);
     const text = JSON.stringify(recent);
@@ -81,27 +107,26 @@ async function writeParts(list) {
     const keepCount = Math.floor((recent.length * RECENT_CHARACTERS) / text.length / 4);
     for (let start = keepCount; start < recent.length; start += PAGE_LENGTH) {
         const page = newId();
-        recent.slice(start, start + PAGE_LENGTH).forEach((entry) => partOf.set(entry.id, page));
+        for (const entry of recent.slice(start, start + PAGE_LENGTH).reverse()) {
+            takeOut(entry.id);
+            place(entry, page);
+        }
         changedParts.add(page);
     }
-    return writeParts(list);
+    return writeParts();
 }
 
-const succeeds = (writing) =>
-    writing.then(
-        () => true,
-        () => false,
-    );
+const succeeds = (writing) => writing.then(() => true, orElse(false));
 
-// `list()` gives the entries to keep. Resolves to whether every change so far will outlast the app.
-export async function writeChanges(list) {
+// Resolves to whether every change so far will outlast the app.
+export async function writeChanges() {
     const changes = [...unstored.values()];
     // A patch must never be older than the parts that it overrides.
     const isPatched = hasPatch && (await succeeds(writePage(PATCH, changes)));
-    if (await succeeds(writeParts(list))) {
+    if (await succeeds(writeParts())) {
         changes.forEach((entry) => unstored.get(entry.id) === entry && unstored.delete(entry.id));
         hasPatch &&= !(await succeeds(writePage(PATCH, [])));
-        return true;
+        return isPatched || !hasPatch;
     }
     reportStorageFailure();
     hasPatch = true;

@@ -1,74 +1,89 @@
 // Which folder each location leads to, and every decision that changes that.
 import { fixedFolderUri } from '../../device/locations';
+import { LOCATIONS } from '../../utilities/locations';
 import { createObservable } from '../../utilities/observable';
 import { settings } from '../settings';
 
 const RECENT_COUNT = 5;
+const FOLDER_SETTINGS = LOCATIONS.map((location) => `${location}FolderUri`);
 
 // What "Change" on the Resize tab chose, until the app closes.
 export const forNow = createObservable(null);
+
+const unique = (uris) => [...new Set(uris.filter(Boolean))];
 
 export const isSame = (one, other) => one?.location === other.location && one.folderUri === other.folderUri;
 
 export const canPick = (location) => !fixedFolderUri(location);
 
-export const whereOf = (location) => ({
+export const destinationOf = (location) => ({
     location,
     folderUri: fixedFolderUri(location) ?? settings.get()[`${location}FolderUri`],
 });
 
-export const standard = () => whereOf(settings.get().defaultLocation);
+// Pictures and Documents lead to whichever folder is behind them now.
+export const upToDate = (destination) =>
+    destination.location === 'custom' && destination.folderUri
+        ? destination
+        : destinationOf(destination.location);
 
-export function current() {
-    const chosen = forNow.get() ?? standard();
-    return chosen.location === 'custom' ? chosen : whereOf(chosen.location);
-}
+export const byDefault = () => destinationOf(settings.get().defaultLocation);
+
+export const current = () => upToDate(forNow.get() ?? byDefault());
 
 // Settings from before there was such a list know one custom folder.
-export const recentUris = () =>
-    settings.get().recentFolderUris ?? [settings.get().customFolderUri].filter(Boolean);
+const recentUris = () => settings.get().recentFolderUris ?? unique([settings.get().customFolderUri]);
 
-function store(fields) {
-    const isNew = ([name, value]) => String(settings.get()[name]) !== String(value);
-    if (Object.entries(fields).some(isNew)) settings.change(fields);
+// The custom folders that the sheets offer, latest first.
+export const offeredUris = () =>
+    unique([
+        ...recentUris(),
+        ...[current(), byDefault()].map(({ location, folderUri }) => location === 'custom' && folderUri),
+    ]);
+
+// Every folder that the user has picked, in the order of first picking.
+export const pickedUris = () =>
+    unique([
+        ...(settings.get().pickedFolderUris ?? []),
+        ...FOLDER_SETTINGS.map((name) => settings.get()[name]),
+        ...recentUris(),
+    ]);
+
+export function forget(folderUri) {
+    settings.change({
+        pickedFolderUris: pickedUris(),
+        recentFolderUris: recentUris().filter((uri) => uri !== folderUri),
+    });
+    if (isSame(forNow.get(), { location: 'custom', folderUri })) forNow.set(null);
 }
-
-export const forget = (folderUri) =>
-    store({ recentFolderUris: recentUris().filter((uri) => uri !== folderUri) });
 
 // A custom folder goes first in the recent list. Any other becomes the folder behind its location.
 export function remember({ location, folderUri }) {
     if (!canPick(location)) return;
-    const recentFolderUris = [...new Set([folderUri, ...recentUris()])].slice(0, RECENT_COUNT);
-    store(location === 'custom' ? { recentFolderUris } : { [`${location}FolderUri`]: folderUri });
+    const recentFolderUris = unique([folderUri, ...recentUris()]).slice(0, RECENT_COUNT);
+    settings.change({
+        pickedFolderUris: unique([...pickedUris(), folderUri]),
+        ...(location === 'custom' ? { recentFolderUris } : { [`${location}FolderUri`]: folderUri }),
+    });
 }
 
-function storeDefault({ location, folderUri }) {
-    store({ defaultLocation: location, ...(canPick(location) && { [`${location}FolderUri`]: folderUri }) });
-}
-
-export function setDefault(where) {
-    remember(where);
-    storeDefault(where);
+export function setDefault({ location, folderUri }) {
+    settings.change({
+        defaultLocation: location,
+        ...(canPick(location) && { [`${location}FolderUri`]: folderUri }),
+    });
     forNow.set(null);
 }
 
-export function setForNow(where) {
-    remember(where);
-    forNow.set(isSame(where, standard()) ? null : where);
-}
-
-export function endNotice(where) {
-    if (isSame(settings.get().folderNotice, where)) store({ folderNotice: null });
-}
-
-// Puts `found` wherever `lost` was set.
-export function replace(lost, found) {
-    const wasForNow = forNow.get() && isSame(current(), lost);
-    const wasDefault = isSame(standard(), lost);
-    if (found.location === lost.location && isSame(whereOf(lost.location), lost) && canPick(lost.location))
-        store({ [`${lost.location}FolderUri`]: found.folderUri });
-    if (wasDefault) storeDefault(found);
-    if (wasForNow) setForNow(found);
-    endNotice(lost);
+// Puts the folder `folderUri` wherever the `lost` destination's was set, or was still to be picked.
+export function replace(lost, folderUri) {
+    const swap = (uri) => (uri === lost.folderUri ? folderUri : uri);
+    const names = lost.folderUri ? FOLDER_SETTINGS : [`${lost.location}FolderUri`];
+    settings.change({
+        ...Object.fromEntries(names.map((name) => [name, swap(settings.get()[name])])),
+        recentFolderUris: unique(recentUris().map(swap)),
+        pickedFolderUris: unique([...pickedUris(), folderUri]),
+    });
+    if (lost.location === 'custom') remember({ location: 'custom', folderUri });
+    if (forNow.get()) forNow.set({ ...forNow.get(), folderUri: swap(forNow.get().folderUri) });
 }

@@ -1,47 +1,30 @@
-import { createFolder, receiver } from '../../device/locations';
+import { createFolder } from '../../device/locations';
+import { AppError } from '../../utilities/errors';
 import { withinTime } from '../timeLimit';
 
 // Calls that wait for the user, such as `ask`, have no time limit.
-const TIMED = [
-    'status',
-    'names',
-    'open',
-    'dodgesOf',
-    'put',
-    'remove',
-    'rename',
-    'sight',
-    'send',
-    'openSent',
-    'listSent',
-];
+const TIMED = ['status', 'names', 'find', 'put', 'remove', 'rename'];
 const folders = new Map();
 
-function build(uri) {
+const refuse = () => Promise.reject(new AppError('folderUnavailable'));
+
+// A stored URI that makes no sense is one more folder that is lost.
+function adapterFor(uri) {
+    const lost = { key: uri, status: async () => 'lost', names: refuse, find: refuse };
     try {
-        const folder = createFolder(uri);
-        const timed = TIMED.filter((name) => folder[name]).map((name) => [
-            name,
-            (...args) => withinTime(folder[name](...args)),
-        ]);
-        return { ...folder, ...Object.fromEntries(timed) };
-    } catch {
-        // A stored URI that makes no sense is one more folder that cannot be reached.
-        return { key: uri, status: async () => 'lost', open: async () => null };
+        return createFolder(uri) ?? lost;
+    } catch (error) {
+        if (error instanceof URIError) return lost;
+        throw error;
     }
 }
 
 export function folderAt(uri) {
-    if (!folders.has(uri)) folders.set(uri, build(uri));
+    if (!folders.has(uri)) {
+        const adapter = adapterFor(uri);
+        const folder = { ...adapter };
+        for (const name of TIMED) folder[name] &&= (...args) => withinTime(adapter[name](...args));
+        folders.set(uri, folder);
+    }
     return folders.get(uri);
 }
-
-// Photos or Downloads, where the platform has one: it takes pictures, but is no folder of files.
-export const receivingFolder = () => receiver && folderAt(receiver.uri);
-
-export const statusOf = async ({ folderUri }) =>
-    folderUri
-        ? folderAt(folderUri)
-              .status()
-              .catch(() => 'lost')
-        : 'unset';

@@ -1,132 +1,105 @@
-// What the user's three locations mean. A `where` is `{ location, folderUri }`: a location and the
-// folder that it leads to, null while none is picked.
+// What the user's three locations mean. A destination is `{ location, folderUri }`: a location and the
+// folder that it leads to, which is null while none is picked.
 //
-// `pick` and `connect` ask, and resolve to a where or to null. They add a custom folder to the recent
-// list and decide nothing else: their caller does.
+// `pick` and `connect` ask, and resolve to a destination or to null. They store nothing: their
+// caller decides what the answer changes.
 import { pickFolder } from '../../device/locations';
+import { orElse, toAppError } from '../../utilities/errors';
+import { describeLocation } from '../../utilities/locations';
 import { createObservable } from '../../utilities/observable';
 import { createLane } from '../../utilities/scheduling';
 import { settings } from '../settings';
 import * as choices from './choices';
-import { folderAt, receivingFolder, statusOf } from './folders';
+import { folderAt } from './folders';
 
-const { canPick, current, endNotice, forNow, isSame, remember, replace, standard, whereOf } = choices;
+const { byDefault, canPick, current, destinationOf, forNow, isSame } = choices;
 
 const oneQuestionAtATime = createLane();
-let question = null;
+// `{ kind, destination, answer }` while the app says why it is about to open a picker.
+const question = createObservable(null);
 
-const snapshot = () => ({
-    current: current(),
-    standard: standard(),
-    isTemporary: Boolean(forNow.get()),
-    notice: settings.get().folderNotice,
-    question,
-});
+const snapshot = () => ({ current: current(), byDefault: byDefault(), question: question.get() });
 const state = createObservable(snapshot());
-const publish = () => state.set(snapshot());
-settings.subscribe(publish);
-forNow.subscribe(publish);
+[settings, forNow, question].forEach(({ subscribe }) => subscribe(() => state.set(snapshot())));
 
-function describe({ location, folderUri }) {
-    const folder = folderUri ? folderAt(folderUri) : {};
-    return { location: folder.location ?? location, folderName: folder.name ?? null };
+// Folders of one name are told apart by a number, in the order in which they were first picked.
+function nameOf(folder) {
+    const keysByName = new Map();
+    for (const { key, name } of [...choices.pickedUris().map(folderAt), folder]) {
+        let numbered = name;
+        for (let number = 2; (keysByName.get(numbered) ?? key) !== key; number++)
+            numbered = `${name} (${number})`;
+        if (key === folder.key) return numbered;
+        keysByName.set(numbered, key);
+    }
 }
 
-// The picker opens at `startUri`, if that still names a folder.
-async function pick(location, startUri = location === 'custom' ? null : whereOf(location).folderUri) {
-    const folderUri = await pickFolder(location, startUri && folderAt(startUri).uri);
-    if (folderUri && location === 'custom') remember({ location, folderUri });
+// The `{ location, folderName }` that an entry saved there records.
+function describe({ location, folderUri }) {
+    const folder = folderUri ? folderAt(folderUri) : {};
+    return { location: folder.location ?? location, folderName: folder.name ? nameOf(folder) : null };
+}
+
+// The folder's own status, 'unset' before one is picked, or 'unknown' if it gave an error or no answer.
+const status = async ({ folderUri }) =>
+    folderUri ? folderAt(folderUri).status().catch(orElse('unknown')) : 'unset';
+
+// The picker opens at the destination's folder, if it has one.
+async function pick({ location, folderUri: startUri }) {
+    const folderUri = await pickFolder(location, startUri && folderAt(startUri).uri).catch((error) => {
+        throw toAppError(error, 'pickerFailed');
+    });
     return folderUri ? { location, folderUri } : null;
 }
 
-async function connect({ location, folderUri }) {
-    const status = await statusOf({ folderUri });
-    const isAllowed = status === 'ready' || (status === 'ask' && (await folderAt(folderUri).ask()));
-    if (isAllowed) return { location, folderUri };
-    return status !== 'ask' && canPick(location) ? pick(location, folderUri) : null;
+// Asks for whatever the destination needs: a permission, or its folder.
+async function connect(destination) {
+    const now = await status(destination);
+    if (now === 'ready' || now === 'unknown') return destination;
+    if (now === 'ask')
+        return (await folderAt(destination.folderUri).ask().catch(orElse(false))) ? destination : null;
+    return canPick(destination.location) ? pick(destination) : null;
 }
 
-const explain = (kind, where) =>
-    oneQuestionAtATime(async () => {
-        const answer = await new Promise((resolve) => {
-            question = { kind, where, answer: resolve };
-            publish();
-        });
-        question = null;
-        publish();
-        return answer;
-    });
+// Resolves to whether the user agrees to see a picker that they did not ask for.
+const askFirst = (kind, destination) =>
+    oneQuestionAtATime(() =>
+        new Promise((answer) => question.set({ kind, destination, answer })).finally(() =>
+            question.set(null),
+        ),
+    );
 
-// For a save, where the user did not ask for a picker. Resolves to a where that is ready, or to null.
-async function open(where, { isFallback = false } = {}) {
-    const { location } = where;
-    const status = await statusOf(where);
-    if (status === 'ready' && canPick(location)) return where;
-    if (location !== 'custom' && !isSame(whereOf(location), where))
-        return open(whereOf(location), { isFallback });
-    if (status === 'ready') return where;
-    if (status === 'lost' && (location === 'custom' || !canPick(location))) return null;
-    const reason = { confirm: 'confirm', lost: 'lost', unset: isFallback && 'fallback' }[status];
-    if (reason && !(await explain(reason, where))) return null;
-    const found = await connect(where).catch(() => null);
-    if (found) replace(where, found);
-    return found;
-}
-
-// Pictures, Documents, and the recent custom folders with the selected one.
-function list(selected) {
-    const customUris = canPick('custom')
-        ? new Set(
-              [...choices.recentUris(), selected?.location === 'custom' && selected.folderUri].filter(
-                  Boolean,
-              ),
-          )
-        : new Set([whereOf('custom').folderUri]);
-    const customs = (customUris.size > 0 ? [...customUris] : [null]).map((folderUri) => ({
+// The rows of a location sheet: Pictures, Documents, and at least one custom folder.
+function list() {
+    const offered = canPick('custom') ? choices.offeredUris() : [destinationOf('custom').folderUri];
+    const customs = (offered.length > 0 ? offered : [null]).map((folderUri) => ({
         location: 'custom',
         folderUri,
     }));
-    return [whereOf('pictures'), whereOf('documents'), ...customs].map((where) => ({
-        ...where,
-        folderName: describe(where).folderName,
-        canPick: canPick(where.location),
-        isSelected: isSame(selected, where),
-    }));
+    return [destinationOf('pictures'), destinationOf('documents'), ...customs];
 }
 
 export const locations = {
     get: state.get,
     subscribe: state.subscribe,
-    describe,
     list,
-    whereOf,
+    destinationOf,
+    // The destination that an unsaved entry waits for. Format 1 did not note one.
+    meantFor: (entry) => (entry.meantFor ? choices.upToDate(entry.meantFor) : current()),
     isSame,
+    canPick,
+    describe,
+    labelOf: (destination) => describeLocation(describe(destination)),
     folderAt,
-    receivingFolder,
-    status: statusOf,
+    status,
 
-    pick: (location) => pick(location),
+    pick,
     connect,
-    open,
+    askFirst,
 
-    setDefault: choices.setDefault,
-    useForNow: choices.setForNow,
-    remember,
-    replace,
+    remember: choices.remember,
     forget: choices.forget,
-
-    // The notice says that outputs went to another folder than `where`.
-    showNotice(kind, { location, folderUri }) {
-        const notice = settings.get().folderNotice;
-        if (notice?.kind !== kind || !isSame(notice, { location, folderUri }))
-            settings.change({ folderNotice: { kind, location, folderUri } });
-    },
-    endNotice,
-    dismissNotice: () => settings.change({ folderNotice: null }),
-
-    // A folder that refuses files looks ready too, so only a save ends that notice.
-    async refresh() {
-        const notice = settings.get().folderNotice;
-        if (notice?.kind === 'folderLost' && (await statusOf(notice)) === 'ready') endNotice(notice);
-    },
+    setDefault: choices.setDefault,
+    useForNow: forNow.set,
+    replace: choices.replace,
 };

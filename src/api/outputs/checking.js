@@ -1,122 +1,118 @@
-// Keeps History in step with what happened to its files elsewhere. It takes no lock, so a finding
-// counts only if its entry has not changed since.
+// Keeps History in step with what happened to its files elsewhere. Of what it finds, only `fileExists`
+// is stored, and no change to a file relies on that.
+import { readBytes } from '../../device/content';
+import { orElse } from '../../utilities/errors';
 import { nameKey } from '../../utilities/fileNames';
+import { readHeader } from '../../utilities/images/inspect';
+import { MAX_SOURCE_BYTES } from '../../utilities/limits';
 import { isUnsaved } from '../../utilities/locations';
 import { createObservable } from '../../utilities/observable';
 import { createLane, createPacer } from '../../utilities/scheduling';
 import { history } from '../history';
-import { folderOf, inGroups, locate, stagingRoot } from './files';
-import { lookForSent } from './handOver';
-import { repair } from './writes';
+import { settle } from './attempts';
+import { folderOf, inGroups, locate, locked } from './files';
+import { belongsToAnother } from './names';
 
-// So that a check costs the same however long History is. The screen verifies the rows that it shows.
-const MAX_LOOKUPS = 50;
-const FIRST_ROWS = 10;
+const NOTED_AT_ONCE = 1000;
+const FOLDER_AWAY = { problem: 'folderUnavailable' };
 
 const oneCheckAtATime = createLane();
-
-// Entry ids. Never stored: a folder that is out of reach says nothing about its files.
-export const unavailable = createObservable(new Set());
-
-const storedProblem = (entry) =>
-    entry.fileExists && entry.folderUri ? (entry.isChanged ? 'fileChanged' : null) : 'fileMissing';
+// By entry: `{ problem, asNow }`. A changed entry is another object, so nothing here outlives a change.
+const lastSeen = new WeakMap();
+// Counts up whenever something was seen to differ.
+export const news = createObservable(0);
 
 export const problemOf = (entry) =>
-    unavailable.get().has(entry.id) ? 'folderUnavailable' : storedProblem(entry);
+    lastSeen.get(entry)?.problem ??
+    (isUnsaved(entry) || (entry.fileExists && entry.folderUri) ? null : 'fileMissing');
 
-// `findings` are `{ entry, problem }`.
-async function note(findings) {
-    const news = findings.filter(
-        ({ entry, problem }) => problem !== problemOf(entry) && history.find(entry.id) === entry,
-    );
-    if (news.length === 0) return;
-    const ids = new Set(unavailable.get());
+// The entry, with the size and digest that its file has now.
+export const asNow = (entry) => lastSeen.get(entry)?.asNow ?? entry;
+
+// Takes pairs of an entry and what was seen of it. No lock is held, so an entry that has changed is skipped.
+async function note(pairs) {
+    const isNew = ([entry, seen]) =>
+        seen.problem !== problemOf(entry) || (seen.asNow ?? entry).digest !== asNow(entry).digest;
+    const fresh = pairs.filter(([entry]) => history.find(entry.id) === entry).filter(isNew);
     const changes = new Map();
-    for (const { entry, problem } of news) {
-        ids[problem === 'folderUnavailable' ? 'add' : 'delete'](entry.id);
-        if (problem === 'folderUnavailable' || problem === storedProblem(entry)) continue;
-        changes.set(entry.id, {
-            fileExists: problem !== 'fileMissing',
-            isChanged: problem === 'fileChanged' || undefined,
-        });
+    for (const [entry, { problem }] of fresh) {
+        const fileExists = problem === 'folderUnavailable' ? entry.fileExists : problem !== 'fileMissing';
+        if (fileExists !== entry.fileExists) changes.set(entry.id, { fileExists });
     }
-    unavailable.set(ids);
-    if (changes.size > 0) await history.changeEach(changes);
+    const storing = changes.size > 0 && history.changeEach(changes);
+    for (const [{ id }, seen] of fresh) lastSeen.set(history.find(id), seen);
+    if (fresh.length > 0) news.set(news.get() + 1);
+    await storing;
 }
 
-// Reads each file. Resolves to what `locate` found, with its entry.
-export async function inspectAll(entries) {
-    const findings = await inGroups(entries, async (entry) => ({ entry, ...(await locate(entry)) }));
-    await note(findings);
+async function measureChanged(entry, { content, print }) {
+    if (print.bytes > MAX_SOURCE_BYTES) return { ...entry, ...print };
+    const bytes = await readBytes(content);
+    const { width, height } = await readHeader({
+        size: bytes.length,
+        read: (offset, length) => bytes.subarray(offset, offset + length),
+    });
+    return { ...entry, ...print, ...(width > 0 && { width, height }) };
+}
+
+// Reads each file, and resolves to its finding with its `entry`. A folder is listed once at most.
+export async function inspectAll(entries, { mayFetch } = {}) {
+    const listings = new Map();
+    const list = (folder) => listings.get(folder) ?? listings.set(folder, folder.names()).get(folder);
+    const findings = await inGroups(entries, async (entry) => {
+        const found = await locate(entry, { mayFetch, list });
+        if (isUnsaved(entry) || !found.print) return { entry, ...found };
+        if (belongsToAnother(entry, found.print.digest)) return { entry, problem: 'fileMissing' };
+        const changed = found.problem && (await measureChanged(entry, found).catch(orElse(null)));
+        return { entry, ...found, asNow: changed };
+    });
+    const saved = findings.filter(({ entry }) => !isUnsaved(entry));
+    await note(saved.map((found) => [found.entry, { problem: found.problem, asNow: found.asNow }]));
     return findings;
 }
 
-export const inspect = async (entry) => (await inspectAll([entry]))[0];
+export const inspect = async (entry, options) => (await inspectAll([entry], options))[0];
 
-export const verify = async (ids) => void (await inspectAll(ids.map(history.find).filter(Boolean)));
+// For the rows on screen, since only reading a file shows an edit. `check` covers those that are out of reach.
+export const readRows = (ids) =>
+    oneCheckAtATime(() => inspectAll(ids.map(history.find).filter((entry) => entry && !problemOf(entry))));
 
-// Resolves to a function that says, from one listing, whether an entry's file is there. Null is out of reach.
-async function listPresence(entries) {
-    if (isUnsaved(entries[0])) {
-        const ids = new Set(await stagingRoot.names());
-        return (entry) => ids.has(entry.id);
-    }
-    const folder = folderOf(entries[0]);
-    if (folder.send) {
-        const kept = new Set(await folder.copies.names());
-        const { sight, seen } = await lookForSent(entries, folder);
-        return ({ assetId, keptAs, fileExists }) => {
-            if (!assetId) return kept.has(keptAs);
-            if (seen.has(assetId) || sight === 'all') return seen.has(assetId);
-            return kept.has(keptAs) ? fileExists : null;
-        };
-    }
-    const names = await folder.names();
-    // Asked afterwards, since a card pulled out during the listing makes every file look deleted.
-    if ((await folder.status()) !== 'ready') return () => null;
+// One listing says which files are there. A file that is listed though it had a problem is read.
+async function checkFolder(entries) {
+    const names = await folderOf(entries[0]).names(entries).catch(orElse(null));
     const exact = new Set(names);
     let keys;
-    return ({ fileName }) =>
-        exact.has(fileName) || (keys ??= new Set(names.map(nameKey))).has(nameKey(fileName));
-}
+    const isListed = (name) => exact.has(name) || (keys ??= new Set(names.map(nameKey))).has(nameKey(name));
 
-async function checkFolder(entries) {
-    const isPresent = await listPresence(entries).catch(() => () => null);
     const pace = createPacer();
-    const findings = [];
-    const doubtful = [];
-    for (const [index, entry] of entries.entries()) {
-        const presence = isPresent(entry);
-        const isInDoubt = presence !== null && presence !== entry.fileExists;
-        if (isInDoubt && doubtful.length < MAX_LOOKUPS) doubtful.push(entry);
-        else
-            findings.push({
-                entry,
-                problem:
-                    presence === null ? 'folderUnavailable' : presence ? storedProblem(entry) : 'fileMissing',
-            });
-        if (index % 200 === 0) await pace();
+    for (let start = 0; start < entries.length; start += NOTED_AT_ONCE) {
+        const pairs = [];
+        const doubtful = [];
+        for (const entry of entries.slice(start, start + NOTED_AT_ONCE)) {
+            if (!names) pairs.push([entry, FOLDER_AWAY]);
+            else if (!isListed(entry.fileName)) pairs.push([entry, { problem: 'fileMissing' }]);
+            else if (lastSeen.get(entry) === FOLDER_AWAY && entry.fileExists)
+                pairs.push([entry, { problem: null }]);
+            else if (problemOf(entry)) doubtful.push(entry);
+        }
+        await note(pairs);
+        await inspectAll(doubtful);
+        await pace();
     }
-    await note(findings);
-    await inspectAll(doubtful);
 }
 
 export const check = () =>
     oneCheckAtATime(async () => {
         await history.loaded();
-        await repair();
+        const saved = () => history.list().filter((entry) => !isUnsaved(entry) && entry.folderUri);
+        // An interrupted rename, whose folder was out of reach at start-up.
+        for (const { id } of saved().filter((entry) => entry.attempt))
+            await locked(() => settle(id)).catch(orElse());
+
         const byFolder = new Map();
-        for (const entry of history.get().entries) {
-            if (!entry.folderUri || entry.isReplaced) continue;
-            const key = isUnsaved(entry) ? stagingRoot.uri : entry.folderUri;
-            if (!byFolder.has(key)) byFolder.set(key, []);
-            byFolder.get(key).push(entry);
+        for (const entry of saved()) {
+            if (!byFolder.has(entry.folderUri)) byFolder.set(entry.folderUri, []);
+            byFolder.get(entry.folderUri).push(entry);
         }
         await Promise.all([...byFolder.values()].map(checkFolder));
-        await inspectAll(
-            history
-                .get()
-                .entries.slice(0, FIRST_ROWS)
-                .filter((entry) => entry.fileExists && !unavailable.get().has(entry.id)),
-        );
     });

@@ -1,14 +1,16 @@
 // "Save a copy". An output and its copies are twins, and a folder gets no second one.
+import { newId } from '../../device/ids';
 import { AppError } from '../../utilities/errors';
 import { isUnsaved } from '../../utilities/locations';
 import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
-import { openDelivery } from './delivery';
-import { folderOf, hasSameBytes, inGroups, isInFolder, locate, locked, originalId } from './files';
-import { handOver } from './handOver';
-import { removeEntries, stage } from './staging';
-import { awaitStalled, settle } from './writes';
+import { record, settle } from './attempts';
+import { inspectAll } from './checking';
+import { folderOf, isSameFolder, locked, requireIntact } from './files';
+import { openRoute } from './routes';
+import { save } from './saving';
+import { removeEntries } from './staging';
 
 const DETAILS = [
     'fileName',
@@ -16,74 +18,66 @@ const DETAILS = [
     'height',
     'format',
     'quality',
-    'bytes',
-    'digest',
     'sourceName',
     'sourceBytes',
     'presetName',
 ];
 
-const twinsOf = (entry) => history.records().filter((other) => originalId(other) === originalId(entry));
-
-// The bytes as the app wrote them, from whichever twin still has them.
-async function originalContent(entry, twins) {
-    const intact = twins.find(({ problem }) => !problem);
-    if (intact) return intact.content;
-    const kept = entry.keptAs && (await folderOf(entry).copies.open(entry.keptAs));
-    if (kept && (await hasSameBytes(kept, entry))) return kept;
-    throw new AppError(twins.find(({ twin }) => twin.id === entry.id).problem);
-}
+const originalId = (entry) => entry.copyOf ?? entry.id;
 
 // Resolves to `{ saved }` or `{ already }`: the id of the entry in that folder.
-async function copyOne(id, where, deliver) {
-    const folder = folderOf(where);
-    for (const twin of twinsOf(history.find(id))) {
-        await awaitStalled(twin.id, folder);
-        await settle(twin.id);
-    }
-    const entry = history.find(id);
-    const listed = twinsOf(entry).filter((twin) => !twin.isRemoved);
-    const twins = await inGroups(listed, async (twin) => ({ twin, ...(await locate(twin)) }));
-    const here = twins.filter(({ twin }) => isInFolder(twin, folder));
-    const present = here.find(({ problem, isCopy }) => !problem && !isCopy);
-    if (present) return { already: present.twin.id };
-    // A file that cannot be looked at may well be there.
-    if (!folder.send && here.some(({ problem }) => problem === 'folderUnavailable'))
-        throw new AppError('folderUnavailable');
-
-    const content = await originalContent(entry, twins);
-    // A picture that cannot be seen where it was sent is sent again, under the same entry.
-    const unseen = folder.send && here.find(({ problem }) => problem !== 'fileChanged')?.twin;
-    if (unseen) {
-        await history.change(unseen.id, {
-            ...(await handOver(unseen, content, folder, unseen.fileName)),
-            fileExists: true,
-        });
-        return { saved: unseen.id };
-    }
-
-    const waiting = twins.find(
-        ({ twin, problem }) =>
-            !problem && isUnsaved(twin) && (twin === entry || locations.isSame(twin.meantFor, where)),
+async function copyOne(entry, route) {
+    if (route.failure) throw route.failure;
+    const { destination } = route;
+    const listTwins = () => history.list().filter((other) => originalId(other) === originalId(entry));
+    // A copy to this folder that was interrupted.
+    const waiting = listTwins().find(
+        (twin) => isUnsaved(twin) && isSameFolder(locations.meantFor(twin), destination),
     );
-    const details = Object.fromEntries(DETAILS.map((name) => [name, entry[name]]));
-    const { id: copyId } =
-        waiting?.twin ?? (await stage(content, { ...details, copyOf: originalId(entry) }, where));
-    const error = await deliver(copyId);
-    if (!error) return { saved: copyId };
-    // The original is safe, so a copy that failed need not wait in app storage.
-    if (!waiting) await removeEntries([history.find(copyId)], { isUnwanted: false });
-    throw error;
+    if (waiting) await settle(waiting.id);
+
+    const twins = await inspectAll(listTwins(), { mayFetch: true });
+    const here = twins.filter((twin) => !isUnsaved(twin.entry) && isSameFolder(twin.entry, destination));
+    const present = here.find(({ problem }) => !problem);
+    if (present?.isCopy) {
+        // The app cannot see whether it is still in Photos or Downloads, so it is sent again.
+        const { id, fileName } = present.entry;
+        await record(id, {
+            ...destination,
+            fileName,
+            ...(await folderOf(destination).put(present.content, present.entry)),
+        });
+        return { saved: id };
+    }
+    if (present) return { already: present.entry.id };
+    // A file that cannot be looked at may well be there.
+    if (here.some(({ problem }) => problem === 'folderUnavailable')) throw new AppError('folderUnavailable');
+
+    const source =
+        twins.find(({ problem, content }) => content && !problem) ??
+        twins.find((twin) => twin.entry.id === entry.id);
+    const details = {
+        ...Object.fromEntries(DETAILS.map((name) => [name, entry[name]])),
+        copyOf: originalId(entry),
+    };
+    const id = waiting?.id ?? newId();
+    const failure = await save(route, id, !waiting && { content: requireIntact(source), details });
+    if (!failure) return { saved: id };
+    // The original is safe, so a failed copy waits only if it may have reached the folder.
+    if (!waiting && failure.kind !== 'stalled') await removeEntries([history.find(id)]);
+    throw failure;
 }
 
-export async function copy(ids, where) {
-    locations.remember(where);
-    const deliver = await openDelivery(where, { mayFallBack: false });
+export async function copy(ids, destination) {
+    const route = await openRoute(destination, { mayFallBack: false });
     const outcome = { saved: [], already: [], failures: [] };
     for (const { id, fileName, bytes } of ids.map(history.find).filter(Boolean)) {
         try {
-            const { saved, already } = await locked(() => copyOne(id, where, deliver));
-            outcome[saved ? 'saved' : 'already'].push(history.find(saved ?? already));
+            const { saved, already } = await locked(() =>
+                history.find(id) ? copyOne(history.find(id), route) : {},
+            );
+            if (saved) outcome.saved.push(history.find(saved));
+            if (already) outcome.already.push(history.find(already));
         } catch (error) {
             outcome.failures.push({ name: fileName, error: await explain(error, 'saveFailed', bytes) });
         }

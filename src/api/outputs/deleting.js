@@ -1,95 +1,85 @@
-// A plan says what will happen, for a dialog to show. Running it deletes no file that it does not name.
-import { AppError, toAppError } from '../../utilities/errors';
-import { isUnsaved } from '../../utilities/locations';
+// A plan says what will happen, for a dialog to show. It is made from the disk, never from what a check
+// remembered, and running it deletes no file that it does not name.
+import { AppError, orElse, toAppError } from '../../utilities/errors';
+import { isDownload, isUnsaved } from '../../utilities/locations';
 import { history } from '../history';
-import { locations } from '../locations';
 import { inspectAll } from './checking';
-import { folderOf, inGroups, isSameFile, locate, locked, requireIntact } from './files';
-import { removeEntries } from './staging';
-import { repair } from './writes';
-
-// A download may never have arrived, and a picture may have been deleted from Photos.
-async function findOnlyCopies(entries) {
-    const unseen = entries.filter((entry) => entry.keptAs && (!entry.assetId || !entry.fileExists));
-    const kept = new Set(unseen.length > 0 ? await locations.receivingFolder()?.copies.names() : []);
-    return [
-        ...entries.filter((entry) => isUnsaved(entry) && entry.fileExists),
-        ...unseen.filter((entry) => kept.has(entry.keptAs)),
-    ];
-}
+import { folderOf, inGroups, locate, locked, requireIntact } from './files';
+import { heldInApp, removeEntries } from './staging';
 
 export async function planDelete(ids, { alsoFiles }) {
-    // An output that looks unsaved may have reached its folder.
-    await repair();
-    const chosen = () => ids.map(history.find).filter(Boolean);
-    const saved = alsoFiles
-        ? chosen().filter(
-              (entry) => entry.fileExists && !isUnsaved(entry) && (entry.assetId || !entry.keptAs),
-          )
-        : [];
-    // Without access the pictures count as out of reach.
-    if (saved.some((entry) => entry.assetId))
-        await locations
-            .receivingFolder()
-            ?.askToSee()
-            .catch(() => {});
-    const findings = await inspectAll(saved);
+    const entries = ids.map(history.find).filter(Boolean);
+    const saved = entries.filter((entry) => !isUnsaved(entry));
+    // Without Photos access its pictures count as out of reach.
+    const inPhotos = alsoFiles && saved.find((entry) => entry.folderUri && folderOf(entry).askToRead);
+    if (inPhotos) await folderOf(inPhotos).askToRead().catch(orElse());
+
+    const findings = await inspectAll(alsoFiles ? saved : await heldInApp(saved).catch(orElse(saved)));
     const those = (matches) => findings.filter(matches).map(({ entry }) => entry);
+    const files = (matches) => those((found) => alsoFiles && !isDownload(found.entry) && matches(found));
     return {
-        entries: chosen(),
-        files: those(({ problem, isCopy }) => !problem && !isCopy),
-        changed: those(({ problem, isCopy }) => problem === 'fileChanged' && !isCopy),
-        unreachable: those(({ problem, isCopy }) => problem === 'folderUnavailable' || isCopy),
-        onlyCopies: await findOnlyCopies(chosen()),
+        entries,
+        files: files(({ problem, content, isCopy }) => !problem && content && !isCopy),
+        changed: files(({ problem }) => problem === 'fileChanged'),
+        offloaded: files(({ isOffloaded }) => isOffloaded),
+        unreachable: files(({ problem, isCopy }) => problem === 'folderUnavailable' || (isCopy && !problem)),
+        // A download may never have arrived, and a picture may have been deleted from Photos.
+        onlyCopies: [
+            ...entries.filter(isUnsaved),
+            ...those(
+                ({ entry, problem, isCopy }) => isCopy && (isDownload(entry) || problem === 'fileMissing'),
+            ),
+        ],
     };
 }
 
-// Whether the file that the dialog named is still there. Throws if it is no longer that file.
-async function isStillThere(planned) {
-    const entry = history.find(planned.id);
-    if (!entry) return false;
-    if (!isSameFile(entry, planned) || entry.assetId !== planned.assetId) throw new AppError('fileChanged');
-    const found = await locate(entry);
-    if (found.isCopy) throw new AppError('photosKept');
-    return found.problem !== 'fileMissing' && Boolean(requireIntact(found));
+// Resolves to the failures, as `{ id, name, error }`.
+async function deleteFiles(files) {
+    const failures = [];
+    const fail = ({ id, fileName }, error, kind) =>
+        failures.push({ id, name: fileName, error: toAppError(error, kind) });
+    const together = [];
+    await inGroups(files, async (file) => {
+        try {
+            // Read again, since it may have been edited while the dialog was open.
+            const found = await locate(file);
+            if (found.problem === 'fileMissing') return;
+            if (found.isCopy) throw new AppError('photosKept');
+            requireIntact(found);
+            if (folderOf(file).removeTogether) together.push(file);
+            else await folderOf(file).remove(file.fileName);
+        } catch (error) {
+            fail(file, error, 'deleteFailed');
+        }
+    });
+    if (together.length > 0) {
+        const removing = folderOf(together[0]).removeTogether(together);
+        await removing.catch((error) => together.forEach((file) => fail(file, error, 'photosKept')));
+    }
+    return failures;
 }
 
 // An entry whose file could not be deleted stays. Resolves to those failures.
 export const runPlan = ({ entries, files }) =>
     locked(async () => {
-        const failures = [];
-        const fail = ({ id, fileName }, error, kind) =>
-            failures.push({ id, name: fileName, error: toAppError(error, kind) });
-        const sent = [];
-        await inGroups(files, async (entry) => {
-            try {
-                if (!(await isStillThere(entry))) return;
-                if (entry.assetId) sent.push(entry);
-                else await folderOf(entry).remove(entry.fileName);
-            } catch (error) {
-                fail(entry, error, 'deleteFailed');
-            }
-        });
-        if (sent.length > 0) {
-            const removing = folderOf(sent[0]).removeSent(sent.map((entry) => entry.assetId));
-            await removing.catch((error) => sent.forEach((entry) => fail(entry, error, 'photosKept')));
-        }
+        const failures = await deleteFiles(files);
         const staying = new Set(failures.map(({ id }) => id));
         const going = entries.filter(({ id }) => !staying.has(id)).map(({ id }) => history.find(id));
-        await removeEntries(going.filter(Boolean), { isUnwanted: true });
+        if (!(await removeEntries(going.filter(Boolean)))) throw new AppError('removalNotStored');
         return failures;
     });
 
 export async function planClear() {
     await history.loaded();
     return planDelete(
-        history.get().entries.map(({ id }) => id),
+        history.list().map(({ id }) => id),
         { alsoFiles: false },
     );
 }
 
 export async function clear(plan) {
+    const failures = await runPlan(plan);
     if (!history.get().isWhole)
-        await history.removeUnread().catch((error) => Promise.reject(toAppError(error, 'storageFailed')));
-    return runPlan(plan);
+        await history.removeUnread().catch((error) => Promise.reject(toAppError(error, 'removalNotStored')));
+    return failures;
 }

@@ -1,8 +1,7 @@
 // Finding an entry's file, and telling it from any other.
 import { fingerprint } from '../../device/content';
 import { privateFolder } from '../../device/folders/privateFolder';
-import { AppError } from '../../utilities/errors';
-import { nameKey } from '../../utilities/fileNames';
+import { AppError, orElse } from '../../utilities/errors';
 import { isUnsaved } from '../../utilities/locations';
 import { createLane, createPacer } from '../../utilities/scheduling';
 import { locations } from '../locations';
@@ -15,8 +14,7 @@ const GROUP_BYTES = 64 * 1024 * 1024;
 // Whatever changes a file runs in here, so that no two such operations interleave. Looking needs no lock.
 export const locked = createLane();
 
-// Each output waits in a folder of its own, named after its entry.
-export const stagingRoot = privateFolder('unsaved');
+// Until it is saved, an output is staged in app storage, in a folder named after its entry.
 export const stagingFor = (id) => privateFolder(`unsaved/${id}`);
 
 export async function stagedContent(id) {
@@ -26,68 +24,35 @@ export async function stagedContent(id) {
 
 export const folderOf = ({ folderUri }) => locations.folderAt(folderUri);
 
-export const isHandedOver = (entry) => Boolean(entry.keptAs);
+// True also for two routes to one folder.
+export const isSameFolder = (one, other) =>
+    Boolean(one.folderUri && other.folderUri) && folderOf(one).key === folderOf(other).key;
 
-export const originalId = (entry) => entry.copyOf ?? entry.id;
-
-export const isInFolder = (file, folder) => Boolean(file.folderUri) && folderOf(file).key === folder.key;
-
-// Two routes to one folder lead to the same files.
-export const isSameFile = (one, other) =>
-    one.fileName.length === other.fileName.length &&
-    nameKey(one.fileName) === nameKey(other.fileName) &&
-    isInFolder(one, folderOf(other));
-
-export async function hasSameBytes(content, { bytes, digest }) {
-    const found = await withinTime(fingerprint(content));
-    return found.bytes === bytes && found.digest === digest;
+// Resolves to a finding: `{ problem, content, print }`, where `problem` is null for the very file that the
+// app wrote, or else 'fileChanged' or 'fileMissing'. Throws if the folder cannot tell.
+//
+// With `isCopy`, the content is only the app's copy of what went to Photos or Downloads. With `isOffloaded`
+// there is no content, because the file is in iCloud; `mayFetch` lets it be downloaded.
+export async function examine(file, { mayFetch, list = (folder) => folder.names() } = {}) {
+    const found = isUnsaved(file)
+        ? { content: await stagedContent(file.id) }
+        : file.folderUri && (await folderOf(file).find(file, { mayFetch }));
+    // To `find`, a folder out of reach looks empty. Its listing throws, or has the file if it is back.
+    if (!found && file.folderUri && (await list(folderOf(file))).includes(file.fileName))
+        throw new AppError('folderUnavailable');
+    if (found?.isOffloaded) return { ...found, problem: null };
+    if (!found?.content || found.isDeleted) return { isCopy: found?.isCopy, problem: 'fileMissing' };
+    const print = await withinTime(fingerprint(found.content));
+    const isIntact = print.bytes === file.bytes && print.digest === file.digest;
+    return { ...found, print, problem: isIntact ? null : 'fileChanged' };
 }
 
-// Null only for a file that is really gone: to `open`, a folder out of reach looks empty.
-export async function openFile(folder, name) {
-    const content = await folder.open(name);
-    if (content) return content;
-    if ((await folder.status()) !== 'ready') throw new AppError('folderUnavailable');
-    // The folder may have come back only just now.
-    return folder.open(name);
-}
-
-const MISSING = { problem: 'fileMissing' };
-const UNAVAILABLE = { problem: 'folderUnavailable' };
-
-const judge = async (content, entry) => ({
-    content,
-    problem: (await hasSameBytes(content, entry)) ? null : 'fileChanged',
-});
-
-async function locateHandedOver(entry, folder) {
-    const sight = entry.assetId ? await folder.sight() : 'none';
-    const sent = sight !== 'none' && (await folder.openSent(entry.assetId));
-    if (sent) return judge(sent, entry);
-    if (sight === 'all') return MISSING;
-    const copy = await folder.copies.open(entry.keptAs);
-    if (copy) return { ...(await judge(copy, entry)), isCopy: true };
-    return entry.assetId ? UNAVAILABLE : MISSING;
-}
-
-async function find(entry) {
-    if (isUnsaved(entry)) {
-        const content = await stagedContent(entry.id);
-        return content ? judge(content, entry) : MISSING;
-    }
-    if (!entry.folderUri || entry.isReplaced) return MISSING;
-    const folder = folderOf(entry);
-    if (folder.send) return locateHandedOver(entry, folder);
-    const content = await openFile(folder, entry.fileName);
-    return content ? judge(content, entry) : MISSING;
-}
-
-// Resolves to `{ problem, content }`, where `problem` is null for the very file that the app wrote.
-// `isCopy` says that only the app's copy of a handed-over picture could be seen.
-export const locate = (entry) => find(entry).catch(() => UNAVAILABLE);
+// The same, with the problem 'folderUnavailable' where that would throw.
+export const locate = (file, options) =>
+    examine(file, options).catch(orElse({ problem: 'folderUnavailable' }));
 
 export function requireIntact({ problem, content }) {
-    if (problem) throw new AppError(problem);
+    if (problem || !content) throw new AppError(problem ?? 'fileOffloaded');
     return content;
 }
 
@@ -100,7 +65,7 @@ export async function inGroups(items, work) {
         const group = items
             .slice(results.length, results.length + GROUP_LENGTH)
             .filter((item, index) => (bytes += item.bytes ?? 0) <= GROUP_BYTES || index === 0);
-        results.push(...(await Promise.all(group.map(work))));
+        results.push(...(await Promise.all(group.map((item) => work(item)))));
         await pace();
     }
     return results;

@@ -1,37 +1,33 @@
-// Which names an output may not take. Each set holds name keys, so letter case makes no difference.
+// Which names an output may not take, and which entry a name's file belongs to.
 import { nameKey } from '../../utilities/fileNames';
 import { isUnsaved } from '../../utilities/locations';
 import { history } from '../history';
-import { folderOf, isInFolder } from './files';
+import { locations } from '../locations';
+import { folderOf, isSameFolder } from './files';
 
-const keysOf = (entries) => entries.map((entry) => nameKey(entry.fileName));
+export const listNameKeys = async (destination) =>
+    new Set((await folderOf(destination).names()).map(nameKey));
 
-// What the folder holds. History adds what no listing shows: pictures in Photos, and files that
-// Android hides because they came by another route.
-export async function namesIn(folder) {
-    const listed = folder.send ? [] : await folder.names();
-    const unlisted = history
-        .get()
-        .entries.filter((entry) => entry.fileExists && (folder.send || entry.folderUri !== folder.uri))
-        .filter((entry) => !isUnsaved(entry) && isInFolder(entry, folder));
-    return new Set([...listed.map(nameKey), ...keysOf(unlisted)]);
-}
+// Whether another entry has that name in a way that no listing shows: it waits to be saved there, is in
+// Photos or Downloads, or came by another route, whose files Android hides.
+export const isReserved = (fileName, destination, id) =>
+    history.named(fileName).some((other) => {
+        if (other.id === id) return false;
+        if (isUnsaved(other)) {
+            const meantFor = locations.meantFor(other);
+            return locations.isSame(meantFor, destination) || isSameFolder(meantFor, destination);
+        }
+        if (!other.fileExists || !isSameFolder(other, destination)) return false;
+        return folderOf(other).keepsOwnNames || other.folderUri !== destination.folderUri;
+    });
 
-function isMeantFor({ meantFor }, { location, folderUri }) {
-    if (!meantFor) return true;
-    return meantFor.folderUri && folderUri
-        ? isInFolder(meantFor, folderOf({ folderUri }))
-        : meantFor.location === location;
-}
-
-// The other outputs that wait to be saved there. With no `where`, all of them.
-export const namesWaitingFor = (where, id) =>
-    new Set(
-        keysOf(
-            history
-                .get()
-                .entries.filter(
-                    (entry) => isUnsaved(entry) && entry.id !== id && (!where || isMeantFor(entry, where)),
-                ),
-        ),
-    );
+// A name is free again once its file is gone, so several entries can have it. The file belongs to the one
+// with its digest. Between equals, it belongs to one that had its file at the last check, or else the newest.
+export const belongsToAnother = (file, digest) =>
+    !folderOf(file).keepsOwnNames &&
+    history.named(file.fileName).some((other) => {
+        if (other.id === file.id || other.digest !== digest) return false;
+        if (isUnsaved(other) || !isSameFolder(other, file)) return false;
+        if (file.digest !== digest) return true;
+        return other.fileExists === file.fileExists ? other.createdAt > file.createdAt : other.fileExists;
+    });

@@ -1,93 +1,73 @@
-import { AppError } from '../../utilities/errors';
+import { AppError, orElse, toAppError } from '../../utilities/errors';
 import { freeName, nameKey, renamedFile } from '../../utilities/fileNames';
 import { isUnsaved } from '../../utilities/locations';
 import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
+import { hasArrived, record, settle } from './attempts';
 import { inspect } from './checking';
-import { folderOf, isHandedOver, locked, requireIntact } from './files';
-import { namesIn, namesWaitingFor } from './names';
-import { adopt, carryOut, closeWrite, recordWrite, settle } from './writes';
+import { folderOf, locked, requireIntact } from './files';
+import { isReserved, listNameKeys } from './names';
 
-// Where a folder cannot rename, the old file goes only after the new one is verified and recorded.
-async function moveFile(id, content, fileName) {
-    const entry = history.find(id);
-    const { folderUri, location, fileName: oldName } = entry;
-    const folder = folderOf(entry);
-
-    if (await folder.open(fileName)) throw new AppError('nameTaken');
-
-    const isByCopy = !folder.rename;
-    const write = {
-        folderUri,
-        location,
-        fileName,
-        startedAt: Date.now(),
-        mayRemove: isByCopy,
-        mayList: isByCopy,
-    };
-    if (!(await recordWrite(id, write))) {
-        await closeWrite(id, write);
-        throw new AppError('storageFailed');
-    }
-    await carryOut(
-        id,
-        write,
-        async () =>
-            void (await (isByCopy ? folder.put(content, fileName) : folder.rename(oldName, fileName))),
-    );
-    const leftover = isByCopy && { ...write, fileName: oldName, mayRemove: false };
-    const isStored = await adopt(id, write, {}, leftover);
-    if (!leftover) return;
-    try {
-        if (!isStored) throw new AppError('storageFailed');
-        await folder.remove(oldName);
-        await closeWrite(id, leftover);
-    } catch (cause) {
-        // That lists the old file, if it is still there.
-        await settle(id);
-        throw new AppError('renameLeftOld', { cause, detail: oldName });
-    }
+// Stores the change, or takes it back and throws: a rename that History forgot would lose track of its file.
+async function changeForGood(entry, field, value) {
+    if (await history.change(entry.id, { [field]: value })) return;
+    await history.change(entry.id, { [field]: entry[field] });
+    throw new AppError('renameNotStored');
 }
 
-async function renameFile(entry, content, fileName, taken) {
-    if (nameKey(fileName) !== nameKey(entry.fileName)) return moveFile(entry.id, content, fileName);
-    // Storage that ignores letter case sees one name, so the file goes by way of another.
-    if ((await folderOf(entry).names()).includes(fileName)) throw new AppError('nameTaken');
-    const interim = freeName(fileName, taken);
-    await moveFile(entry.id, content, interim);
+// Where a folder cannot rename, the file is copied, and the old one goes once that is verified and recorded.
+async function moveFile(id, fileName) {
+    const content = requireIntact(await inspect(history.find(id)));
+    const entry = history.find(id);
+    const folder = folderOf(entry);
+    if (await folder.find({ fileName })) throw new AppError('nameTaken');
+    const attempt = { location: entry.location, folderUri: entry.folderUri, fileName };
+    await changeForGood(entry, 'attempt', attempt);
     try {
-        await moveFile(entry.id, requireIntact(await inspect(history.find(entry.id))), fileName);
-    } catch (cause) {
-        throw history.find(entry.id).fileName === fileName
+        if (folder.rename) await folder.rename(entry.fileName, fileName);
+        else await folder.put(content, { ...entry, fileName });
+        if (!folder.rename && !(await hasArrived(entry, attempt))) throw new AppError('renameFailed');
+    } catch (error) {
+        // The attempt stays while the folder cannot tell, and a later check settles it.
+        if (error.kind === 'stalled') throw new AppError('renameStalled');
+        if (error.kind === 'nameTaken' || !(await hasArrived(entry, attempt))) {
+            await history.change(id, { attempt: undefined });
+            throw error;
+        }
+    }
+    const isStored = await record(id, attempt);
+    if (folder.rename) return;
+    const isOldGone = isStored && (await folder.remove(entry.fileName).then(() => true, orElse(false)));
+    if (!isOldGone) throw new AppError('renameLeftOld', { detail: entry.fileName });
+}
+
+// Storage that ignores letter case sees one name, so the file goes by way of another.
+async function changeLetterCase(id, fileName, interim) {
+    if ((await folderOf(history.find(id)).names()).includes(fileName)) throw new AppError('nameTaken');
+    await moveFile(id, interim);
+    await moveFile(id, fileName).catch((error) => {
+        const cause = toAppError(error, 'renameFailed');
+        throw history.find(id).fileName === fileName
             ? cause
             : new AppError('renameStopped', { cause, detail: interim });
-    }
-}
-
-async function takenNames(entry) {
-    const where = isUnsaved(entry) ? entry.meantFor : entry;
-    const isInReach = where && (!isUnsaved(entry) || (await locations.status(where)) === 'ready');
-    const waiting = namesWaitingFor(isUnsaved(entry) ? null : where, entry.id);
-    return new Set([...waiting, ...(isInReach ? await namesIn(folderOf(where)) : [])]);
+    });
 }
 
 async function renameEntry(id, fileName) {
-    await settle(id);
+    if (!isUnsaved(history.find(id))) await settle(id);
     const entry = history.find(id);
-    // In app storage a file's name is the entry's alone.
-    const isEntryOnly = isUnsaved(entry) || isHandedOver(entry);
-    const listing = takenNames(entry);
-    // A file that is out of reach explains a failed listing best.
-    const [found] = await Promise.all([isEntryOnly || inspect(entry), listing.catch(() => {})]);
-    const content = isEntryOnly ? null : requireIntact(found);
-    const taken = await listing;
-    if (nameKey(fileName) !== nameKey(entry.fileName) && taken.has(nameKey(fileName)))
-        throw new AppError('nameTaken');
-    if (!isEntryOnly) return renameFile(entry, content, fileName, taken);
-    if (await history.change(id, { fileName })) return;
-    await history.change(id, { fileName: entry.fileName });
-    throw new AppError('storageFailed');
+    const destination = isUnsaved(entry) ? locations.meantFor(entry) : entry;
+    // A waiting output's folder may be out of reach. Its save then finds a free name.
+    const isListable = !isUnsaved(entry) || (await locations.status(destination)) === 'ready';
+    const listed = isListable ? await listNameKeys(destination) : new Set();
+    const isTaken = (name) => listed.has(nameKey(name)) || isReserved(name, destination, id);
+    const isCaseOnly = nameKey(fileName) === nameKey(entry.fileName);
+    if (!isCaseOnly && isTaken(fileName)) throw new AppError('nameTaken');
+
+    if (isUnsaved(entry) || folderOf(entry).keepsOwnNames) await changeForGood(entry, 'fileName', fileName);
+    else if (isCaseOnly) await changeLetterCase(id, fileName, freeName({ ...entry, fileName }, isTaken));
+    else await moveFile(id, fileName);
 }
 
 export async function rename(id, typed) {

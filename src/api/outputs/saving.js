@@ -1,51 +1,138 @@
-// Saving the outputs of a run, and retrying those that wait.
+// Saving one output, and retrying those that wait.
+import { AppError, orElse } from '../../utilities/errors';
+import { freeName, nameKey } from '../../utilities/fileNames';
 import { isUnsaved } from '../../utilities/locations';
+import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
-import { hurryingWhen } from '../timeLimit';
-import { openDelivery } from './delivery';
-import { locked } from './files';
-import { dropCopies } from './handOver';
+import { hasArrived, record, settle } from './attempts';
+import { examine, folderOf, locked, requireIntact } from './files';
+import { isReserved, listNameKeys } from './names';
+import { openRoute } from './routes';
 import { stage } from './staging';
-import { settle } from './writes';
 
-// For one run. `save` resolves to the new entry's id, and throws only if the output was not even kept.
-export async function openSaver(isCancelled = () => false) {
-    const deliver = await openDelivery(locations.get().current, { mayFallBack: true, isCancelled });
-    // Read again, since the user may have answered a prompt with another folder.
-    const meantFor = locations.get().current;
-    return {
-        save: (content, details) =>
-            locked(() =>
-                hurryingWhen(isCancelled, async () => {
-                    const { id, staged } = await stage(content, details, meantFor);
-                    await deliver(id, staged);
-                    return id;
-                }),
-            ),
-    };
+// Android hides other apps' pictures, so each of their names shows only when it is tried.
+const MAX_TRIES = 100;
+
+// Saves a new `output` (`{ content, details }`) under the entry `id`, or with none, the entry that waits.
+// Resolves to null, or to the failure for which it waits in the app. Throws if it could not even be
+// staged. The caller holds the lock.
+export async function save(route, id, output) {
+    // Stage
+    const content = output
+        ? await stage(id, output, route.wanted)
+        : requireIntact(await examine(history.find(id)));
+    const entry = history.find(id);
+
+    for (let tries = 0; tries < MAX_TRIES && !route.failure; tries++) {
+        const { destination } = route;
+        const folder = folderOf(destination);
+        let attempt = null;
+        try {
+            // Name. The listing may be minutes old, so the folder is asked for this one name again.
+            const nameKeys = (route.nameKeys ??= await listNameKeys(destination));
+            const fileName = freeName(
+                entry,
+                (name) => nameKeys.has(nameKey(name)) || isReserved(name, destination, id),
+            );
+            nameKeys.add(nameKey(fileName));
+            if (await folder.find({ fileName })) continue;
+            attempt = { ...destination, fileName };
+            await history.change(id, { attempt });
+
+            // Write
+            attempt = { ...attempt, ...(await folder.put(content, { ...entry, fileName })) };
+
+            // Verify
+            if (!(await hasArrived(entry, attempt))) throw new AppError('saveFailed');
+
+            // Record
+            await record(id, attempt);
+            return null;
+        } catch (error) {
+            const failure = await explain(error, 'saveFailed', entry.bytes);
+            if (!(await recover(route, id, attempt, failure)))
+                return isUnsaved(history.find(id)) ? failure : null;
+        }
+    }
+    return route.failure ?? new AppError('saveFailed');
 }
 
-// Each goes to the folder it was meant for, or all to `elsewhere`.
-export async function retry(ids, elsewhere) {
-    if (elsewhere) locations.remember(elsewhere);
-    const outcome = { saved: [], already: [], failures: [] };
-    const deliveries = new Map();
-    const waiting = [];
-    for (const entry of ids.map(history.find).filter((found) => found && isUnsaved(found))) {
-        const where = elsewhere ?? entry.meantFor ?? locations.get().current;
-        // A copy that fell back would only land beside its original.
-        const mayFallBack = !entry.copyOf;
-        const key = [where.location, where.folderUri, mayFallBack].join();
-        if (!deliveries.has(key)) deliveries.set(key, await openDelivery(where, { mayFallBack }));
-        waiting.push([entry, deliveries.get(key)]);
+// Clears up after a failed try, and resolves to whether another is worth it.
+async function recover(route, id, attempt, failure) {
+    if (failure.kind === 'nameTaken') {
+        await history.change(id, { attempt: undefined });
+        return true;
     }
-    for (const [{ id, fileName }, deliver] of waiting) {
-        // An interrupted save may turn out to be whole, now that its folder can be reached.
-        const error = await locked(() => settle(id).then(() => deliver(id)));
+    if (failure.kind === 'stalled') {
+        route.failure = failure;
+        return false;
+    }
+    // The whole file may be there after all.
+    await settle(id, attempt).catch(orElse());
+    route.nameKeys = null;
+    const isLost =
+        isUnsaved(history.find(id)) &&
+        !['ready', 'unknown'].includes(await locations.status(route.destination));
+    if (isLost) Object.assign(route, await openRoute(route.wanted, route));
+    return isLost;
+}
+
+// The same for an output's own destination, so that a failure is the cause which its row shows.
+export async function saveAsMeant(route, id, output) {
+    const failure = await save(route, id, output);
+    if (failure) await history.change(id, { saveError: failure.kind });
+    return failure;
+}
+
+const isWaiting = (id) => Boolean(history.find(id)) && isUnsaved(history.find(id));
+
+// An interrupted save may turn out to be whole. If its folder is there but cannot tell, saving again
+// could make a second copy, so the output goes on waiting.
+async function settleBeforeRetry(id) {
+    try {
+        await settle(id);
+    } catch (error) {
+        if (error.kind === 'stalled' || (await locations.status(history.find(id).attempt)) === 'ready')
+            throw error;
+    }
+}
+
+// Each goes to the folder it was meant for, or all go `elsewhere`. Resolves to `{ saved, failures, lost }`,
+// where `lost` names the folder that Pictures stood in for.
+export async function retry(ids, elsewhere) {
+    // Every prompt comes first, since a browser allows one only soon after a tap.
+    const routes = new Map();
+    const waiting = ids
+        .filter(isWaiting)
+        .map(history.find)
+        .map((entry) => {
+            const wanted = elsewhere ?? locations.meantFor(entry);
+            const mayFallBack = !elsewhere && !entry.copyOf;
+            return {
+                entry,
+                wanted,
+                mayFallBack,
+                key: [wanted.location, wanted.folderUri, mayFallBack].join(),
+            };
+        });
+    for (const { wanted, mayFallBack, key } of waiting)
+        if (!routes.has(key)) routes.set(key, await openRoute(wanted, { mayFallBack }));
+
+    const outcome = { saved: [], failures: [] };
+    for (const {
+        entry: { id, fileName },
+        key,
+    } of waiting) {
+        const route = routes.get(key);
+        const error = await locked(async () => {
+            if (!route.failure) await settleBeforeRetry(id);
+            return isWaiting(id) && (elsewhere ? save : saveAsMeant)(route, id);
+        }).catch((cause) => explain(cause, 'saveFailed'));
+        if (error?.kind === 'stalled') route.failure = error;
         if (error) outcome.failures.push({ name: fileName, error });
         else if (history.find(id)) outcome.saved.push(history.find(id));
+        if (!error && route.destination !== route.wanted) outcome.lost = locations.labelOf(route.wanted);
     }
-    await dropCopies(ids).catch(() => {});
     return outcome;
 }

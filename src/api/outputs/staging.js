@@ -1,23 +1,19 @@
 // App storage: where an output waits until a folder has it, and what is removed from there.
 import { fingerprint } from '../../device/content';
-import { newId } from '../../device/ids';
-import { AppError } from '../../utilities/errors';
+import { privateFolder } from '../../device/folders/privateFolder';
+import { keptCopies } from '../../device/locations';
+import { orElse } from '../../utilities/errors';
 import { freeName } from '../../utilities/fileNames';
 import { isUnsaved, UNSAVED } from '../../utilities/locations';
 import { explain } from '../failures';
 import { history } from '../history';
 import { inspectWhole } from '../inspecting';
-import { locations } from '../locations';
-import { inGroups, stagedContent, stagingFor, stagingRoot } from './files';
-import { namesWaitingFor } from './names';
-import { releaseStaged, settle } from './writes';
+import { folderOf, inGroups, stagedContent, stagingFor } from './files';
+import { isReserved } from './names';
 
-// More would hold the screen still.
-const REMOVED_AT_ONCE = 1000;
-
-function listAsUnsaved(id, details) {
+function addUnsaved(id, details) {
     const staging = stagingFor(id);
-    history.add({
+    return history.add({
         ...details,
         id,
         createdAt: new Date().toISOString(),
@@ -29,80 +25,74 @@ function listAsUnsaved(id, details) {
     });
 }
 
-// Lists an output as not saved yet and puts it in app storage. Resolves to `{ id, staged }`. A temporary
-// file is used up; one whose `details` give a digest belongs to another entry, and is copied.
-export async function stage(content, details, meantFor) {
-    const id = newId();
-    const fileName = freeName(details.fileName, namesWaitingFor(meantFor));
+// Lists an output as not saved yet, puts it in app storage, and resolves to its content there.
+// A rendered file is moved. A copy's content is another entry's file, and stays.
+export async function stage(id, { content, details }, meantFor) {
+    const fileName = freeName(details, (name) => isReserved(name, meantFor));
     try {
-        const print = details.digest ? {} : await fingerprint(content);
-        listAsUnsaved(id, { ...details, ...print, fileName, meantFor });
         // First, so that a staged output always knows where it was meant to go.
-        await history.store();
-        return { id, staged: await stagingFor(id)[details.digest ? 'put' : 'take'](content, fileName) };
+        await addUnsaved(id, { ...details, ...(await fingerprint(content)), fileName, meantFor });
+        return await stagingFor(id)[details.copyOf ? 'put' : 'take'](content, fileName);
     } catch (error) {
-        const failure = await explain(error, 'saveFailed', details.bytes);
-        await history.change(id, { isRemoved: true });
-        await releaseStaged(id);
+        const failure = await explain(error, 'saveFailed', history.find(id)?.bytes);
+        await history.remove([id]);
         throw failure;
     }
 }
 
-// Takes entries out of History, and then their files out of app storage. The caller holds the lock.
-// With `isUnwanted`, a whole file that one of their open writes turns up later is not listed either.
-export async function removeEntries(entries, { isUnwanted }) {
-    for (const { id } of entries.filter((entry) => entry.writes && isUnwanted)) await settle(id);
-
-    // Changed in place, since a write that is still running is known by its object.
-    const fieldsOf = ({ id }) => {
-        const writes = history
-            .record(id)
-            ?.writes?.map((write) => Object.assign(write, isUnwanted && { mayList: false }));
-        return [id, { isRemoved: true, writes }];
-    };
-    let isStored = true;
-    for (let start = 0; start < entries.length; start += REMOVED_AT_ONCE) {
-        isStored = await history.changeEach(
-            new Map(entries.slice(start, start + REMOVED_AT_ONCE).map(fieldsOf)),
-        );
-    }
-    if (!isStored) return;
-    const copies = entries.some((entry) => entry.keptAs) && locations.receivingFolder()?.copies;
-    const kept = new Set(copies ? await copies.names().catch(() => []) : []);
-    const holding = entries.filter((entry) => isUnsaved(entry) || entry.writes || kept.has(entry.keptAs));
-    // Whatever stays goes at the next start.
-    await inGroups(holding, ({ id, keptAs }) =>
-        Promise.allSettled([releaseStaged(id), kept.has(keptAs) && copies.remove(keptAs)]),
-    );
+// Those entries that have a file in app storage: staged, or kept as a copy of what went to Photos or Downloads.
+export async function heldInApp(entries) {
+    const kept = new Set(await keptCopies.names());
+    return entries.filter((entry) => isUnsaved(entry) || kept.has(entry.keptAs));
 }
 
-// An output whose entry was lost. Its source is no longer known.
+// Takes entries out of History and their files out of app storage. Resolves to whether History was stored.
+// The caller holds the lock.
+export async function removeEntries(entries) {
+    const isStored = await history.remove(entries.map(({ id }) => id));
+    await inGroups(await heldInApp(entries).catch(orElse([])), (entry) =>
+        (isUnsaved(entry) ? stagingFor(entry.id).removeAll() : keptCopies.remove(entry.keptAs)).catch(
+            orElse(),
+        ),
+    );
+    // On a full phone, that may have made the room to store it.
+    return isStored || history.store();
+}
+
+// A staged output whose entry is lost or unreadable. Its source is no longer known.
 async function listOrphan(id) {
     const content = await stagedContent(id);
-    try {
-        if (!content) throw new AppError('damaged');
-        const { type: format, width, height } = await inspectWhole(content);
-        const print = await fingerprint(content);
-        const [fileName] = await stagingFor(id).names();
-        const source = { sourceName: fileName, sourceBytes: print.bytes, presetName: null, quality: 100 };
-        listAsUnsaved(id, { fileName, format, width, height, ...source, ...print });
-    } catch (error) {
-        // Only a file that was cut short goes; one that could not be read is tried again next time.
-        if (['damaged', 'unsupported'].includes(error.kind)) await releaseStaged(id);
+    if (!content || history.wasRemoved(id)) return stagingFor(id).removeAll();
+    const { type: format, width, height } = await inspectWhole(content);
+    const print = await fingerprint(content);
+    const [fileName] = await stagingFor(id).names();
+    const source = { sourceName: fileName, sourceBytes: print.bytes, presetName: null, quality: 100 };
+    await addUnsaved(id, { fileName, format, width, height, ...source, ...print });
+}
+
+// At start-up: every staged file gets an entry, and every unsaved entry has its file.
+export async function matchStagedFiles() {
+    for (const { id } of history.list().filter(isUnsaved)) {
+        // The app was killed before it could stage the file, or after deleting it.
+        if (!(await stagedContent(id))) await history.remove([id]);
+    }
+    for (const id of await privateFolder('unsaved').names()) {
+        if (!history.find(id)) await listOrphan(id).catch(orElse());
     }
 }
 
-// At start-up, with the lock held.
-export async function sortOutStaged() {
-    // Such an entry was stored just before the app was killed.
-    for (const entry of history.get().entries.filter(isUnsaved)) {
-        const isUntried = entry.meantFor && !entry.writes && !entry.saveError;
-        if (isUntried && !(await stagedContent(entry.id)))
-            await history.change(entry.id, { isRemoved: true });
+// At start-up: removes what no entry needs, which only a whole and stored History can tell.
+export async function removeUnneeded() {
+    if (!history.get().isWhole || !(await history.store())) return;
+    for (const entry of (await privateFolder('unsaved').names()).map(history.find)) {
+        if (entry && !isUnsaved(entry)) await stagingFor(entry.id).removeAll();
     }
-    for (const id of await stagingRoot.names()) {
-        if (!history.record(id)) await listOrphan(id);
-        else if (await history.store()) await releaseStaged(id);
-    }
-    await history.store();
+    const keeping = (await heldInApp(history.list())).filter((entry) => !isUnsaved(entry));
+    const needed = new Set(keeping.map((entry) => entry.keptAs));
+    const readBack = keeping.length > 0 && (await folderOf(keeping[0]).readBackAll?.(keeping));
+    for (const entry of readBack || []) needed.delete(entry.keptAs);
+    await inGroups(
+        (await keptCopies.names()).filter((name) => !needed.has(name)),
+        keptCopies.remove,
+    );
 }

@@ -1,6 +1,6 @@
 import { createStore, entries, get, set } from 'idb-keyval';
 
-import { AppError } from '../../utilities/errors';
+import { AppError, orElse } from '../../utilities/errors';
 import { encodeName } from '../../utilities/fileNames';
 import { newId } from '../ids';
 
@@ -45,7 +45,7 @@ const knownFiles = new WeakMap();
 // folder, so a file seen in it before is tried first.
 async function stillExists(handle) {
     const known = knownFiles.get(handle);
-    if (known && (await handle.getFileHandle(known).catch(() => null))) return true;
+    if (known && (await handle.getFileHandle(known).catch(orElse(null)))) return true;
     try {
         for await (const { kind, name } of handle.values()) {
             if (kind !== 'file') continue;
@@ -60,7 +60,9 @@ async function stillExists(handle) {
 
 // It has no rename, because the browser's move() silently replaces a file.
 export function pickedFolder(folderUri) {
-    const fileHandle = async (name, options) => (await handleOf(folderUri)).getFileHandle(name, options);
+    const directory = async () =>
+        (await handleOf(folderUri)) ?? Promise.reject(new AppError('folderUnavailable'));
+    const fileHandle = async (name, options) => (await directory()).getFileHandle(name, options);
     return {
         uri: folderUri,
         key: folderUri,
@@ -76,24 +78,24 @@ export function pickedFolder(folderUri) {
             const handle = await handleOf(folderUri);
             return (await handle.requestPermission(WRITE).catch(unless(REFUSALS))) === 'granted';
         },
-        names: async () => Array.fromAsync((await handleOf(folderUri)).keys()),
-        open: (name) =>
-            fileHandle(name)
-                .then((handle) => handle.getFile())
+        names: async () => Array.fromAsync((await directory()).keys()),
+        find: ({ fileName }) =>
+            fileHandle(fileName)
+                .then(async (handle) => ({ content: await handle.getFile() }))
                 .catch(unless(['NotFoundError', 'TypeMismatchError'], null)),
-        async put(content, name) {
+        async put(content, { fileName }) {
             // `create` also opens a file that appeared since the name was checked.
-            const handle = await fileHandle(name, { create: true });
+            const handle = await fileHandle(fileName, { create: true });
             if ((await handle.getFile()).size > 0) throw new AppError('nameTaken');
             const writable = await handle.createWritable();
             try {
                 await writable.write(content);
                 await writable.close();
             } catch (error) {
-                await writable.abort().catch(() => {});
+                await writable.abort().catch(orElse());
                 throw error;
             }
         },
-        remove: async (name) => (await handleOf(folderUri)).removeEntry(name),
+        remove: async (name) => (await directory()).removeEntry(name),
     };
 }

@@ -1,16 +1,19 @@
 import { Album, Asset, Query } from 'expo-media-library';
 import { Platform } from 'react-native';
 
-import { AppError } from '../../utilities/errors';
+import { AppError, orElse } from '../../utilities/errors';
+import { twice } from '../../utilities/scheduling';
 import { DOCUMENTS_URI } from '../appFolders';
-import { discard, fingerprint, hasRoomFor, namedCopy } from '../content';
+import { discard, hasRoomFor, namedCopy } from '../content';
 import { androidFolderKey } from './androidPickedFolder';
 import { mediaPermission } from './mediaPermission';
-import { plainFolder } from './plainFolder';
+import { listDirectory, plainFolder } from './plainFolder';
 
 const ALBUM_TITLE = 'Image Resizer';
 // From Android 11 an app's own pictures need no permission, and the gallery follows file changes.
 const hasScopedStorage = Platform.Version >= 30;
+
+const access = hasScopedStorage ? { status: async () => 'ready' } : mediaPermission({ writeOnly: false });
 
 // Where the album is expected. Each save replaces this with the path the system reports.
 const profileId = DOCUMENTS_URI.match(/\/user\/(\d+)\//)?.[1] ?? 0;
@@ -23,15 +26,11 @@ export const galleryFolderUri = () => albumUri;
 const rowsOf = (album) => new Query().album(album).exeForMetadata();
 const rowNumber = ({ id }) => Number(id.split('/').pop());
 
-// The system dodges a file that the app cannot see with a name like "photo (1).jpg".
-const isDodgeOf = (given, name) => given !== name && given.replace(/ \(\d+\)(?=\.\w+$)/, '') === name;
+// When another app's hidden file has the name, the system saves as "photo (1).jpg".
+const isNumbered = (given, name) => given.replace(/ \(\d+\)(?=\.\w+$)/, '') === name;
 
 // An album stops existing when its last picture is deleted.
-const survivingAlbum = () =>
-    knownAlbum?.getTitle().then(
-        () => knownAlbum,
-        () => null,
-    );
+const survivingAlbum = () => knownAlbum?.getTitle().then(() => knownAlbum, orElse(null));
 
 // With no album a picture lands in DCIM, and Album.get matches a folder of that name anywhere.
 // Album.create always writes under Pictures, so it makes the first save of a launch.
@@ -40,10 +39,11 @@ async function addToAlbum(fileUri, name) {
     if (album) return Asset.create(fileUri, album);
     knownAlbum = await Album.create(ALBUM_TITLE, [fileUri]);
     // It does not say which row is new, and the scanner reuses the row of a file that was deleted.
-    const rows = (await rowsOf(knownAlbum)).sort((a, b) => rowNumber(b) - rowNumber(a));
+    const rows = (await twice(() => rowsOf(knownAlbum))).sort((a, b) => rowNumber(b) - rowNumber(a));
     const row =
         rows.find(({ filename }) => filename === name) ??
-        rows.find(({ filename }) => isDodgeOf(filename, name));
+        rows.find(({ filename }) => isNumbered(filename, name));
+    if (!row) throw new AppError('saveFailed');
     return new Asset(row.id);
 }
 
@@ -62,13 +62,12 @@ async function findAsset(name, fileUri) {
             ? asset
             : null;
     }
-    const known = knownRows && (await lookIn(knownRows).catch(() => null));
+    const known = knownRows && (await lookIn(knownRows).catch(orElse(null)));
     return known ?? lookIn((knownRows = readRows()));
 }
 
 // Before Android 11 only the media library keeps the gallery in step, and it cannot rename.
 const beforeScopedStorage = (folder) => ({
-    ...mediaPermission({ writeOnly: false }),
     rename: undefined,
     async remove(name) {
         const asset = await findAsset(name, folder.uriOf(name));
@@ -77,16 +76,16 @@ const beforeScopedStorage = (folder) => ({
 });
 
 // Resolves to the folder that the system really used.
-async function put(content, name) {
+async function put(content, { fileName: name, bytes }) {
     // A write that runs out of space leaves a hidden row that the app cannot reach.
-    if (!(await hasRoomFor(2 * (await fingerprint(content)).bytes))) throw new AppError('noSpace');
+    if (!(await hasRoomFor(2 * bytes))) throw new AppError('noSpace');
     const { folder: scratch, copy } = await namedCopy(content, name);
     const asset = await addToAlbum(copy, name).finally(() => discard(scratch));
-    const savedUri = await asset.getUri();
+    const savedUri = await twice(() => asset.getUri());
     const nameStart = savedUri.lastIndexOf('/') + 1;
     const savedName = decodeURIComponent(savedUri.slice(nameStart));
     albumUri = savedUri.slice(0, nameStart);
-    if (savedName === name) return albumUri;
+    if (savedName === name) return { folderUri: albumUri };
     await androidGallery(albumUri).remove(savedName);
     throw new AppError('nameTaken');
 }
@@ -99,9 +98,13 @@ export function androidGallery(uri) {
         uri,
         key: androidFolderKey('primary', `Pictures/${ALBUM_TITLE}`),
         name: `Pictures › ${ALBUM_TITLE}`,
-        status: async () => 'ready',
+        ...access,
         put,
-        dodgesOf: async (name) => (await folder.names()).filter((given) => isDodgeOf(given, name)),
+        // The album is made by its first save, so one that is gone is only empty.
+        async names() {
+            if ((await access.status()) !== 'ready') throw new AppError('folderUnavailable');
+            return (await listDirectory(uri)) ?? [];
+        },
         ...(hasScopedStorage ? {} : beforeScopedStorage(folder)),
     };
 }

@@ -13,6 +13,8 @@ import { exists } from '../content';
 // Only this provider's URIs spell out "volume:path/name"; a cloud provider's say nothing about names.
 const DEVICE_STORAGE = 'content://com.android.externalstorage.documents';
 const DOCUMENTS_HINT = `${DEVICE_STORAGE}/document/primary%3ADocuments`;
+// A revoked grant, a deleted folder and a removed card all give one of these.
+const FOLDER_LOST = /isn't readable|doesn't exist/;
 // A multiple of three, so that a full chunk has a known length in base64.
 const CHUNK_BYTES = 3 * 256 * 1024;
 
@@ -51,36 +53,38 @@ async function removeDocument(fileUri) {
 // A folder granted through the Storage Access Framework. It has no rename. Only the legacy calls are
 // used, because the newer ones block the screen while the folder's provider answers.
 export function androidPickedFolder(uri) {
-    if (!uri.startsWith(`${DEVICE_STORAGE}/tree/`)) throw new Error(`Not a folder: ${uri}`);
+    if (!uri.startsWith(`${DEVICE_STORAGE}/tree/`)) return null;
     const folderId = documentId(uri);
     const [, volume, path] = folderId.match(/^([^:]*):?(.*)$/);
     // Older versions show Documents as a volume of its own.
     const segments = [volume === 'home' && 'Documents', ...path.split('/')].filter(Boolean);
     const isOnCard = volume !== 'primary' && volume !== 'home';
     const uriOf = (name) => `${uri}/document/${encodeName(`${folderId}${path && '/'}${name}`)}`;
-    const list = () => StorageAccessFramework.readDirectoryAsync(uri);
+    const list = () =>
+        StorageAccessFramework.readDirectoryAsync(uri).catch((error) =>
+            FOLDER_LOST.test(error.message) ? null : Promise.reject(error),
+        );
 
     return {
         uri,
         key: androidFolderKey(isOnCard ? volume : 'primary', segments.join('/')),
         name: (isOnCard ? ['SD card', ...segments] : segments).join(' › ') || 'Phone storage',
         uriOf,
-        // A revoked grant, a deleted folder and a removed card all look alike.
-        status: () =>
-            list().then(
-                () => 'ready',
-                () => 'lost',
-            ),
-        names: async () => (await list()).map(nameOf),
-        open: async (name) => ((await exists(uriOf(name))) ? uriOf(name) : null),
-        async put(content, name) {
+        status: async () => ((await list()) ? 'ready' : 'lost'),
+        async names() {
+            const fileUris = await list();
+            if (!fileUris) throw new AppError('folderUnavailable');
+            return fileUris.map(nameOf);
+        },
+        find: async ({ fileName }) => ((await exists(uriOf(fileName))) ? { content: uriOf(fileName) } : null),
+        async put(content, { fileName: name }) {
             const fileUri = await StorageAccessFramework.createFileAsync(
                 uri,
                 name,
                 mimeOf(extensionOf(name)),
             );
             if (nameOf(fileUri) === name) return copyInto(fileUri, content);
-            // The provider dodged a clash with a name like "photo (1).jpg".
+            // The name was in use, and the provider made an empty "photo (1).jpg".
             await removeDocument(fileUri);
             throw new AppError('nameTaken');
         },

@@ -1,23 +1,29 @@
 import { Directory } from 'expo-file-system';
-import { readDirectoryAsync } from 'expo-file-system/legacy';
 
+import { AppError } from '../../utilities/errors';
 import { encodeName } from '../../utilities/fileNames';
-import { DOCUMENTS_URI } from '../appFolders';
-import { plainFolder } from './plainFolder';
+import { DOCUMENTS_URI, withoutPrivate } from '../appFolders';
+import { listDirectory, plainFolder } from './plainFolder';
 
 // Folders inside the app's Documents are stored relative to it, since its path changes with updates.
 export const OWN_DOCUMENTS = 'documents:';
 
+// What Files calls the top folders.
+const TOP_NAMES = new Map([
+    ['com~apple~CloudDocs', 'iCloud Drive'],
+    ['File Provider Storage', 'On My iPhone'],
+]);
+// What iCloud Drive leaves in place of a file that it has offloaded.
+const PLACEHOLDER = /^\.(.+)\.icloud$/;
+
 // iOS ends access to a picked folder when the app closes.
 const pickedThisLaunch = new Set();
 
-// The picker reports /private/var for what the app knows as /var.
-const withoutPrivate = (uri) => uri.replace('file:///private/', 'file:///');
 const isOwn = (folderUri) => folderUri.startsWith(OWN_DOCUMENTS);
 const directoryOf = (folderUri) =>
     isOwn(folderUri) ? folderUri.replace(OWN_DOCUMENTS, DOCUMENTS_URI) : folderUri;
 
-export async function pickIosFolder(currentUri) {
+export async function pickIosFolder(location, currentUri) {
     try {
         const { uri } = await Directory.pickDirectoryAsync(currentUri ? directoryOf(currentUri) : undefined);
         const ownRoot = withoutPrivate(DOCUMENTS_URI);
@@ -31,24 +37,38 @@ export async function pickIosFolder(currentUri) {
     }
 }
 
+// The path below the top folder. Other providers' paths mean nothing to the user, so they give one name.
+function nameOf(folderUri) {
+    const segments = decodeURIComponent(folderUri.replace(OWN_DOCUMENTS, '')).split('/').filter(Boolean);
+    if (isOwn(folderUri)) return ['Files', 'Offline Image Resizer', ...segments].join(' › ');
+    const top = segments.findIndex((segment) => TOP_NAMES.has(segment));
+    return top < 0 ? segments.at(-1) : segments.slice(top + 1).join(' › ') || TOP_NAMES.get(segments[top]);
+}
+
 export function iosFolder(folderUri) {
     const directoryUri = directoryOf(folderUri);
-    if (!directoryUri.startsWith('file:///')) throw new Error(`Not a folder: ${folderUri}`);
-    const segments = decodeURIComponent(folderUri.replace(OWN_DOCUMENTS, '')).split('/').filter(Boolean);
-    const topNames = { 'com~apple~CloudDocs': 'iCloud Drive', 'File Provider Storage': 'On My iPhone' };
+    if (!directoryUri.startsWith('file:///')) return null;
+    const folder = plainFolder(directoryUri);
     return {
-        ...plainFolder(directoryUri),
+        ...folder,
         uri: folderUri,
         key: withoutPrivate(folderUri),
-        name: isOwn(folderUri)
-            ? ['Files', 'Offline Image Resizer', ...segments].join(' › ')
-            : (topNames[segments.at(-1)] ?? segments.at(-1)),
+        name: nameOf(folderUri),
+        goesWithApp: isOwn(folderUri),
         uriOf: (name) => folderUri + encodeName(name),
         async status() {
             if (!isOwn(folderUri) && !pickedThisLaunch.has(folderUri)) return 'confirm';
-            return readDirectoryAsync(directoryUri).then(
-                () => 'ready',
-                () => 'lost',
+            return (await listDirectory(directoryUri)) ? 'ready' : 'lost';
+        },
+        async names() {
+            const names = await listDirectory(directoryUri);
+            if (!names) throw new AppError('folderUnavailable');
+            return names.map((name) => name.replace(PLACEHOLDER, '$1'));
+        },
+        async find({ fileName }) {
+            const found = await folder.find({ fileName });
+            return (
+                found ?? ((await folder.find({ fileName: `.${fileName}.icloud` })) && { isOffloaded: true })
             );
         },
     };

@@ -32,9 +32,10 @@ export const describeSaved = (entries, verb = 'saved') =>
     );
 
 // What a retry or a copy did. `verb` is 'saved' or 'copied'.
-export function describeOutcome({ saved, already, failures }, verb) {
+export function describeOutcome({ saved, already = [], failures, lost }, verb) {
     const isAllThere = saved.length + failures.length === 0;
     return [
+        lost && `${lost} is unavailable.`,
         ...describeSaved(saved, verb),
         already.length > 0 &&
             `${isAllThere ? 'Already' : `${already.length} already`} saved in ${nameFolders(already)}`,
@@ -45,7 +46,7 @@ export function describeOutcome({ saved, already, failures }, verb) {
 }
 
 // What confirming a plan to delete or clear will do: `effects` for saved files, `losses` for only copies.
-export function describePlan({ files, changed, unreachable, onlyCopies }) {
+export function describePlan({ files, changed, offloaded, unreachable, onlyCopies }) {
     const downloads = onlyCopies.filter(isDownload);
     const unsavedCount = onlyCopies.length - downloads.length;
     return {
@@ -55,6 +56,8 @@ export function describePlan({ files, changed, unreachable, onlyCopies }) {
                 : 'No saved file is deleted.',
             changed.length > 0 &&
                 `${countOf(changed.length, 'file')} that changed outside this app ${isOrAre(changed)} kept.`,
+            offloaded.length > 0 &&
+                `${countOf(offloaded.length, 'file')} stored only in iCloud can't be checked, and ${isOrAre(offloaded)} kept.`,
             unreachable.length > 0 &&
                 `${countOf(unreachable.length, 'file')} in ${nameFolders(unreachable)} can't be reached, and ${isOrAre(unreachable)} kept.`,
         ].filter(Boolean),
@@ -70,24 +73,38 @@ export function describePlan({ files, changed, unreachable, onlyCopies }) {
 export const describeUnsaved = (entries) =>
     `${countOf(entries.length, 'image')} ${isOrAre(entries)} waiting to be saved.`;
 
-// `folder` is the name of the one that could not be used.
-export const describeFallback = (kind, folder) =>
-    ({
-        folderLost: `${folder} is unavailable, so images went to Pictures instead.`,
-        folderRefused: `${folder} can't be written to, so images went to Pictures instead.`,
-        photosRejected: "Photos didn't accept WEBP, so those images went to Documents instead.",
-    })[kind];
+export const describeUnreadable = (entries) =>
+    entries.length > 0
+        ? "Part of History couldn't be read. The rest is here, and no file was touched."
+        : "History couldn't be read. No file was touched.";
+
+// `folder` is the name of one that is revoked or missing.
+export const describeLost = (folder, location) =>
+    `${folder} is unavailable${location === 'pictures' ? '' : '. Saving to Pictures'}`;
+
+export const describeFallback = (folder, entries) =>
+    `${folder} is unavailable, so ${countOf(entries.length, 'image')} went to Pictures instead.`;
+
+export function describeTakeOver({ lost, found, wasDefault, wasCurrent, fileCount }) {
+    const role = (wasDefault && ' as the default') || (wasCurrent && ' until the app closes') || '';
+    const files = fileCount > 0 ? ` ${countOf(fileCount, 'file')} found there.` : '';
+    return `${found} takes the place of ${lost}${role}.${files}`;
+}
 
 // Why a folder picker is about to open.
 export const describeQuestion = (kind, folder) =>
     ({
         confirm: {
             title: 'Confirm the folder',
-            reason: `Access to ${folder} ends when the app closes. The picker opens at that folder: tap Open to go on saving there.`,
+            reason: `Access to ${folder} ends when the app closes. The picker opens at that folder: tap Open to go on saving there. Another folder would take its place.`,
         },
         lost: {
             title: 'Folder unavailable',
             reason: `${folder} can't be reached. Choose it again, or another folder to take its place.`,
+        },
+        lostOrPictures: {
+            title: 'Folder unavailable',
+            reason: `${folder} can't be reached. Choose it again, or another folder to take its place. Otherwise images go to Pictures.`,
         },
         fallback: {
             title: 'Choose a Pictures folder',

@@ -50,7 +50,7 @@ test('a Documents grant that lapses is explained and asked for again, and Pictur
 
     await resizeWithoutGrant(third);
     expect(app.pressBack()).toBe(true);
-    await app.see('Documents is unavailable, so images went to Pictures instead');
+    await app.see('Documents is unavailable, so 1 image went to Pictures instead');
     await seeNames(app, app.folder('pictures'), [THREE]);
     expect(app.prompts()).toEqual(['folder', 'folder']);
 });
@@ -83,8 +83,9 @@ test.each([CARD, `${CARD}/Posts`])(
         await app.resizeAndFinish([first]);
         pullCard(app);
         await app.resizeAndFinish([second]);
+        await app.see(/SD card.* is unavailable/);
         await app.openHistory(2);
-        await app.see(/SD card.* is unavailable[^]*Folder unavailable/);
+        await app.see(/SD card.*\nFolder unavailable/);
 
         insertCard(app);
         await leaveAndReturn(app);

@@ -4,7 +4,6 @@ import {
     ONE,
     pathOf,
     resizeAfterRestart,
-    THREE,
     TWO,
     willPick,
     withWorkFolder,
@@ -49,8 +48,8 @@ test('a custom folder is explained and confirmed once a launch, starting at that
     await app.tap('resize-start');
     await app.see('Access to Work ends when the app closes');
     await app.tapLabel('Not now');
-    await app.see('Work is unavailable, so images went to Pictures instead');
-    expect([pickerCount(), app.folder('pictures').names()]).toEqual([2, [THREE]]);
+    await app.see("Not saved yet to Work\nThe folder wasn't confirmed");
+    expect([pickerCount(), app.folder('pictures').names()]).toEqual([2, []]);
 });
 
 test('another folder given at the confirmation takes over', async () => {
@@ -59,6 +58,12 @@ test('another folder given at the confirmation takes over', async () => {
     await resizeAfterRestart(app, await photos(1));
     await app.see('1 saved to Other');
     expect(app.folder(pathOf('Other')).names()).toEqual([ONE]);
+});
+
+test('the sheet says that Documents goes with the app', async () => {
+    const app = await installSmall();
+    await app.tap('location-change');
+    await app.see('Files › Offline Image Resizer\nRemoving this app also removes what is saved here');
 });
 
 test('no page can be left by a swipe that starts away from the edge', async () => {

@@ -15,7 +15,7 @@ function fault(message) {
 }
 
 export class Ledger {
-    // By path: `{ bytes, digest, isApps, isReleased }`. A released file is one whose entry the user removed.
+    // By path: `{ bytes, digest, isApps, isReleased, mayStay }`. A released file is one whose entry the user removed.
     files = new Map();
     // By digest: how many more whole files the app has been asked for.
     allowance = new Map();
@@ -71,7 +71,18 @@ export class Ledger {
         return { mishap, entries: this.world.api?.entries() ?? [] };
     }
 
-    close({ plan, renamed, mishap, entries }) {
+    // The only leftovers that are allowed. A card keeps what had reached it when it was pulled, and so does
+    // a folder picked on iOS, which no start can reach. A kill may leave a second whole copy in Photos or
+    // under a rename's other name.
+    #mayStay(path, bytes, mishap, renamed) {
+        const { phone, paths } = this.world;
+        if (mishap?.kind === 'lose') return path.startsWith(mishap.path);
+        if (!mishap?.kind.startsWith('kill')) return false;
+        if (isWhole(bytes)) return path.startsWith(PHOTOS) || Boolean(renamed);
+        return !phone.isAndroid && [paths.work, paths.card].some((folder) => path.startsWith(folder));
+    }
+
+    close({ plan, renamed, mishap, entries }, { error, wasKilled }) {
         const now = this.#read();
         const confirmed = new Map(plan?.files.map((entry) => [this.pathOf(entry), entry.digest]));
         const renamedPath = renamed && this.pathOf(renamed);
@@ -91,18 +102,29 @@ export class Ledger {
         for (const [path, bytes] of now) {
             if (this.files.has(path)) continue;
             const digest = digestOf(bytes);
-            this.files.set(path, { bytes, digest, isApps: true });
+            this.files.set(path, {
+                bytes,
+                digest,
+                isApps: true,
+                mayStay: this.#mayStay(path, bytes, mishap, renamed),
+            });
             if (!isWhole(bytes)) continue;
             if (moved?.digest === digest) moved = null;
             else if (this.allowance.get(digest) > 0) this.allow(digest, -1);
             else if (!(mishap && renamed?.digest === digest)) fault(`Nobody asked for ${path}`);
         }
 
+        // The message has told the user of a rename's old file.
+        if (renamed && (wasKilled || error?.kind === 'renameLeftOld')) {
+            const fileName = wasKilled ? renamed.fileName : error.detail;
+            Object.assign(this.files.get(this.pathOf({ ...renamed, fileName })) ?? {}, { mayStay: true });
+        }
+
         const left = new Set(this.world.api.entries().map(({ id }) => id));
         const removed = entries.filter(({ id }) => !left.has(id));
         for (const entry of removed) {
             if (!plan?.entries.some(({ id }) => id === entry.id)) fault(`History lost ${entry.fileName}`);
-            for (const file of [entry, ...(entry.writes ?? [])])
+            for (const file of [entry, entry.attempt ?? entry])
                 Object.assign(this.files.get(this.pathOf(file)) ?? {}, { isReleased: true });
         }
     }
@@ -126,7 +148,10 @@ export class Ledger {
             }
             if (!problem && claimed.has(path)) fault(`Two entries claim ${path}`);
             if (!problem) claimed.add(path);
-            if (entry.isReplaced || (entry.assetId && !seesPhotos)) continue;
+            if (entry.assetId && !seesPhotos) continue;
+            const isOwner = (other) =>
+                other.location !== 'app' && this.pathOf(other) === path && !api.outputs.problemOf(other);
+            if (problem === 'fileMissing' && entries.some(isOwner)) continue;
             const file = this.files.get(path);
             // From Android 11 the gallery hides other apps' pictures.
             if (
@@ -140,18 +165,19 @@ export class Ledger {
             const truth = file ? (file.digest === entry.digest ? null : 'fileChanged') : 'fileMissing';
             if (problem !== truth) fault(`History says ${problem} of ${path}, and the disk says ${truth}`);
         }
-        for (const [path, { bytes, isApps, isReleased }] of this.files) {
-            if (isApps && !isWhole(bytes)) fault(`${path} is left half written`);
-            const isUnseen = path.startsWith(PHOTOS) && !seesPhotos;
-            if (isApps && !isReleased && !claimed.has(path) && !isUnseen) fault(`${path} is not in History`);
+        for (const [path, { bytes, isApps, isReleased, mayStay }] of this.files) {
+            if (!isApps || mayStay) continue;
+            if (!isWhole(bytes)) fault(`${path} is left half written`);
+            const isAttempted = entries.some(({ attempt }) => attempt && this.pathOf(attempt) === path);
+            if (!isReleased && !claimed.has(path) && !isAttempted) fault(`${path} is not in History`);
         }
 
-        const needsCopy = (entry) => entry.assetId && !(seesPhotos && phone.photos.has(entry.assetId));
+        const needsCopy = (entry) => entry.assetId && (!seesPhotos || api.outputs.problemOf(entry));
         const keepers = entries.filter((entry) => entry.location === 'app' || needsCopy(entry));
         const spare = [...temporary, ...staged, ...photoCopies].filter(
             (path) => !keepers.some(({ id }) => path.includes(id)),
         );
         if (spare.length > 0) fault(`App storage keeps ${spare.join(', ')}`);
-        if (api.history.records().some((entry) => entry.writes)) fault('A write is still open');
+        if (phone.isAndroid && entries.some((entry) => entry.attempt)) fault('An attempt outlasted a start');
     }
 }

@@ -80,14 +80,16 @@ export class World {
         this.api = await launchApi(this.phone);
     }
 
-    // Resolves to the where for one of `paths`, after any prompt, or to null.
-    async whereOf(name) {
+    // Resolves to the destination for one of `paths`, after any prompt, or to null.
+    async destinationOf(name) {
         const { locations } = this.api;
         this.wanted = this.paths[name];
         const asking = ['pictures', 'documents'].includes(name)
-            ? locations.connect(locations.whereOf(name))
-            : locations.pick('custom');
-        return asking.finally(() => (this.wanted = null));
+            ? locations.connect(locations.destinationOf(name))
+            : locations.pick({ location: 'custom' });
+        const destination = await asking.finally(() => (this.wanted = null));
+        if (destination) locations.remember(destination);
+        return destination;
     }
 
     // `mishap` is `{ kind, after }`: what goes wrong, and after how many native calls. Besides the
@@ -111,11 +113,11 @@ export class World {
             (error) => ({ error }),
         );
         // A fault of the test itself must not pass for one of the app's errors.
-        if (outcome.error && !outcome.error.kind && !mishap) throw outcome.error;
+        if (outcome.error && !outcome.error.kind && !outcome.error.code) throw outcome.error;
         Object.assign(phone, { fault: null, beforeCall: null });
         Object.assign(outcome, { calls: phone.calls.slice(first), wasKilled: !phone.app.isAlive });
         if (outcome.wasKilled) await this.launch();
-        this.ledger.close(step);
+        this.ledger.close(step, outcome);
         return outcome;
     }
 
@@ -124,10 +126,9 @@ export class World {
         await this.act(async () => {
             this.regain();
             await this.launch();
-            if (!this.phone.isAndroid) for (const name of ['work', 'card']) await this.whereOf(name);
+            if (!this.phone.isAndroid) for (const name of ['work', 'card']) await this.destinationOf(name);
             await this.api.outputs.check();
-            await this.api.outputs.verify(this.api.entries().map(({ id }) => id));
-            await this.api.outputs.tidy();
+            await this.api.outputs.readRows(this.api.entries().map(({ id }) => id));
         });
         this.ledger.assertSettled();
     }

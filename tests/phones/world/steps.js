@@ -42,26 +42,25 @@ export const run =
         return api.run(items, SIZE, () => api.entries().length - before >= cancelAfter);
     };
 
-// Where the app cannot see whether a write went through, it saves again: a second file beats a lost one.
+// The app saves again when a folder went during the write, or it was killed as Photos took the picture.
 const mayRepeat = ({ phone }, mishap) =>
-    mishap?.kind === 'lose' ||
-    (mishap?.kind.startsWith('kill') && !phone.isAndroid && phone.permissions.photosRead !== 'granted');
+    mishap?.kind === 'lose' || (mishap?.kind.startsWith('kill') && !phone.isAndroid);
 
 export const retry =
-    (world, entries, where) =>
+    (world, entries, destination) =>
     ({ mishap }) => {
         if (mayRepeat(world, mishap)) entries.forEach(({ digest }) => world.ledger.allow(digest));
         return world.api.outputs.retry(
             entries.map(({ id }) => id),
-            where,
+            destination,
         );
     };
 
 export const copy =
-    (world, entry, where) =>
+    (world, entry, destination) =>
     async ({ mishap }) => {
         world.ledger.allow(entry.digest, mayRepeat(world, mishap) ? 2 : 1);
-        const outcome = await world.api.outputs.copy([entry.id], where);
+        const outcome = await world.api.outputs.copy([entry.id], destination);
         if (outcome.already.length > 0 && !mishap) world.ledger.allow(entry.digest, -1);
         return outcome;
     };

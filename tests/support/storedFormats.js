@@ -1,12 +1,12 @@
-// Puts what commit d65b4aa stored (tests/fixtures/record-format1.js) on a device, before its first launch.
+// Puts what an earlier release stored (see tests/fixtures) on a device, before its first launch.
 import fs from 'node:fs';
 import path from 'node:path';
 import zlib from 'node:zlib';
 
 const fromBase64 = (text) => Buffer.from(text, 'base64');
 
-export function readFormat1(name) {
-    const file = path.join(__dirname, '..', 'fixtures', `format1-${name}.json.br`);
+export function readFixture(name) {
+    const file = path.join(__dirname, '..', 'fixtures', `${name}.json.br`);
     const stored = JSON.parse(zlib.brotliDecompressSync(fs.readFileSync(file)));
     const pages = Object.entries({ ...stored.files, ...stored.appFiles })
         .filter(([where]) => /(^|\/)history\//.test(where))
@@ -51,7 +51,7 @@ async function restoreBrowser({ files, appFiles, handles }) {
     await fill('resizer-folders', 'handles', handles, (name) => window.folderNamed(name));
 }
 
-export async function restoreFormat1(device, stored) {
+export async function restoreFixture(device, stored) {
     for (const [key, text] of Object.entries(stored.keys)) await device.store(key, text);
     if (device.phone) return restorePhone(device, stored);
     const { files, appFiles, handles } = stored;
