@@ -25,6 +25,10 @@ export async function withImage(loading, work) {
     }
 }
 
+// Encodes an image to a temporary file, and releases it.
+export const save = (loading, options) =>
+    withImage(loading, async (image) => (await image.saveAsync(options)).uri);
+
 // iOS averages over any reduction, so only Android needs steps, each of which is a bitmap.
 export function resizeTo(image, { width, height }) {
     const steps = Platform.OS === 'android' ? resizeSteps(image, { width, height }) : [{ width, height }];

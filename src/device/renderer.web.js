@@ -1,13 +1,11 @@
-import { AppError } from '../utilities/errors';
-import { planOutput } from '../utilities/geometry';
+import { AppError, orElse } from '../utilities/errors';
+import { planThumbnail } from '../utilities/geometry';
 import { assertWhole, readHeader } from '../utilities/images/inspect';
 import { createLane } from '../utilities/scheduling';
 import { decodeHeic, fetchHeicDecoder } from './browser/heicDecoding';
 import { connectWorker } from './browser/workers';
 import { readBytes, withReader } from './content';
 
-// A panorama's thumbnail is no longer than this many times the side asked for.
-const MAX_THUMBNAIL_SIDES = 3;
 // What reading a picked file gives once it has been deleted or changed.
 const GONE_ERRORS = ['NotFoundError', 'NotReadableError'];
 
@@ -22,14 +20,21 @@ const oneThumbnailAtATime = createLane();
 const RUN_GAP_MS = 60;
 let runEndsAt = 0;
 
+// Xcode rewrites PNGs in a form that only Apple's decoder reads.
+export function assertSupported(header) {
+    if (header.isApplePng && !navigator.vendor.startsWith('Apple'))
+        throw new AppError('unsupported', { detail: 'Apple PNG' });
+}
+
 // Lets `check` read the file, then gives it in the form that drawImage takes, mended as `check` says.
 export async function loadSource(content, check) {
     const bytes = await readBytes(content).catch((cause) => {
         throw GONE_ERRORS.includes(cause.name) ? new AppError('sourceGone', { cause }) : cause;
     });
     const read = (offset, length) => bytes.subarray(offset, offset + length);
-    const mending = await check({ size: bytes.length, read });
-    return mending ? readBytes(new Blob([read(0, mending.length), mending.ending])) : bytes;
+    const mend = await check({ size: bytes.length, read });
+    const bytesOf = (piece) => (ArrayBuffer.isView(piece) ? piece : content.slice(piece.start, piece.end));
+    return mend ? readBytes(new Blob(mend.map(bytesOf))) : bytes;
 }
 
 async function drawHeic(worker, { source, ...job }) {
@@ -41,11 +46,12 @@ async function drawHeic(worker, { source, ...job }) {
 // The picture stays in its worker, which goes straight on to encode it while the other takes the next job.
 async function draw(job) {
     const { header, source, format, quality } = job;
+    assertSupported(header);
     const [worker] = workers.reverse();
     await (header.type === 'heic' ? drawHeic(worker, job) : worker.run('draw', job, [source.buffer]));
     const encoding = worker.run('encode', { format, quality });
-    // It may fail before it is asked for.
-    encoding.catch(() => {});
+    // A failure waits for the caller of `encode`, and must not count as unhandled until then.
+    Promise.allSettled([encoding]);
     return { encode: () => encoding };
 }
 
@@ -57,28 +63,16 @@ export function drawImage(job) {
 
 // Loads all that resizing needs from the network. Whatever fails is tried again when it is needed.
 export async function startRenderer() {
-    await Promise.allSettled(workers.map((worker) => worker.load()));
+    await Promise.all(workers.map((worker) => worker.load().catch(orElse())));
     // Safari has no idle callback.
-    (window.requestIdleCallback ?? setTimeout)(() => fetchHeicDecoder().catch(() => {}));
+    (window.requestIdleCallback ?? setTimeout)(() => fetchHeicDecoder().catch(orElse()));
 }
 
-// The whole picture in its own shape, large enough to cover a square of `side`.
 async function drawThumbnail(content, side) {
     const header = await withReader(content, readHeader);
-    const { width, height, hasAlpha } = header;
-    const scale = Math.min(
-        1,
-        side / Math.min(width, height),
-        (MAX_THUMBNAIL_SIDES * side) / Math.max(width, height),
-    );
-    const job = {
-        source: await loadSource(content, (file) => assertWhole(file, header)),
-        header,
-        plan: planOutput(header, { width: Math.ceil(width * scale), height: Math.ceil(height * scale) }),
-        format: hasAlpha ? 'png' : 'jpg',
-        quality: 80,
-    };
-    return draw(job);
+    const source = await loadSource(content, (file) => assertWhole(file, header));
+    const format = header.hasAlpha ? 'png' : 'jpg';
+    return draw({ source, header, plan: planThumbnail(header, side), format, quality: 80 });
 }
 
 async function thumbnailOf(content, side, isWanted) {

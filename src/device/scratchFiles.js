@@ -1,13 +1,11 @@
 import { File, FileMode } from 'expo-file-system';
 
-import { AppError } from '../utilities/errors';
+import { AppError, orElse, toAppError } from '../utilities/errors';
 import { createPacer } from '../utilities/scheduling';
 import { discard, hasRoomFor, scratchUri, withReader } from './content';
 
-const PIECE_BYTES = 512 * 1024;
-
-export const explainWrite = async (error) =>
-    (await hasRoomFor(0).catch(() => true)) ? error : new AppError('noSpace', { cause: error });
+// Reads and writes block the screen, so a file is copied this much at a time.
+const BITE_BYTES = 512 * 1024;
 
 // Calls `work` with a temporary file once it has been made, then deletes it.
 export async function withFile(making, work) {
@@ -29,25 +27,25 @@ export async function buildFile(extension, fill) {
         await fill((bytes) => handle.writeBytes(bytes)).finally(() => handle.close());
         return file.uri;
     } catch (error) {
+        const failure = toAppError(error, 'encodeFailed');
         // iOS describes the error in the phone's language, so the disk is asked while it is still full.
-        const failure = await explainWrite(error);
+        const isFull = failure.kind !== 'unexpected' && !(await hasRoomFor(0).catch(orElse(true)));
         await discard(file.uri);
-        throw failure;
+        throw isFull ? new AppError('noSpace', { cause: error }) : failure;
     }
 }
 
-// `partsOf(file)` lists what the copy holds: bytes, or `{ start, end }` ranges of `content`.
-// Reads and writes block the screen, so everything goes over in pieces.
-export const editedCopy = (content, extension, partsOf) =>
+// `piecesOf(file)` lists what the copy holds: bytes, and `{ start, end }` ranges of `content`.
+export const editedCopy = (content, extension, piecesOf) =>
     buildFile(extension, (append) =>
         withReader(content, async (file) => {
             const pace = createPacer();
-            for (const part of await partsOf(file)) {
-                const { start, end } = ArrayBuffer.isView(part) ? { start: 0, end: part.length } : part;
-                for (let at = start; at < end; at += PIECE_BYTES) {
-                    const length = Math.min(PIECE_BYTES, end - at);
+            for (const piece of await piecesOf(file)) {
+                const { start = 0, end = piece.length } = piece;
+                for (let at = start; at < end; at += BITE_BYTES) {
+                    const stop = Math.min(end, at + BITE_BYTES);
                     append(
-                        ArrayBuffer.isView(part) ? part.slice(at, at + length) : await file.read(at, length),
+                        ArrayBuffer.isView(piece) ? piece.slice(at, stop) : await file.read(at, stop - at),
                     );
                     await pace();
                 }

@@ -3,7 +3,9 @@ import { MAX_DIMENSION } from './limits';
 // Keeps floating-point noise from adding a whole pixel.
 const NOISE = 1e-6;
 // A reduced decode is often a pixel or two larger than the target, and resampling by so little only blurs.
-const NEGLIGIBLE_SURPLUS = 1.002;
+const NEGLIGIBLE_SURPLUS = 1.004;
+// A panorama's thumbnail is no longer than this many times the side asked for.
+const MAX_THUMBNAIL_SIDES = 3;
 
 const roundToPixel = (length) => Math.max(1, Math.round(length));
 
@@ -56,6 +58,13 @@ export function planOutput(source, options) {
         isEnlarged: target.width > source.width || target.height > source.height,
         isStretched: mode === 'stretch' && !hasRatioOf(source, target),
     };
+}
+
+// The whole picture in its own shape, large enough to cover a square of `side`.
+export function planThumbnail({ width, height }, side) {
+    const [long, short] = [Math.max(width, height), Math.min(width, height)];
+    const box = Math.ceil(Math.min(long, (side * long) / short, side * MAX_THUMBNAIL_SIDES));
+    return planOutput({ width, height }, { width: box, height: box, keepAspect: true });
 }
 
 // The queue as a whole: the size that every output has, or else the box that they all fit in.

@@ -47,7 +47,7 @@ test('offline, a first HEIC works, with its tiles in place however the file turn
             files[`turn${quarters}mirror${axis}`] = tiledHeic({ properties: [turn(quarters), mirror(axis)] });
     }
     // At full size, with tiles shrunk by four, and with a crop that needs only some of them.
-    for (const size of [[192, 192], [48, 48], ['linkedin-banner']]) {
+    for (const size of [[192, 192], [48, 48], ['facebook-cover']]) {
         const outputs = await convert(app, files, ...size);
         for (const [name, { width, height, data }] of Object.entries(outputs)) {
             const whole = (await openImage(files[name])).resize(width, height).ensureAlpha();
@@ -101,6 +101,21 @@ test('colours follow an ICC profile or code points, and premultiplied transparen
     expectQuarters(outputs.lostItsMetadata);
     expectColour(outputs.premultiplied.at(0.5, 0.5), [...YELLOW, 255]);
     expectColour(outputs.premultiplied.at(0.9, 0.5), [...BLUE, 128]);
+});
+
+// Each picture has eight patches: the quarters' colours, grey, and white at 1, 2 and 4 times its light.
+test('a PQ or HLG picture keeps its colours, has a bright white, and still tells highlights apart', async () => {
+    const hdr = (set, transfer) =>
+        tiledHeic({ set, width: 256, height: 64, properties: [codePoints(9, transfer)] });
+    const files = { pq: hdr('pq', 16), hlg: hdr('hlg', 18) };
+    for (const output of Object.values(await convert(await installAndIdle(), files, 128, 128))) {
+        const patches = Array.from({ length: 8 }, (_, index) => output.at((index + 0.5) / 8, 0.5));
+        [...QUARTERS, [128, 128, 128]].forEach((colour, index) => expectColour(patches[index], colour));
+        const [white, twice, fourTimes] = patches.slice(5).map((patch) => Math.min(...patch));
+        expect(white).toBeGreaterThanOrEqual(230);
+        expect(twice).toBeGreaterThan(white);
+        expect(fourTimes).toBeGreaterThan(twice);
+    }
 });
 
 test('a decoder that could not be fetched is reported, and Retry works once it loads', async () => {

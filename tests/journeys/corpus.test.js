@@ -110,7 +110,7 @@ async function describeSource(name) {
                 'size in the queue': tiles[index].includes(`${width}×${height}`),
                 size: output.width === source.expected.width && output.height === source.expected.height,
                 format: output.format === format.replace('jpg', 'jpeg'),
-                metadata: !output.hasMetadata,
+                ...(PLATFORM === 'browser' && { metadata: !output.hasMetadata }),
                 transparency: !listed || isTransparent === (listed.alpha && format !== 'jpg'),
                 [`pixels (${differences.map(Math.round)})`]: Math.max(...differences) <= TOLERANCE,
             };

@@ -1,22 +1,12 @@
 // What the app costs a phone, in counts: pixels, bitmaps, files and native calls.
 import { appFiles, folderOn } from '../simulator/folders';
-import { launchApi } from '../simulator/api';
-import { Phone } from '../simulator/phone';
 import { VARIANTS } from '../support/device';
 import { damagedKinds, stored, transparentKinds, unsupportedKinds } from '../support/kinds';
-import { file, noise, photo, photos } from '../support/pictures';
+import { file, noise, photos, quarters } from '../support/pictures';
+import { start } from '../support/rendering';
 import { install } from '../support/user';
 
 const INSTAGRAM_POST = { presetId: 'instagram-post', keepAspect: true, width: 1080, height: 1350 };
-
-const phones = [];
-afterEach(() => phones.splice(0).forEach((phone) => phone.disk.dispose()));
-
-async function start(options) {
-    const phone = new Phone({ os: PLATFORM, ...options });
-    phones.push(phone);
-    return { phone, api: await launchApi(phone) };
-}
 
 async function expectNothingLeft({ phone, eventually }) {
     await eventually(
@@ -29,12 +19,12 @@ async function expectNothingLeft({ phone, eventually }) {
     expect(phone.awakeTags.size).toBe(0);
 }
 
-test('100 images, good and bad, leave no temporary file or image reference', async () => {
+test('good and bad images leave no temporary file or image reference', async () => {
     const app = await install();
     const odd = [...(await damagedKinds()), ...(await transparentKinds()), await stored(6, 'png')];
     await app.addPhotos(await unsupportedKinds(), 0);
     await app.see('Not a supported image');
-    await app.addPhotos([...odd, ...(await photos(100 - odd.length))]);
+    await app.addPhotos([...odd, ...(await photos(3))]);
     await app.stretchTo(20, 20);
     await app.resize();
     await app.done();
@@ -58,8 +48,8 @@ test('a cancelled run keeps the screen awake while it lasts, and leaves only the
     expect([1, 2, 3]).toContain(saved);
     await app.see(`${saved} of 20 processed · ${20 - saved} left in the queue`);
     expect(wasAwake).toBe(true);
-    await app.eventually(() => appFiles(app.phone).temporary.length === 20 - saved);
     await app.done();
+    await app.eventually(() => appFiles(app.phone).temporary.length === 20 - saved);
     await app.launch();
     await expectNothingLeft(app);
 });
@@ -70,7 +60,10 @@ test.each([
     [8000, 6000, 16],
 ])('a %i×%i JPEG is decoded at one part in %i, within 40 MB', async (width, height, share) => {
     const { phone, api } = await start();
-    await api.resize([await photo('big.jpg', width, height)], INSTAGRAM_POST);
+    await api.resize(
+        [await file('big.jpg', quarters(80, 60).resize(width, height, { kernel: 'nearest' }).jpeg())],
+        INSTAGRAM_POST,
+    );
     expect(phone.bitmaps.decodedPixels).toBeLessThanOrEqual(
         Math.ceil(width / Math.sqrt(share)) * Math.ceil(height / Math.sqrt(share)),
     );

@@ -50,7 +50,10 @@ export function decodedByViews(phone, pixelRatio) {
         const box = { width: props.style.width * pixelRatio, height: props.style.height * pixelRatio };
         const scale = Math.min(1, decodeScale(phone, props, { upright, stored }, box));
         const [width, height] = [upright.width, upright.height].map((side) => Math.round(side * scale));
-        return { uri, width, height, bytes: width * height * 4, isCached: props.cachePolicy !== 'none' };
+        // Android holds a GIF's whole file, and two buffers of its full size (APNG4Android, GifDecoder.java).
+        const isAnimation = phone.isAndroid && stored.format === 'gif';
+        const held = isAnimation ? bytes.length + stored.width * stored.height * 8 : width * height * 4;
+        return { uri, width, height, bytes: held, isCached: props.cachePolicy !== 'none' };
     });
     return Promise.all(decodes);
 }

@@ -1,12 +1,16 @@
 // The native halves of expo-image-manipulator and of expo-image's loader.
 import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
 
 import { allowedPath } from './access';
 import { decode, encode, pipelineOf, resizeBilinear, toBitmap } from './bitmaps';
 import { toUri } from './disk';
 import { installImageView } from './imageViews';
 
-const bytesOf = ({ width, height }) => width * height * 4;
+const bytesOf = ({ width, height, isDeep }) => width * height * (isDeep ? 8 : 4);
+
+// Told by the X of its red, which is 0.436 in sRGB and 0.515 in Display P3.
+const isSrgb = (icc) => icc.readInt32BE(icc.readUInt32BE(icc.indexOf('rXYZ') + 4) + 8) < 0.45 * 65536;
 
 // Glide samples by the largest power of two that both sides allow, then fits the box (Downsampler.java).
 function glideSizes({ width, height }, box) {
@@ -21,7 +25,6 @@ export function createImaging(phone, bridge) {
     const { disk, isAndroid } = phone;
     const memory = phone.bitmaps;
     const holders = new Map();
-    const cacheFolder = `${disk.cache}/${isAndroid ? 'image_manager_disk_cache' : 'com.hackemist.SDImageCache'}`;
     installImageView(phone);
 
     // A bitmap counts as live while any reference or context holds it. Releasing frees nothing by itself
@@ -44,9 +47,20 @@ export function createImaging(phone, bridge) {
         memory.live -= bytesOf(bitmap);
     }
 
-    // Glide reads EXIF outside JPEG only from Android 8.1 (RegistryFactory.java). iOS is taken not to in WEBP.
-    const followsExif = (format) =>
-        format === 'jpeg' || (isAndroid ? phone.apiLevel >= 27 : format !== 'webp');
+    // UIKit chooses the colour space, since ImageResizeTransformer.swift sets no range. For wide colour it is
+    // reported to give 16 bits a channel, in the source's space or, with `drawsExtendedSrgb`, in extended sRGB.
+    async function drawOnIos(bitmap, width, height) {
+        const isWide = Boolean(bitmap.icc) && !isSrgb(bitmap.icc);
+        const resizing = pipelineOf(bitmap).resize(width, height, { fit: 'fill' });
+        const drawn = await toBitmap(resizing, {
+            ...bitmap,
+            hasAlpha: true,
+            isDeep: bitmap.isDeep || isWide,
+        });
+        if (!isWide || !phone.drawsExtendedSrgb) return drawn;
+        const png = await encode({ ...drawn, isDeep: false }, { format: 'png' });
+        return toBitmap(sharp(png), { ...drawn, icc: undefined, isExtended: true });
+    }
 
     // Turning a decoded picture upright draws it again (Downsampler.java, ImageFixOrientationTransformer.swift).
     function countTurning(bitmap) {
@@ -59,7 +73,7 @@ export function createImaging(phone, bridge) {
             const bytes = disk.read(allowedPath(phone, uri));
             if (isAndroid && phone.apiLevel < 28 && bytes.includes('ftyphei'))
                 throw new Error('No HEIC decoder');
-            const bitmap = hold(await decode(bytes, { followsExif, sizeFor }));
+            const bitmap = hold(await decode(bytes, phone, sizeFor));
             memory.decodedPixels += bitmap.width * bitmap.height;
             return bitmap;
         } catch {
@@ -117,7 +131,9 @@ export function createImaging(phone, bridge) {
                 quality,
                 background: isAndroid ? 'black' : 'white',
             };
-            const bytes = await encode(this.bitmap, options);
+            // SDImageWebPCoder.m 0.14 keeps a bitmap's numbers, and embeds no profile.
+            const icc = !isAndroid && format === 'webp' ? undefined : this.bitmap.icc;
+            const bytes = await encode({ ...this.bitmap, icc }, options);
             return bridge.async('saveAsync', () => {
                 const path = `${disk.cache}/ImageManipulator/${randomUUID()}.${format}`;
                 phone.encodes.push({ format, quality, width: this.width, height: this.height });
@@ -136,7 +152,6 @@ export function createImaging(phone, bridge) {
 
         constructor(source) {
             source.assertUsable?.();
-            if (source.isDrawing) throw new Error('The drawable cannot be converted to a bitmap');
             super();
             if (source.bitmap) this.held.push(hold(source.bitmap));
             this.source = source;
@@ -149,12 +164,7 @@ export function createImaging(phone, bridge) {
 
         resize({ width, height }) {
             return this.#add('resize', (bitmap) =>
-                isAndroid
-                    ? resizeBilinear(bitmap, width, height)
-                    : toBitmap(pipelineOf(bitmap).resize(width, height, { fit: 'fill' }), {
-                          ...bitmap,
-                          hasAlpha: true,
-                      }),
+                isAndroid ? resizeBilinear(bitmap, width, height) : drawOnIos(bitmap, width, height),
             );
         }
 
@@ -193,19 +203,12 @@ export function createImaging(phone, bridge) {
         }
     }
 
-    // As much as fits, as any write to a cache is.
-    function writeToCache(path, bytes) {
-        disk.makeFolder(cacheFolder);
-        disk.write(path, bytes.subarray(0, disk.freeBytes));
-    }
-
     // Android: ImageLoadTask.kt. iOS: an ImageIO thumbnail whose longer side is the box (ImageLoader.swift).
     // Both keep the result on disk as a JPEG, and serve that for the same URI and size.
     // iOS keeps the source's own bytes too (ImageUtils.swift, originalStoreCacheType).
     async function loadScaled(uri, box) {
         const key = `${uri} ${box}`;
-        if (phone.decodeCache.has(key))
-            return hold(await decode(await phone.decodeCache.get(key)(), { followsExif }));
+        if (phone.decodeCache.has(key)) return hold(await decode(await phone.decodeCache.get(key)(), phone));
         let sizes;
         const sampled = await load(
             uri,
@@ -226,30 +229,11 @@ export function createImaging(phone, bridge) {
         return fitted;
     }
 
-    // On Android an SVG loads as a drawing, which holds its pictures but is no bitmap (SVGDrawableTranscoder.kt).
-    async function loadAsync({ uri }, { maxWidth = Infinity, maxHeight = Infinity } = {}) {
-        const isDrawing = isAndroid && uri.endsWith('.svg');
-        const bitmap = await (isDrawing ? load(uri) : loadScaled(uri, Math.min(maxWidth, maxHeight)));
-        const image = Object.assign(new ImageRef(bitmap), { isDrawing });
+    async function loadAsync({ uri }, { maxWidth, maxHeight }) {
+        const bitmap = await loadScaled(uri, Math.min(maxWidth, maxHeight));
+        const image = new ImageRef(bitmap);
         letGo(bitmap);
         return image;
-    }
-
-    // ExpoImageModule.kt draws the reference, writes it as a PNG beside the cache without checking that it
-    // fitted, and copies that in.
-    async function writeToCacheAsync(image, key) {
-        image.assertUsable();
-        const bytes = await encode({ ...image.bitmap, hasAlpha: true, isDeep: false }, { format: 'png' });
-        const seed = `${disk.cache}/expo-image-cache-seed${randomUUID()}.tmp`;
-        await bridge.async('writeToCacheAsync', () => {
-            letGo(hold({ ...image.bitmap }));
-            writeToCache(seed, bytes.subarray(0, phone.cacheWriteLimit));
-        });
-        await bridge
-            .async('writeToCacheAsync, copying', () => {
-                writeToCache(`${cacheFolder}/${key}.0`, disk.read(seed));
-            })
-            .finally(() => phone.app.isAlive && disk.remove(seed));
     }
 
     return {
@@ -259,16 +243,7 @@ export function createImaging(phone, bridge) {
         ExpoImage: {
             Image: ImageRef,
             loadAsync: (source, options) => bridge.async('loadAsync', () => loadAsync(source, options)),
-            writeToCacheAsync,
-            getCachePathAsync: (key) =>
-                bridge.async('getCachePathAsync', () =>
-                    disk.isFile(`${cacheFolder}/${key}.0`) ? `${cacheFolder}/${key}.0` : null,
-                ),
-            clearDiskCache: () =>
-                bridge.async('clearDiskCache', () => {
-                    phone.decodeCache.clear();
-                    if (disk.stat(cacheFolder)) disk.remove(cacheFolder);
-                }),
+            clearDiskCache: () => bridge.async('clearDiskCache', () => phone.decodeCache.clear()),
         },
     };
 }

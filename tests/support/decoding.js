@@ -26,6 +26,9 @@ const AFTER_PNG_HEADER = 33;
 const withPngChunk = (png, type, data, at = AFTER_PNG_HEADER) =>
     Buffer.concat([png.subarray(0, at), pngChunk(type, data), png.subarray(at)]);
 
+const withPngProfile = (png, icc) =>
+    icc ? withPngChunk(png, 'iCCP', Buffer.concat([Buffer.from('icc\0\0'), zlib.deflateSync(icc)])) : png;
+
 // sharp has no HEVC decoder, so libheif makes the pixels and sharp applies the file's profile.
 async function heicAsPng(bytes) {
     heifDecoder ??= loadHeifDecoder();
@@ -38,9 +41,7 @@ async function heicAsPng(bytes) {
     const { icc, hasAlpha } = await sharp(bytes).metadata();
     const pixels = sharp(Buffer.from(data), { raw: { width, height, channels: 4 } });
     const png = await (hasAlpha ? pixels : pixels.removeAlpha()).png({ compressionLevel: 0 }).toBuffer();
-    return icc
-        ? withPngChunk(png, 'iCCP', Buffer.concat([Buffer.from('icc\0\0'), zlib.deflateSync(icc)]))
-        : png;
+    return withPngProfile(png, icc);
 }
 
 const isHeic = (bytes) => bytes.toString('latin1', 4, 8) === 'ftyp' && bytes.subarray(0, 64).includes('hei');
@@ -86,4 +87,13 @@ function meanDifference(one, other, channels = [0, 1, 2]) {
     return sum / ((one.length / 4) * channels.length);
 }
 
-module.exports = { inksAsPng, lightToSrgb, look, meanDifference, openImage, srgbToLight, withPngChunk };
+module.exports = {
+    inksAsPng,
+    lightToSrgb,
+    look,
+    meanDifference,
+    openImage,
+    srgbToLight,
+    withPngChunk,
+    withPngProfile,
+};

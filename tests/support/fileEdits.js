@@ -1,5 +1,8 @@
 // What happens to real files on their way to the app.
+const zlib = require('node:zlib');
 const sharp = require('sharp');
+
+const { withPngChunk } = require('./decoding');
 
 const withoutLast = (bytes, count) => bytes.subarray(0, bytes.length - count);
 
@@ -38,4 +41,26 @@ async function jpegWithRestarts(picture, quality = 90) {
     return Buffer.concat([...pieces, Buffer.from('ffd9', 'hex')]);
 }
 
-module.exports = { MAKER_TRAILER, jpegWithRestarts, withoutLast, zeroedFrom };
+// As Xcode rewrites an opaque PNG: a CgBI chunk comes first, and the pixels are BGRA with no zlib header.
+async function applePng(picture) {
+    const png = await picture.ensureAlpha().png().toBuffer();
+    const { data, info } = await sharp(png).raw().toBuffer({ resolveWithObject: true });
+    const bgra = data.map((value, at) => (at % 2 ? value : data[at ^ 2]));
+    const rows = Array.from({ length: info.height }, (_, y) => [
+        Buffer.of(0),
+        bgra.subarray(y * info.width * 4, (y + 1) * info.width * 4),
+    ]);
+    const empty = Buffer.concat([png.subarray(0, 33), png.subarray(-12)]);
+    const filled = withPngChunk(empty, 'IDAT', zlib.deflateRawSync(Buffer.concat(rows.flat())));
+    return withPngChunk(filled, 'CgBI', Buffer.from('50002002', 'hex'), 8);
+}
+
+// The file that assertWhole's pieces describe.
+const mended = (bytes, pieces) =>
+    pieces
+        ? Buffer.concat(
+              pieces.map((piece) => ('start' in piece ? bytes.subarray(piece.start, piece.end) : piece)),
+          )
+        : bytes;
+
+module.exports = { MAKER_TRAILER, applePng, mended, jpegWithRestarts, withoutLast, zeroedFrom };

@@ -59,10 +59,10 @@ test('zeros inside a tile are damage', async () => {
 
 test('a file that lost only the metadata after its picture is whole, and is padded to its length', async () => {
     const file = fileOf(fixture('quarters-rotated.heic').subarray(0, -100));
-    expect(await assertWhole(file, await readHeader(file))).toEqual({
-        length: file.size,
-        ending: new Uint8Array(100),
-    });
+    expect(await assertWhole(file, await readHeader(file))).toEqual([
+        { start: 0, end: file.size },
+        new Uint8Array(100),
+    ]);
 });
 
 test('a flood of boxes is refused without reading it all', async () => {

@@ -1,31 +1,22 @@
 // The browser applies a colour profile only to a file that it decodes, so pixels may have to go through a PNG.
-import { gzipSync, strToU8, zlibSync } from 'fflate';
+import { strToU8, zlibSync } from 'fflate';
 
-const SIGNATURE = Uint8Array.of(0x89, 0x50, 0x4e, 0x47, 0x0d, 0x0a, 0x1a, 0x0a);
-const STORED = { level: 0 };
+import { PNG_END, pngChunk, pngStart } from '../../utilities/images/pngChunks';
+import { HLG, PQ, toOrdinaryRange } from './highRange';
+
 // Code points of H.273.
 const SRGB = { primaries: 1, transfer: 13 };
 const UNSPECIFIED = 2;
 // Viewers show a still picture with one of video's ordinary curves as if it had sRGB's.
-const VIDEO_TRANSFERS = [1, UNSPECIFIED, 6, 14, 15];
-
-const bigEndian = (value) => [value >>> 24, value >>> 16, value >>> 8, value];
-
-function chunk(type, data) {
-    const body = new Uint8Array(4 + data.length);
-    body.set(strToU8(type));
-    body.set(data, 4);
-    // fflate gives its CRC-32 only in gzip's trailer.
-    const checksum = gzipSync(body, STORED).slice(-8, -4).reverse();
-    return [Uint8Array.from(bigEndian(data.length)), body, checksum];
-}
+// PQ and HLG are converted to it.
+const SHOWN_AS_SRGB = [1, UNSPECIFIED, 6, 14, 15, PQ, HLG];
 
 // The PNG chunk that declares a profile.
 function declare({ icc, primaries, transfer }) {
-    if (icc) return chunk('iCCP', [...strToU8('icc\0\0'), ...zlibSync(icc)]);
-    return chunk('cICP', [
+    if (icc) return pngChunk('iCCP', [...strToU8('icc\0\0'), ...zlibSync(icc)]);
+    return pngChunk('cICP', [
         primaries === UNSPECIFIED ? SRGB.primaries : primaries,
-        VIDEO_TRANSFERS.includes(transfer) ? SRGB.transfer : transfer,
+        SHOWN_AS_SRGB.includes(transfer) ? SRGB.transfer : transfer,
         0,
         1,
     ]);
@@ -36,13 +27,8 @@ function asPng({ width, height, data }, declaration) {
     const rows = new Uint8Array((1 + rowBytes) * height);
     for (let y = 0; y < height; y++)
         rows.set(data.subarray(y * rowBytes, (y + 1) * rowBytes), y * (1 + rowBytes) + 1);
-    return new Blob([
-        SIGNATURE,
-        ...chunk('IHDR', [...bigEndian(width), ...bigEndian(height), 8, 6, 0, 0, 0]),
-        ...declaration,
-        ...chunk('IDAT', zlibSync(rows, STORED)),
-        ...chunk('IEND', []),
-    ]);
+    const pixels = pngChunk('IDAT', zlibSync(rows, { level: 0 }));
+    return new Blob([pngStart({ width, height, hasAlpha: true }), declaration, pixels, PNG_END]);
 }
 
 // Every mix of six levels of red, green and blue.
@@ -76,5 +62,8 @@ async function findEqualSpace(declaration) {
 export async function bitmapMakerFor(profile) {
     const declaration = profile && declare(profile);
     const space = declaration ? await findEqualSpace(declaration) : 'srgb';
-    return (pixels) => createImageBitmap(space ? inSpace(pixels, space) : asPng(pixels, declaration));
+    return (pixels) => {
+        toOrdinaryRange(pixels, profile?.transfer);
+        return createImageBitmap(space ? inSpace(pixels, space) : asPng(pixels, declaration));
+    };
 }

@@ -1,4 +1,4 @@
-import { AppError, toAppError } from '../../utilities/errors';
+import { AppError } from '../../utilities/errors';
 import { mimeOf } from '../../utilities/formats';
 import { inWholePixels, resizeSteps } from '../../utilities/geometry';
 import { uprightSize, uprightTurn } from '../../utilities/images/orientation';
@@ -132,9 +132,7 @@ export async function joinTiles({ header, tiled: { parts, size, factor } }) {
 
 // The task that decodes a job's source and draws its output. Only the output outlives it.
 export const drawWith = (decode) => async (job) => {
-    const decoded = await decode(job).catch((cause) => {
-        throw toAppError(cause, 'damaged');
-    });
+    const decoded = await decode(job);
     try {
         // Reading a pixel makes the browser carry out the drawing, which it would otherwise put off.
         draw(decoded, job).getImageData(0, 0, 1, 1);

@@ -1,5 +1,4 @@
 // Decodes a share of a HEIC file's tiles. Several of these workers split one picture between them.
-import { toAppError } from '../../utilities/errors';
 import { decodeFactor, inWholePixels } from '../../utilities/geometry';
 import { bitmapMakerFor } from './colourProfile';
 import { withHeic } from './libheif';
@@ -67,9 +66,4 @@ async function decodeShare(picture, { header, plan, share, shareCount }) {
     return { output: { parts, size, factor }, transfer: images };
 }
 
-serve({
-    decode: (job) =>
-        withHeic(job.source, (picture) => decodeShare(picture, job)).catch((error) => {
-            throw toAppError(error, 'damaged');
-        }),
-});
+serve({ decode: (job) => withHeic(job.source, (picture) => decodeShare(picture, job)) });

@@ -5,17 +5,20 @@ const WORKER_COUNT = Math.min(4, navigator.hardwareConcurrency);
 
 let scriptUrl = null;
 
+const asUnavailable = (cause) => Promise.reject(new AppError('decoderUnavailable', { cause }));
+
 async function fetchScript() {
-    const response = await fetch(require.unstable_resolveWorker('./heic.worker'), { priority: 'low' });
-    if (!response.ok) throw new Error(`HTTP ${response.status}`);
-    return URL.createObjectURL(await response.blob());
+    const address = require.unstable_resolveWorker('./heic.worker');
+    const response = await fetch(address, { priority: 'low' }).catch(asUnavailable);
+    if (!response.ok) throw new AppError('decoderUnavailable');
+    return URL.createObjectURL(await response.blob().catch(asUnavailable));
 }
 
 // The 2 MB decoder is kept as a Blob, so that a worker can start from it offline when a HEIC turns up.
 export const fetchHeicDecoder = () =>
-    (scriptUrl ??= fetchScript().catch((cause) => {
+    (scriptUrl ??= fetchScript().catch((error) => {
         scriptUrl = null;
-        throw new AppError('decoderUnavailable', { cause });
+        throw error;
     }));
 
 const workers = Array.from({ length: WORKER_COUNT }, () =>

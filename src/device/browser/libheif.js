@@ -16,7 +16,11 @@ const wordsAt = (pointer, count) => [...libheif.HEAPU32.subarray(pointer / 4, po
 const bytesAt = (pointer, length) => libheif.HEAPU8.subarray(pointer, pointer + length);
 
 function codeOf(name, ...inputs) {
-    libheif[`_heif_${name}`](ERROR, ...inputs);
+    try {
+        libheif[`_heif_${name}`](ERROR, ...inputs);
+    } catch (error) {
+        throw error instanceof WebAssembly.RuntimeError ? new AppError('damaged', { cause: error }) : error;
+    }
     return wordsAt(ERROR, 1)[0];
 }
 

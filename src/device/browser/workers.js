@@ -1,10 +1,11 @@
-import { AppError } from '../../utilities/errors';
+import { AppError, toAppError } from '../../utilities/errors';
 import { createLane } from '../../utilities/scheduling';
 
 function nextReply(worker, failureKind) {
     return new Promise((resolve, reject) => {
         worker.onmessage = ({ data }) => resolve(data);
-        worker.onerror = () => reject(new AppError(failureKind));
+        // Only an exception in the worker's code comes with a message.
+        worker.onerror = ({ message }) => reject(message ? new Error(message) : new AppError(failureKind));
     });
 }
 
@@ -39,12 +40,18 @@ export function connectWorker(createWorker) {
     };
 }
 
+// An array that cannot be allocated is a RangeError, known by its wording.
+const kindOf = (error) =>
+    /allocation failed|out of memory/i.test(error.message)
+        ? 'outOfMemory'
+        : toAppError(error, 'encodeFailed').kind;
+
 // The worker's side. Each of `tasks` takes an input and resolves to `{ output, transfer }`.
 export function serve(tasks) {
     self.onmessage = ({ data: { task, input } }) =>
         tasks[task](input).then(
             ({ output, transfer }) => self.postMessage({ output }, transfer),
-            (error) => self.postMessage({ failure: error.kind ?? 'encodeFailed' }),
+            (error) => self.postMessage({ failure: kindOf(error) }),
         );
     self.postMessage({});
 }

@@ -1,29 +1,35 @@
 import { AppError } from '../errors';
 import { createPacer } from '../scheduling';
 
-export const damaged = () => new AppError('damaged');
+// The most segments, chunks, boxes or stray bytes in a file. A photo has dozens, and a 50 MB PNG about 6,400.
+export const MAX_PARTS = 100_000;
 
-export const viewOf = (bytes) => new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+export const damaged = (cause) => new AppError('damaged', { cause });
+
+// What `work` resolves to, or null where it finds the data bad.
+export const unlessDamaged = (work) =>
+    work.catch((error) => (error.kind === 'damaged' ? null : Promise.reject(error)));
 
 export const tagAt = (bytes, offset, length = 4) =>
     String.fromCharCode(...bytes.subarray(offset, offset + length));
 
-export function joined(pieces) {
-    const whole = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
-    let at = 0;
-    for (const piece of pieces) {
-        whole.set(piece, at);
-        at += piece.length;
-    }
-    return whole;
+export function bigEndian(bytes, offset, length) {
+    if (offset + length > bytes.length) throw damaged();
+    let value = 0;
+    for (let at = offset; at < offset + length; at++) value = value * 256 + bytes[at];
+    return value;
 }
 
-// Segments, chunks, boxes and stray bytes in one walk. A photo has dozens, and a 50 MB PNG about 6,400.
-export const MAX_PARTS = 100_000;
+export function littleEndian(bytes, offset, length) {
+    if (offset + length > bytes.length) throw damaged();
+    return bytes.subarray(offset, offset + length).reduceRight((value, byte) => value * 256 + byte, 0);
+}
+
+export const toBigEndian = (value) => Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
 // Reads a file `{ size, read(offset, length) }` through a window, so small reads cost no native call.
-// Reading lets frames through, and so does `pace` in a loop that reads nothing.
-export function createScanner(file, windowBytes) {
+// Reading lets the screen draw now and then. A long loop that reads nothing awaits `pace()` for that.
+export function createScanner(file, windowBytes = 256 * 1024) {
     const pace = createPacer();
     let start = 0;
     let held = new Uint8Array(0);
@@ -45,30 +51,19 @@ export function createScanner(file, windowBytes) {
 
     const at = async (offset, length) => (await from(offset, length)).subarray(0, length);
 
-    // A long range, read a window at a time.
-    async function copy(first, end) {
-        if (end < first || end > file.size) throw damaged();
-        const bytes = new Uint8Array(end - first);
-        for (let done = 0; done < bytes.length; done += windowBytes)
-            bytes.set(await at(first + done, Math.min(windowBytes, bytes.length - done)), done);
-        return bytes;
-    }
-
-    // Call it for each part that is walked.
-    function step() {
+    function countPart() {
         if (++partCount > MAX_PARTS) throw damaged();
     }
 
-    return { size: file.size, from, at, copy, step, pace, anew: () => createScanner(file, windowBytes) };
+    return { size: file.size, from, at, countPart, pace };
 }
 
 // Whether the `count` bytes before `end` are all zero, as in a download that never got that far.
-export const endsInZeros = async (scanner, end, count) =>
-    end >= count && (await scanner.at(end - count, count)).every((byte) => byte === 0);
-
-// What `work` resolves to, or null where it finds the data bad. A DataView throws RangeError when a
-// length in the file points past the data.
-export const unlessDamaged = (work) =>
-    work.catch((error) =>
-        error.kind === 'damaged' || error.name === 'RangeError' ? null : Promise.reject(error),
-    );
+export async function endsInZeros(scanner, end, count) {
+    const BITE_BYTES = 1024;
+    if (end < count) return false;
+    for (let offset = end - count; offset < end; offset += BITE_BYTES) {
+        if ((await scanner.at(offset, Math.min(BITE_BYTES, end - offset))).some(Boolean)) return false;
+    }
+    return true;
+}

@@ -4,11 +4,13 @@ import { decodeFactor } from '../geometry';
 const MAX_WHOLE_FACTOR_PIXELS = 6_000_000;
 
 // The longer side at which a phone should decode a photo, or null for its full size. Never below the target.
-export function planDecode(source, { target, mode }) {
+// It is a half, a quarter or an eighth, or else the size that just covers the target and needs no resizing.
+export function decodeSide(source, { target, mode }, avoidsResizing) {
     const [long, short] = [Math.max(source.width, source.height), Math.min(source.width, source.height)];
     const factor = decodeFactor(source, target);
+    const isLarge = (long * short) / factor ** 2 > MAX_WHOLE_FACTOR_PIXELS;
     // A fitted output would often come out a pixel off, and resampling by a pixel blurs.
-    if (mode !== 'fit' && (long * short) / factor ** 2 > MAX_WHOLE_FACTOR_PIXELS) {
+    if (mode !== 'fit' && (isLarge || (avoidsResizing && mode === 'fill'))) {
         const side = Math.ceil(
             Math.max((target.width * long) / source.width, (target.height * long) / source.height),
         );

@@ -1,4 +1,4 @@
-import { damaged, endsInZeros, joined, tagAt, viewOf } from './bytes';
+import { damaged, endsInZeros, littleEndian, tagAt } from './bytes';
 
 const EXTENSION = 0x21;
 const FRAME = 0x2c;
@@ -12,8 +12,8 @@ const paletteBytes = (flags) => (flags & 0x80 ? 3 << ((flags & 7) + 1) : 0);
 async function readHeader(scanner) {
     const start = await scanner.at(0, 13);
     return {
-        width: viewOf(start).getUint16(6, true),
-        height: viewOf(start).getUint16(8, true),
+        width: littleEndian(start, 6, 2),
+        height: littleEndian(start, 8, 2),
         hasAlpha: true,
         dataStart: 13 + paletteBytes(start[10]),
     };
@@ -26,7 +26,7 @@ async function skipBlocks(scanner, offset) {
         const bytes = await scanner.from(position, 1);
         let at = 0;
         for (; at < bytes.length && bytes[at] !== 0; at += bytes[at] + 1) {
-            if (bytes[at] < 64) scanner.step();
+            if (bytes[at] < 64) scanner.countPart();
         }
         if (at < bytes.length) return position + at + 1;
         position += at;
@@ -72,41 +72,32 @@ async function findLastPixel(scanner, dataStart, pixelCount) {
     }
 }
 
-// The first frame's start, and the ranges of the extensions before it. Stray bytes may lie between them.
+// The first frame's start, and the ranges of the file before it that leave out any stray bytes.
 async function findFrame(scanner, offset) {
-    const extensions = [];
-    for (let start = offset; ;) {
-        scanner.step();
+    const ranges = [{ start: 0, end: offset }];
+    for (let start = offset; ; start = ranges.at(-1).end) {
+        scanner.countPart();
         const [introducer] = await scanner.from(start, 1);
-        if (introducer === FRAME) return { start, extensions };
+        if (introducer === FRAME) return { start, ranges };
         if (introducer === TRAILER) throw damaged();
-        const end = introducer === EXTENSION ? await skipBlocks(scanner, start + 2) : start + 1;
-        if (introducer === EXTENSION) extensions.push([start, end]);
-        start = end;
+        if (introducer === EXTENSION) ranges.at(-1).end = await skipBlocks(scanner, start + 2);
+        else ranges.push({ start: start + 1, end: start + 1 });
     }
 }
 
 // Only the first frame is resized, so a decoder is given nothing after it.
 async function assertWhole(scanner, { dataStart }) {
-    const { start, extensions } = await findFrame(scanner, dataStart);
-    const frame = viewOf(await scanner.at(start, 10));
-    const pixelsStart = start + 10 + paletteBytes(frame.getUint8(9));
+    const { start, ranges } = await findFrame(scanner, dataStart);
+    const frame = await scanner.at(start, 10);
+    const pixelsStart = start + 10 + paletteBytes(frame[9]);
     const blocksEnd = await skipBlocks(scanner, pixelsStart + 1);
     const [next] = blocksEnd < scanner.size ? await scanner.at(blocksEnd, 1) : [];
-    const length = [EXTENSION, FRAME, TRAILER].includes(next)
-        ? blocksEnd - 1
-        : await findLastPixel(
-              scanner.anew(),
-              pixelsStart,
-              frame.getUint16(5, true) * frame.getUint16(7, true),
-          );
-    const ending = Uint8Array.of(0, TRAILER);
+    if (next === TRAILER && ranges.length === 1) return undefined;
 
-    const hasStrayBytes = extensions.reduce((at, [first, end]) => at + end - first, dataStart) < start;
-    if (!hasStrayBytes) return next === TRAILER ? undefined : { length, ending };
-    const pieces = [];
-    for (const [first, end] of [...extensions, [start, length]]) pieces.push(await scanner.copy(first, end));
-    return { length: dataStart, ending: joined([...pieces, ending]) };
+    const end = [EXTENSION, FRAME, TRAILER].includes(next)
+        ? blocksEnd - 1
+        : await findLastPixel(scanner, pixelsStart, littleEndian(frame, 5, 2) * littleEndian(frame, 7, 2));
+    return [...ranges.filter((range) => range.end > range.start), { start, end }, Uint8Array.of(0, TRAILER)];
 }
 
 export default { matches: (start) => /^GIF8[79]a$/.test(tagAt(start, 0, 6)), readHeader, assertWhole };

@@ -1,5 +1,5 @@
 import { MAX_SOURCE_BYTES } from '../limits';
-import { damaged, endsInZeros, tagAt, viewOf } from './bytes';
+import { bigEndian, damaged, endsInZeros, tagAt } from './bytes';
 import { find, need, readItems } from './heifItems';
 
 const HEVC_BRANDS = ['heic', 'heix', 'heim', 'heis', 'hevc', 'hevx'];
@@ -10,10 +10,9 @@ const ZEROS_INSIDE = 8;
 // Encoders pad odd sizes and declare the real picture as a clean aperture.
 function storedSize(properties) {
     const aperture = find(properties, 'clap');
-    const view = viewOf(aperture ?? need(properties, 'ispe'));
-    if (!aperture) return { width: view.getUint32(4), height: view.getUint32(8) };
-    const fraction = (at) => Math.round(view.getUint32(at) / view.getUint32(at + 4));
-    return { width: fraction(0), height: fraction(8) };
+    const word = (index) => bigEndian(aperture ?? need(properties, 'ispe'), index * 4, 4);
+    if (!aperture) return { width: word(1), height: word(2) };
+    return { width: Math.round(word(0) / word(1)), height: Math.round(word(2) / word(3)) };
 }
 
 // Other auxiliary pictures, such as depth and gain maps, play no part in the output.
@@ -64,7 +63,7 @@ function paddingFor({ extents }, size) {
         .flat()
         .reduce((most, { start, length }) => Math.max(most, start + length), 0);
     if (end > MAX_SOURCE_BYTES) throw damaged();
-    return end > size ? { length: size, ending: new Uint8Array(end - size) } : undefined;
+    return end > size ? [{ start: 0, end: size }, new Uint8Array(end - size)] : undefined;
 }
 
 // Judges the main picture, its tiles and its transparency. A thumbnail or metadata after them may be lost.
@@ -95,7 +94,7 @@ async function assertWhole(scanner) {
 // AVIF shares the container, and differs only in its brands.
 function matches(start) {
     if (tagAt(start, 4) !== 'ftyp') return false;
-    const brands = tagAt(start, 8, Math.max(0, viewOf(start).getUint32(0) - 8)).match(/[^]{4}/g) ?? [];
+    const brands = tagAt(start, 8, Math.max(0, bigEndian(start, 0, 4) - 8)).match(/[^]{4}/g) ?? [];
     return brands.some((brand) => HEVC_BRANDS.includes(brand));
 }
 

@@ -10,7 +10,6 @@ import webp from './webp';
 
 const PARSERS = { jpg, png, webp, gif, heic };
 const HEADER_WINDOW_BYTES = 64 * 1024;
-const BODY_WINDOW_BYTES = 256 * 1024;
 
 const isSide = (length) => Number.isInteger(length) && length > 0;
 
@@ -35,22 +34,19 @@ export async function readHeader(file) {
     };
 }
 
-async function runCheck(check, file, header) {
-    const checking = header.width && check?.(createScanner(file, BODY_WINDOW_BYTES), header);
-    const outcome = checking ? await unlessDamaged(checking) : null;
-    if (outcome === null) throw damaged();
-    return outcome;
-}
-
 // Phone decoders fill the missing part of a cut-off file with grey, so the app checks for itself.
-// Resolves to `{ length, ending }` when the picture is whole but decoders need the file mended: its first
-// `length` bytes, then the bytes of `ending`.
+// A picture can be whole in a file that decoders refuse. This then resolves to the pieces of a mended
+// copy: bytes, and `{ start, end }` ranges of the file.
 export async function assertWhole(file, header) {
-    const mend = await runCheck(PARSERS[header.type].assertWhole, file, header);
-    return mend?.ending && mend;
+    if (!header.width) throw damaged();
+    return PARSERS[header.type].assertWhole(createScanner(file), header);
 }
 
-// For the app's own outputs, which must need no mending: the file goes on to its format's ending.
-export async function assertFinished(file, header) {
-    await runCheck(PARSERS[header.type].assertFinished, file, header);
+// The header of one of the app's own outputs, which must be whole with no mending.
+export async function readOutputHeader(file) {
+    const header = await readHeader(file);
+    // A WEBP states its length, so nothing has to be guessed from its zeros.
+    const isShort = header.fileEnd ? header.fileEnd > file.size : await assertWhole(file, header);
+    if (isShort) throw damaged();
+    return header;
 }

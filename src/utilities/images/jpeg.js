@@ -1,4 +1,4 @@
-import { damaged, endsInZeros, tagAt, unlessDamaged, viewOf } from './bytes';
+import { bigEndian, damaged, endsInZeros, tagAt, unlessDamaged } from './bytes';
 import { END_OF_IMAGE, isFrame, nextSegment, START_OF_SCAN, withinScan } from './jpegMarkers';
 import { findPictureEnd } from './jpegScans';
 import { readOrientation } from './orientation';
@@ -24,10 +24,10 @@ async function readHeader(scanner) {
         offset = end;
 
         if (isFrame(marker)) {
-            const frame = viewOf(await scanner.at(start, 6));
-            Object.assign(header, { height: frame.getUint16(1), width: frame.getUint16(3) });
+            const frame = await scanner.at(start, 6);
+            Object.assign(header, { height: bigEndian(frame, 1, 2), width: bigEndian(frame, 3, 2) });
         } else if (marker === APP1 && !header.exifChunk && tagAt(await scanner.at(start, 4), 0) === 'Exif') {
-            header.orientation = readOrientation(await scanner.at(start, end - start));
+            header.orientation = await readOrientation(scanner, start, end);
             header.exifChunk = { start: start - 4, end };
         } else if (marker === APP2 && tagAt(await scanner.at(start, 4), 0) === 'ICC_') {
             header.hasProfile = true;
@@ -49,16 +49,11 @@ async function assertWhole(scanner, header) {
     const ending = await unlessDamaged(findEnding(scanner, header));
     if (ending && !(await endsInZeros(scanner, ending, SUSPECT_GAP_BYTES))) return undefined;
 
-    const length = await findPictureEnd(scanner.anew());
+    const length = await findPictureEnd(scanner);
     // Zeros decode as blocks too. Those of a flat area stop where the picture does; filler goes on.
     const beyond = length + SUSPECT_ZEROS;
     if (beyond <= scanner.size && (await endsInZeros(scanner, beyond, 2 * SUSPECT_ZEROS))) throw damaged();
-    return ending ? undefined : { length, ending: Uint8Array.of(0xff, END_OF_IMAGE) };
+    return ending ? undefined : [{ start: 0, end: length }, Uint8Array.of(0xff, END_OF_IMAGE)];
 }
 
-export default {
-    matches: (start) => tagAt(start, 0, 3) === '\xff\xd8\xff',
-    readHeader,
-    assertFinished: findEnding,
-    assertWhole,
-};
+export default { matches: (start) => tagAt(start, 0, 3) === '\xff\xd8\xff', readHeader, assertWhole };

@@ -1,4 +1,4 @@
-import { viewOf } from './bytes';
+import { bigEndian } from './bytes';
 
 export const HUFFMAN_TABLES = 0xc4;
 export const END_OF_IMAGE = 0xd9;
@@ -21,7 +21,7 @@ export async function nextMarker(scanner, offset, isData = () => false) {
             const marker = bytes[at + 1];
             if (isData(marker)) continue;
             if (marker !== 0 && marker !== 0xff) return { marker, body: position + at + 2 };
-            scanner.step();
+            scanner.countPart();
         }
         position += last;
     }
@@ -30,8 +30,8 @@ export async function nextMarker(scanner, offset, isData = () => false) {
 // The next segment's marker, and the range of its data. Bare markers have none.
 export async function nextSegment(scanner, offset, isData) {
     const { marker, body } = await nextMarker(scanner, offset, isData);
-    scanner.step();
+    scanner.countPart();
     if (marker === END_OF_IMAGE || isRestart(marker)) return { marker, start: body, end: body };
-    const length = viewOf(await scanner.at(body, 2)).getUint16(0);
+    const length = bigEndian(await scanner.at(body, 2), 0, 2);
     return { marker, start: body + 2, end: body + Math.max(2, length) };
 }

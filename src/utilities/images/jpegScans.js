@@ -1,5 +1,5 @@
 // Finds where a JPEG's picture ends by counting its blocks, for files that do not say.
-import { damaged, viewOf } from './bytes';
+import { bigEndian, damaged } from './bytes';
 import { createSkipper } from './jpegBlocks';
 import {
     END_OF_IMAGE,
@@ -23,9 +23,8 @@ const MAX_UNIT_BITS = 10 * 64 * 32;
 function readFrame(marker, data) {
     // Later kinds of frame are lossless or arithmetic, which phones cannot decode.
     if (marker > PROGRESSIVE_FRAME) throw damaged();
-    const view = viewOf(data);
-    const components = Array.from({ length: view.getUint8(5) }, (_, index) => {
-        const sampling = view.getUint8(7 + index * 3);
+    const components = Array.from({ length: bigEndian(data, 5, 1) }, (_, index) => {
+        const sampling = data[7 + index * 3];
         const missing = new Uint8Array(64).fill(1);
         return { id: data[6 + index * 3], across: sampling >> 4, down: sampling & 15, missing };
     });
@@ -34,8 +33,8 @@ function readFrame(marker, data) {
         components,
         isProgressive: marker === PROGRESSIVE_FRAME,
         // In units of the least sampled component, and not yet rounded up.
-        columns: view.getUint16(3) / (8 * Math.max(...components.map(({ across }) => across))),
-        rows: view.getUint16(1) / (8 * Math.max(...components.map(({ down }) => down))),
+        columns: bigEndian(data, 3, 2) / (8 * Math.max(...components.map(({ across }) => across))),
+        rows: bigEndian(data, 1, 2) / (8 * Math.max(...components.map(({ down }) => down))),
     };
 }
 
@@ -81,7 +80,7 @@ async function listScans(scanner) {
         if (marker === END_OF_IMAGE) throw damaged();
         if (isFrame(marker)) frame = readFrame(marker, data);
         if (marker === HUFFMAN_TABLES) readTables(data, tables);
-        if (marker === RESTART_INTERVAL) interval = viewOf(data).getUint16(0);
+        if (marker === RESTART_INTERVAL) interval = bigEndian(data, 0, 2);
         if (marker !== START_OF_SCAN) continue;
 
         const scan = { ...readScan(data, frame, tables), start: end, interval };

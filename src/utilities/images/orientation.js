@@ -1,13 +1,17 @@
-import { joined, tagAt, viewOf } from './bytes';
+import { strToU8 } from 'fflate';
+
+import { tagAt } from './bytes';
+import { pngChunk } from './pngChunks';
 import { readTiffTags } from './tiff';
 
 const ORIENTATION_TAG = 0x0112;
+export const MAX_EXIF_BYTES = 64 * 1024;
 
-// EXIF orientation, 1 to 8. Broken metadata counts as upright: the pixels may be fine.
-export function readOrientation(exif) {
-    const orientation = readTiffTags(tagAt(exif, 0) === 'Exif' ? exif.subarray(6) : exif).get(
-        ORIENTATION_TAG,
-    );
+// From the EXIF data in a range of the file: 1 to 8. Broken metadata counts as upright, as the pixels may be fine.
+export async function readOrientation(scanner, start, end) {
+    const exif = await scanner.at(start, Math.min(MAX_EXIF_BYTES, end - start));
+    const tags = readTiffTags(tagAt(exif, 0) === 'Exif' ? exif.subarray(6) : exif);
+    const orientation = tags.get(ORIENTATION_TAG);
     return orientation >= 1 && orientation <= 8 ? orientation : 1;
 }
 
@@ -20,21 +24,9 @@ export const uprightTurn = (orientation) => ({
     mirrored: [2, 4, 5, 7].includes(orientation),
 });
 
-// As far as the flag that says a WEBP has EXIF.
-export const WEBP_START_BYTES = 21;
-
-// Where decoders disagree on whether to follow EXIF, its chunk is cut out and the app turns the image itself.
-// Lists what remains of a file that begins with `start`: bytes, and `{ start, end }` ranges of the file.
-export function partsWithoutExif(start, size, { type, exifChunk }) {
-    const head = new Uint8Array(start.subarray(0, type === 'webp' ? WEBP_START_BYTES : 0));
-    if (type === 'webp') {
-        viewOf(head).setUint32(4, viewOf(head).getUint32(4, true) - (exifChunk.end - exifChunk.start), true);
-        head[20] &= ~0x08;
-    }
-    return [head, { start: head.length, end: exifChunk.start }, { start: exifChunk.end, end: size }];
-}
-
-export function withoutExifChunk(bytes, header) {
-    const [head, ...ranges] = partsWithoutExif(bytes, bytes.length, header);
-    return joined([head, ...ranges.map(({ start, end }) => bytes.subarray(start, end))]);
+// Decoders disagree on whether to follow EXIF, so the app hides it and turns the picture itself.
+// Written over the start of the EXIF chunk, these bytes make it one that decoders skip.
+export function exifDisguise({ type, exifChunk: { start, end } }) {
+    if (type === 'png') return pngChunk('juNk', new Uint8Array(end - start - 12));
+    return strToU8(type === 'webp' ? 'JUNK' : '\xff\xfe', true);
 }

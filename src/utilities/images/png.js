@@ -1,124 +1,95 @@
-import { Inflate } from 'fflate';
+import { unzlibSync } from 'fflate';
 
-import { damaged, MAX_PARTS, tagAt, unlessDamaged, viewOf } from './bytes';
-import { readOrientation } from './orientation';
+import { bigEndian, createScanner, damaged, tagAt } from './bytes';
+import { MAX_EXIF_BYTES, readOrientation } from './orientation';
+import { checksumOf, createPixelReader, listChunks, PNG_END, PNG_SIGNATURE } from './pngChunks';
 
-const TAIL_BYTES = 64 * 1024;
-// Deflate expands up to 1032 times, so small bites keep every step short.
-const BITE_BYTES = 512;
-const CHECKSUM_BITE_BYTES = 32 * 1024;
-const ZLIB_HEADER_BYTES = 2;
-const END_CHUNK = Uint8Array.of(0, 0, 0, 0, 0x49, 0x45, 0x4e, 0x44, 0xae, 0x42, 0x60, 0x82);
-
-// Calls `visit` with each chunk, up to and including the first of type `lastType`.
-async function walkChunks(scanner, lastType, visit) {
-    for (let start = 8; ;) {
-        scanner.step();
-        const head = await scanner.from(start, 8);
-        const type = String.fromCharCode(head[4], head[5], head[6], head[7]);
-        const end = start + 12 + head[0] * 2 ** 24 + ((head[1] << 16) | (head[2] << 8) | head[3]);
-        if (!/^[a-z]{4}$/i.test(type)) throw damaged();
-        visit({ type, start, end });
-        if (type === lastType) return true;
-        start = end;
-    }
-}
+const BITE_BYTES = 32 * 1024;
+const CHANNELS_BY_COLOUR_TYPE = { 0: 1, 2: 3, 3: 1, 4: 2, 6: 4 };
+// Each pass of an interlaced picture: its first column and row, and the gaps between its columns and rows.
+const INTERLACED_PASSES = [
+    [0, 0, 8, 8],
+    [4, 0, 8, 8],
+    [0, 4, 4, 8],
+    [2, 0, 4, 4],
+    [0, 2, 2, 4],
+    [1, 0, 2, 2],
+    [0, 1, 1, 2],
+];
 
 // Some editors write EXIF after the pixels. Looking at the file's end saves walking all of it.
 async function findTrailingExif(scanner) {
-    const tailStart = Math.max(0, scanner.size - TAIL_BYTES);
+    const tailStart = Math.max(0, scanner.size - MAX_EXIF_BYTES);
     const tail = await scanner.at(tailStart, scanner.size - tailStart);
     for (let at = tail.indexOf(0x58, 5); at !== -1; at = tail.indexOf(0x58, at + 1)) {
         if (!/^eXIf(II|MM)$/.test(tagAt(tail, at - 1, 6))) continue;
-        const end = at + 3 + viewOf(tail).getUint32(at - 5);
-        if (end + 4 > tail.length) continue;
-        return {
-            orientation: readOrientation(tail.subarray(at + 3, end)),
-            exifChunk: { start: tailStart + at - 5, end: tailStart + end + 4 },
-        };
+        const end = tailStart + at + 7 + bigEndian(tail, at - 5, 4);
+        if (end <= scanner.size) return { start: tailStart + at - 5, end };
     }
-    return {};
+    return null;
 }
 
 async function readHeader(scanner) {
-    const start = await scanner.at(0, 26);
-    if (tagAt(start, 12) !== 'IHDR') throw damaged();
+    const chunks = await listChunks(scanner, 'IDAT');
+    const find = (wanted) => chunks.find(({ type }) => type === wanted);
+    if (!find('IHDR') || !find('IDAT')) throw damaged();
+    const fields = await scanner.at(find('IHDR').start + 8, 13);
     const header = {
-        width: viewOf(start).getUint32(16),
-        height: viewOf(start).getUint32(20),
-        bitDepth: start[24],
-        hasAlpha: (start[25] & 4) !== 0,
+        width: bigEndian(fields, 0, 4),
+        height: bigEndian(fields, 4, 4),
+        pixelBits: fields[8] * CHANNELS_BY_COLOUR_TYPE[fields[9]],
+        isInterlaced: fields[12] === 1,
+        hasAlpha: Boolean(fields[9] & 4 || find('tRNS')),
+        isApplePng: Boolean(find('CgBI')),
     };
-    await walkChunks(scanner, 'IDAT', (chunk) => {
-        if (chunk.type === 'tRNS') header.hasAlpha = true;
-        if (chunk.type === 'eXIf') header.exifChunk = chunk;
-    });
-    if (!header.exifChunk) return { ...header, ...(await findTrailingExif(scanner)) };
-    const exif = await scanner.copy(header.exifChunk.start + 8, header.exifChunk.end - 4);
-    return { ...header, orientation: readOrientation(exif) };
+    const exifChunk = find('eXIf') ?? (await findTrailingExif(scanner));
+    if (!exifChunk) return header;
+    return {
+        ...header,
+        exifChunk,
+        orientation: await readOrientation(scanner, exifChunk.start + 8, exifChunk.end),
+    };
 }
 
-const assertFinished = (scanner, header, visit = () => {}) =>
-    walkChunks(scanner, 'IEND', (chunk) => {
-        if (chunk.end > scanner.size) throw damaged();
-        visit(chunk);
-    });
+// The length of the inflated pixel data. Each row begins with a byte that names its filter.
+function pixelBytes({ width, height, pixelBits, isInterlaced }) {
+    return (isInterlaced ? INTERLACED_PASSES : [[0, 0, 1, 1]]).reduce((sum, [left, top, across, down]) => {
+        const [columns, rows] = [Math.ceil((width - left) / across), Math.ceil((height - top) / down)];
+        return columns > 0 ? sum + rows * (1 + Math.ceil((columns * pixelBits) / 8)) : sum;
+    }, 0);
+}
 
-const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
-    let crc = byte;
-    for (let bit = 0; bit < 8; bit++) crc = (crc >>> 1) ^ (crc & 1 ? 0xedb88320 : 0);
-    return crc;
-});
-
-async function matchesChecksum(scanner, { start, end }) {
-    let crc = -1;
-    for (let offset = start + 4; offset < end - 4; offset += CHECKSUM_BITE_BYTES) {
-        const bytes = await scanner.at(offset, Math.min(CHECKSUM_BITE_BYTES, end - 4 - offset));
-        for (let at = 0; at < bytes.length; at++) crc = (crc >>> 8) ^ CRC_TABLE[(crc ^ bytes[at]) & 255];
+async function isIntact(scanner, { start, end }) {
+    if (end > scanner.size) return false;
+    let checksum = 0;
+    for (let offset = start + 4; offset < end - 4; offset += BITE_BYTES) {
+        checksum = checksumOf(await scanner.at(offset, Math.min(BITE_BYTES, end - 4 - offset)), checksum);
         await scanner.pace();
     }
-    return ~crc === viewOf(await scanner.at(end - 4, 4)).getInt32(0);
-}
-
-// A file can stop between two pixel chunks, which shows only in the compressed stream they carry.
-async function assertStreamEnds(scanner, chunks) {
-    const inflater = new Inflate(() => {});
-    function inflate(bytes, isLast) {
-        try {
-            inflater.push(bytes, isLast);
-        } catch {
-            throw damaged();
-        }
-    }
-    let headerBytes = ZLIB_HEADER_BYTES;
-    for (const { start, end } of chunks) {
-        const skipped = Math.min(headerBytes, end - start - 12);
-        headerBytes -= skipped;
-        for (let at = start + 8 + skipped; at < end - 4; at += BITE_BYTES) {
-            inflate(await scanner.at(at, Math.min(BITE_BYTES, end - 4 - at)), false);
-            await scanner.pace();
-        }
-    }
-    inflate(new Uint8Array(0), true);
+    return checksum === bigEndian(await scanner.at(end - 4, 4), 0, 4);
 }
 
 async function assertWhole(scanner, header) {
-    const chunks = [];
-    const isFinished = await unlessDamaged(assertFinished(scanner, header, (chunk) => chunks.push(chunk)));
-    if (isFinished) return undefined;
-    if (chunks.length === 0 || chunks.length >= MAX_PARTS) throw damaged();
+    const chunks = await listChunks(scanner, 'IEND');
+    const last = chunks.at(-1);
+    if (last.type === 'IEND' && last.end <= scanner.size) return undefined;
 
     // Zeros or other data may have filled the rest of the last chunk.
-    if (!(await matchesChecksum(scanner, chunks.at(-1)))) chunks.pop();
-    const pixelChunks = chunks.filter(({ type }) => type === 'IDAT');
-    if (pixelChunks.length === 0) throw damaged();
-    await assertStreamEnds(scanner, pixelChunks);
-    return { length: chunks.at(-1).end, ending: END_CHUNK };
+    if (!(await isIntact(scanner, last))) chunks.pop();
+    const readInto = createPixelReader(scanner, chunks);
+    const bite = new Uint8Array(BITE_BYTES);
+    for (let left = pixelBytes(header); left > 0; left -= BITE_BYTES) await readInto(bite.subarray(0, left));
+    return [{ start: 0, end: chunks.at(-1).end }, PNG_END];
 }
 
-export default {
-    matches: (start) => tagAt(start, 0, 8) === '\x89PNG\r\n\x1a\n',
-    readHeader,
-    assertFinished,
-    assertWhole,
-};
+// The ICC profile of a PNG, if it has one for RGB.
+export async function readRgbProfile(file) {
+    const scanner = createScanner(file);
+    const chunk = (await listChunks(scanner, 'IDAT')).find(({ type }) => type === 'iCCP');
+    if (!chunk) return null;
+    const data = await scanner.at(chunk.start + 8, chunk.end - chunk.start - 12);
+    const profile = unzlibSync(data.subarray(data.indexOf(0) + 2));
+    return tagAt(profile, 16) === 'RGB ' ? profile : null;
+}
+
+export default { matches: (start) => tagAt(start, 0, 8) === PNG_SIGNATURE, readHeader, assertWhole };

@@ -1,4 +1,4 @@
-import { tagAt, viewOf } from './bytes';
+import { bigEndian, littleEndian, tagAt } from './bytes';
 
 const ENTRY_BYTES = 12;
 
@@ -6,13 +6,12 @@ const ENTRY_BYTES = 12;
 export function readTiffTags(tiff) {
     const tags = new Map();
     if (tiff.length < 8) return tags;
-    const view = viewOf(tiff);
-    const littleEndian = tagAt(tiff, 0, 2) === 'II';
-    const directory = view.getUint32(4, littleEndian);
+    const numberAt = tagAt(tiff, 0, 2) === 'II' ? littleEndian : bigEndian;
+    const directory = numberAt(tiff, 4, 4);
     if (directory + 2 > tiff.length) return tags;
 
-    const end = Math.min(tiff.length, directory + 2 + view.getUint16(directory, littleEndian) * ENTRY_BYTES);
+    const end = Math.min(tiff.length, directory + 2 + numberAt(tiff, directory, 2) * ENTRY_BYTES);
     for (let entry = directory + 2; entry + ENTRY_BYTES <= end; entry += ENTRY_BYTES)
-        tags.set(view.getUint16(entry, littleEndian), view.getUint16(entry + 8, littleEndian));
+        tags.set(numberAt(tiff, entry, 2), numberAt(tiff, entry + 8, 2));
     return tags;
 }

@@ -1,0 +1,70 @@
+// Sources for moved crops, and the judge of their outputs, which works each crop out for itself.
+import sharp from 'sharp';
+
+import { look, meanDifference, openImage } from './decoding';
+import { mirror, tiledHeic, turn } from './heicFiles';
+import { stored } from './kinds';
+import { noise } from './pictures';
+
+const SHARES = [0, 0.2, 0.85, 1];
+const FORMATS = ['jpeg', 'png', 'webp'];
+
+// For sources of 192×128 or so: a reduced decode, a full one and an enlargement, with room on each axis in turn.
+export const CROP_SIZES = [
+    [20, 30],
+    [46, 14],
+    [70, 100],
+    [400, 150],
+];
+
+// Each has a `share` of the room to move its crop by.
+export async function cropSources() {
+    const blotches = await noise(6, 4).resize(192, 128).png().toBuffer();
+    const turned = [1, 2, 3, 4, 5, 6, 7, 8].flatMap((orientation) =>
+        ['jpeg', FORMATS[1 + (orientation % 2)]].map((format) =>
+            stored(orientation, format, sharp(blotches)),
+        ),
+    );
+    const tiled = [[], [turn(2)], [turn(1), mirror(0)], [turn(3)]].map((properties, index) => ({
+        name: `tiled${index}.heic`,
+        bytes: tiledHeic({ properties }),
+    }));
+    const sources = [...(await Promise.all(turned)), ...tiled];
+    return sources.map((source, index) => ({ ...source, share: SHARES[(index + (index >> 2)) % 4] }));
+}
+
+// The output must be nearer to the crop at its share than to one 1.5 pixels to either side.
+export async function expectCrop(output, { name, bytes, share }) {
+    const FINE = 4;
+    const { width, height, data } = await look(output);
+    const upright = await (
+        await openImage(bytes, { autoOrient: true })
+    )
+        .png()
+        .toBuffer({ resolveWithObject: true });
+    const scale = Math.max(width / upright.info.width, height / upright.info.height);
+    // Four steps to a pixel of the source or the output, whichever is coarser.
+    const zoom = FINE * Math.min(1, scale);
+    const [across, down] = [upright.info.width, upright.info.height].map((side) => Math.round(side * zoom));
+    const part = { width: Math.round((width * zoom) / scale), height: Math.round((height * zoom) / scale) };
+    const fine = await sharp(upright.data)
+        .resize(across, down, { fit: 'fill' })
+        .png({ compressionLevel: 0 })
+        .toBuffer();
+    const room = Math.max(across - part.width, down - part.height);
+
+    async function differenceAt(start) {
+        const [left, top] = across > part.width ? [start, 0] : [0, start];
+        const crop = sharp(fine)
+            .extract({ left, top, ...part })
+            .resize(width, height, { fit: 'fill' });
+        return meanDifference(data, await crop.ensureAlpha().raw().toBuffer());
+    }
+    const starts = [0, -1.5 * FINE, 1.5 * FINE].map((shift) => Math.round(room * share) + shift);
+    const [own, ...shifted] = await Promise.all(
+        starts.filter((at) => at >= 0 && at <= room).map(differenceAt),
+    );
+    // Whole pixels may put it half a pixel off, which is half as far as the nearer rival. Filters add a little.
+    const isRight = own <= Math.min(...shifted) / 2 + 1.5;
+    expect(isRight ? null : { name, own, shifted }).toBeNull();
+}
