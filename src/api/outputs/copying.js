@@ -1,11 +1,11 @@
 // "Save a copy". An output and its copies are twins, and a folder gets no second one.
 import { newId } from '../../device/ids';
 import { AppError } from '../../utilities/errors';
-import { isUnsaved } from '../../utilities/locations';
+import { isDownload, isUnsaved } from '../../utilities/locations';
 import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
-import { record, settle } from './attempts';
+import { settle } from './attempts';
 import { inspectAll } from './checking';
 import { folderOf, isSameFolder, locked, requireIntact } from './files';
 import { openRoute } from './routes';
@@ -38,17 +38,13 @@ async function copyOne(entry, route) {
 
     const twins = await inspectAll(listTwins(), { mayFetch: true });
     const here = twins.filter((twin) => !isUnsaved(twin.entry) && isSameFolder(twin.entry, destination));
-    const present = here.find(({ problem }) => !problem);
-    if (present?.isCopy) {
-        // The app cannot see whether it is still in Photos or Downloads, so it is sent again.
-        const { id, fileName } = present.entry;
-        await record(id, {
-            ...destination,
-            fileName,
-            ...(await folderOf(destination).put(present.content, present.entry)),
-        });
-        return { saved: id };
+    // The app cannot tell whether a download arrived, so Save downloads it again.
+    const download = here.find((twin) => isDownload(twin.entry) && !twin.problem);
+    if (download) {
+        await folderOf(destination).put(download.content, download.entry);
+        return { saved: download.entry.id };
     }
+    const present = here.find(({ problem, isCopy }) => !problem && !isCopy);
     if (present) return { already: present.entry.id };
     // A file that cannot be looked at may well be there.
     if (here.some(({ problem }) => problem === 'folderUnavailable')) throw new AppError('folderUnavailable');

@@ -75,7 +75,7 @@ const beforeScopedStorage = (folder) => ({
     },
 });
 
-// Resolves to the folder that the system really used.
+// Resolves to the folder that the system really used. A file that it numbered is taken back if it can be.
 async function put(content, { fileName: name, bytes }) {
     // A write that runs out of space leaves a hidden row that the app cannot reach.
     if (!(await hasRoomFor(2 * bytes))) throw new AppError('noSpace');
@@ -86,8 +86,11 @@ async function put(content, { fileName: name, bytes }) {
     const savedName = decodeURIComponent(savedUri.slice(nameStart));
     albumUri = savedUri.slice(0, nameStart);
     if (savedName === name) return { folderUri: albumUri };
-    await androidGallery(albumUri).remove(savedName);
-    throw new AppError('nameTaken');
+    const isRemoved = await androidGallery(albumUri)
+        .remove(savedName)
+        .then(() => true, orElse(false));
+    if (isRemoved) throw new AppError('nameTaken');
+    return { folderUri: albumUri, fileName: savedName };
 }
 
 // Pictures/Image Resizer. It removes by path, since Asset.delete asks for every file from Android 11.

@@ -56,8 +56,9 @@ export const iosPhotos = {
     askToRead: () => requestPermissionsAsync(false),
 
     // Photos may store other bytes than it was given, so the entry takes the digest that was read back.
-    async put(content, { id, format, fileName, keptAs = `${id}.${format}` }) {
-        if (!(await keptCopies.open(keptAs))) await keptCopies.put(content, keptAs);
+    async put(content, { id, format, fileName }) {
+        const keptAs = `${id}.${format}`;
+        await keptCopies.put(content, keptAs);
         const assetId = await addToPhotos(content, fileName);
         const print = await readBack(assetId).catch(orElse(null));
         if (print) await keptCopies.remove(keptAs).catch(orElse());
