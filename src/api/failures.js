@@ -1,7 +1,11 @@
 import { hasRoomFor } from '../device/content';
 import { AppError, orElse, toAppError } from '../utilities/errors';
 
+// Picking is among them, because what is picked is copied.
 const WRITE_FAILURES = [
+    'pickFailed',
+    'filePickFailed',
+    'unreadable',
     'saveFailed',
     'encodeFailed',
     'photosRejected',

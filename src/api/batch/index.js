@@ -105,7 +105,7 @@ function leaveRun(stays) {
     change({ items: queued, phase: 'idle' });
 }
 
-const keepFailure = (error) => change({ leftOut: { error } });
+const keepFailure = (error) => change({ leftOut: { error: toAppError(error) } });
 
 export const batch = {
     get: state.get,

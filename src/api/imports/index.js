@@ -13,15 +13,9 @@ import { explain } from '../failures';
 import { fetchImage } from './fetchImage';
 import { toQueueItem } from './queueItem';
 
-// What is picked is copied, so a full disk can be the cause of any failure.
-async function explainCopy(error, fallbackKind) {
-    const failure = await explain(error, 'downloadFailed');
-    return failure.kind === 'downloadFailed' ? new AppError(fallbackKind, { cause: error }) : failure;
-}
-
 async function fromPicker(pick, origin, room, failureKind) {
     const files = await pick().catch(async (error) => {
-        throw await explainCopy(error, failureKind);
+        throw await explain(error, failureKind);
     });
     const outcome = { items: [], refusals: [], overLimitCount: 0 };
     const pace = createPacer();
@@ -38,7 +32,7 @@ async function fromPicker(pick, origin, room, failureKind) {
             try {
                 outcome.items.push(await toQueueItem(await file.take(), { name, origin }));
             } catch (error) {
-                refuse(await explainCopy(error, 'unreadable'));
+                refuse(await explain(error, 'unreadable'));
             }
         }
         await pace();

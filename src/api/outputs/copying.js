@@ -67,7 +67,7 @@ async function copyOne(entry, route) {
 export async function copy(ids, destination) {
     const route = await openRoute(destination, { mayFallBack: false });
     const outcome = { saved: [], already: [], failures: [] };
-    for (const { id, fileName, bytes } of ids.map(history.find).filter(Boolean)) {
+    for (const { id, bytes } of ids.map(history.find).filter(Boolean)) {
         try {
             const { saved, already } = await locked(() =>
                 history.find(id) ? copyOne(history.find(id), route) : {},
@@ -75,7 +75,7 @@ export async function copy(ids, destination) {
             if (saved) outcome.saved.push(history.find(saved));
             if (already) outcome.already.push(history.find(already));
         } catch (error) {
-            outcome.failures.push({ name: fileName, error: await explain(error, 'saveFailed', bytes) });
+            outcome.failures.push({ error: await explain(error, 'saveFailed', bytes) });
         }
     }
     return outcome;

@@ -17,8 +17,9 @@ import { clear, planClear, planDelete, runPlan } from './deleting';
 import { folderOf, locked, stagedContent } from './files';
 import { findFolder, findFolderOf } from './lostFolders';
 import { rename } from './renaming';
+import { retry } from './retrying';
 import { openRoute } from './routes';
-import { retry, saveAsMeant } from './saving';
+import { saveAsMeant } from './saving';
 import { matchStagedFiles, removeUnneeded } from './staging';
 
 export const outputs = {

@@ -1,4 +1,3 @@
-// Saving one output, and retrying those that wait.
 import { AppError, orElse } from '../../utilities/errors';
 import { freeName, nameKey } from '../../utilities/fileNames';
 import { isUnsaved } from '../../utilities/locations';
@@ -78,61 +77,9 @@ async function recover(route, id, attempt, failure) {
     return isLost;
 }
 
-// The same for an output's own destination, so that a failure is the cause which its row shows.
+// A save to the folder that the output is meant for. Its failure is the cause that the row shows.
 export async function saveAsMeant(route, id, output) {
     const failure = await save(route, id, output);
     if (failure) await history.change(id, { saveError: failure.kind });
     return failure;
-}
-
-const isWaiting = (id) => Boolean(history.find(id)) && isUnsaved(history.find(id));
-
-// An interrupted save may turn out to be whole. If its folder is there but cannot tell, saving again
-// could make a second copy, so the output goes on waiting.
-async function settleBeforeRetry(id) {
-    try {
-        await settle(id);
-    } catch (error) {
-        if (error.kind === 'stalled' || (await locations.status(history.find(id).attempt)) === 'ready')
-            throw error;
-    }
-}
-
-// Each goes to the folder it was meant for, or all go `elsewhere`. Resolves to `{ saved, failures, lost }`,
-// where `lost` names the folder that Pictures stood in for.
-export async function retry(ids, elsewhere) {
-    // Every prompt comes first, since a browser allows one only soon after a tap.
-    const routes = new Map();
-    const waiting = ids
-        .filter(isWaiting)
-        .map(history.find)
-        .map((entry) => {
-            const wanted = elsewhere ?? locations.meantFor(entry);
-            const mayFallBack = !elsewhere && !entry.copyOf;
-            return {
-                entry,
-                wanted,
-                mayFallBack,
-                key: [wanted.location, wanted.folderUri, mayFallBack].join(),
-            };
-        });
-    for (const { wanted, mayFallBack, key } of waiting)
-        if (!routes.has(key)) routes.set(key, await openRoute(wanted, { mayFallBack }));
-
-    const outcome = { saved: [], failures: [] };
-    for (const {
-        entry: { id, fileName },
-        key,
-    } of waiting) {
-        const route = routes.get(key);
-        const error = await locked(async () => {
-            if (!route.failure) await settleBeforeRetry(id);
-            return isWaiting(id) && (elsewhere ? save : saveAsMeant)(route, id);
-        }).catch((cause) => explain(cause, 'saveFailed'));
-        if (error?.kind === 'stalled') route.failure = error;
-        if (error) outcome.failures.push({ name: fileName, error });
-        else if (history.find(id)) outcome.saved.push(history.find(id));
-        if (!error && route.destination !== route.wanted) outcome.lost = locations.labelOf(route.wanted);
-    }
-    return outcome;
 }
