@@ -38,7 +38,7 @@ async function main() {
     const page = await (await newPhoneContext(browser)).newPage();
     const shots = [];
     async function shootAfter(...testIds) {
-        for (const id of testIds) await page.getByTestId(id).click();
+        for (const id of testIds) await page.getByTestId(id).first().click();
         await page.waitForTimeout(2000);
         shots.push({ input: await page.screenshot(), left: GAP + shots.length * (WIDTH + GAP), top: GAP });
     }
@@ -47,7 +47,11 @@ async function main() {
     await pickFiles(page, await Promise.all(Object.entries(SCENES).map(drawScene)));
     await shootAfter();
     await shootAfter('size-open');
-    await shootAfter('sheet-close', 'resize-start');
+    await page.getByTestId('sheet-close').click();
+    await page.getByTestId('queue-open').first().click();
+    await page.getByTestId('crop-position').fill('20');
+    await shootAfter();
+    await shootAfter('crop-apply', 'resize-start');
     await shootAfter('results-done', 'tab-history');
     const sheet = {
         width: GAP + shots.length * (WIDTH + GAP),

@@ -17,8 +17,11 @@ export default function CropPreview({ source, plan, box, loadPreview }) {
     const [across, down] = [width / source.width, height / source.height];
     // A wide border around the kept part dims the rest. A transform places it, since right-to-left
     // languages would mirror `left`.
+    const borderWidth = Math.max(width, height);
     const shade = {
-        borderWidth: Math.max(width, height),
+        borderWidth,
+        width: kept.width * across + 2 * borderWidth,
+        height: kept.height * down + 2 * borderWidth,
         transform: [
             { translateX: (kept.x + (kept.width - source.width) / 2) * across },
             { translateY: (kept.y + (kept.height - source.height) / 2) * down },
@@ -33,12 +36,7 @@ export default function CropPreview({ source, plan, box, loadPreview }) {
             <Thumbnail subject={source} loadPreview={loadPreview} width={width} height={height} />
             {cropAxis(source, plan) && (
                 <View className="absolute border-black/55" style={shade}>
-                    <View
-                        testID="crop-kept"
-                        style={{ width: kept.width * across, height: kept.height * down }}
-                    >
-                        <View className="absolute inset-0 border-[1.5px] border-white" />
-                    </View>
+                    <View testID="crop-kept" className="flex-1 border-[1.5px] border-white" />
                 </View>
             )}
         </View>

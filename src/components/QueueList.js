@@ -16,7 +16,8 @@ import QueueTile, { TileGauge } from './QueueTile';
 
 const GAP = 8;
 const CORNER_HEIGHT = 150;
-// Every tile stays mounted, so the options beneath never shift. Only rows this near the view hold pictures.
+// Every tile stays mounted, so the options beneath never shift. Only rows near the view hold pictures.
+const SCREENS_MOUNTED = 201;
 const NEARBY_ROWS = 2;
 const ROWS_AT_A_TIME = 2;
 const BATCH_MS = 16;
@@ -85,7 +86,9 @@ export default function QueueList({ ref, header, items, footer, options, ...tile
             initialNumToRender={ROWS_AT_A_TIME}
             maxToRenderPerBatch={ROWS_AT_A_TIME}
             updateCellsBatchingPeriod={BATCH_MS}
-            windowSize={201}
+            windowSize={SCREENS_MOUNTED}
+            // Android would clip the header, whose triangle reaches below it.
+            removeClippedSubviews={false}
             onViewableItemsChanged={noteRowsInView}
             onScrollToIndexFailed={() => setTimeout(showLastRow, BATCH_MS)}
             onContentSizeChange={(_, height) => (heights.current.content = height)}

@@ -51,6 +51,7 @@ export default function Crop({ route }) {
                 <Slider
                     label={`Crop position, from ${ENDS[axis].join(' to ').toLowerCase()}`}
                     testID="crop-position"
+                    autoFocus
                     min={0}
                     max={100}
                     value={Math.round(cropPosition[axis] * 100)}

@@ -51,7 +51,11 @@ export default function Resize({ navigation }) {
     const laterQueue = useDeferredValue(queue);
     const tiles = Math.max(count, laterQueue.items.length) > MAX_TILES_AT_ONCE ? laterQueue : queue;
     const hasCrops = items.some((item) => item.width > 0 && cropAxis(item, planOutput(item, queueSizing)));
-    const openCrop = useCallback((id) => navigation.navigate('Crop', { id }), [navigation]);
+    // A tile may outlast its photo by a few frames.
+    const openCrop = useCallback(
+        (id) => batch.get().items.some((item) => item.id === id) && navigation.navigate('Crop', { id }),
+        [navigation],
+    );
     const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
     const startLabel = count > 0 ? `Resize ${countOf(count, 'image')}` : 'Resize';
 

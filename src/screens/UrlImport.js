@@ -4,11 +4,11 @@ import { Platform } from 'react-native';
 
 import { batch } from '../api/batch';
 import { imports } from '../api/imports';
-import { readClipboard } from '../api/system';
 import AppText from '../components/AppText';
 import Button from '../components/Button';
 import FormField from '../components/FormField';
 import StripedDialog from '../components/StripedDialog';
+import { readClipboard } from '../device/system';
 import useAction from '../state/useAction';
 import useClose from '../state/useClose';
 import { orElse } from '../utilities/errors';

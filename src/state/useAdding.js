@@ -2,7 +2,7 @@ import { useCallback, useEffect } from 'react';
 
 import { batch } from '../api/batch';
 import { imports } from '../api/imports';
-import { openSystemSettings } from '../api/system';
+import { openSystemSettings } from '../device/system';
 import { orElse } from '../utilities/errors';
 import { createObservable } from '../utilities/observable';
 import useObservable from './useObservable';

@@ -158,11 +158,11 @@ export async function createDevice(options) {
             byId('crop-picture').map((picture) => {
                 const shade = picture.children[1];
                 if (!shade) return { x: 0, y: 0, width: 1, height: 1 };
-                const [whole, { transform }, part] = [picture, shade, shade.children[0]].map((node) =>
-                    StyleSheet.flatten(node.props.style),
+                const [whole, frame] = [picture, shade].map((node) => StyleSheet.flatten(node.props.style));
+                const { translateX, translateY } = Object.assign({}, ...frame.transform);
+                const [width, height] = ['width', 'height'].map(
+                    (side) => (frame[side] - 2 * frame.borderWidth) / whole[side],
                 );
-                const { translateX, translateY } = Object.assign({}, ...transform);
-                const [width, height] = [part.width / whole.width, part.height / whole.height];
                 return {
                     x: (1 - width) / 2 + translateX / whole.width,
                     y: (1 - height) / 2 + translateY / whole.height,

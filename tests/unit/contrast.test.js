@@ -9,7 +9,7 @@ function luminance(hex) {
 
 test.each([
     ['white', ['raspberry', 'charcoal']],
-    ['berry', ['white', 'blush', 'field']],
+    ['berry', ['white', 'blush', 'field', 'mint']],
     ['muted', ['white', 'blush', 'field', 'divider', 'mint']],
     ['charcoal', ['mint', 'blush', 'divider', 'field']],
     ['success', ['white']],

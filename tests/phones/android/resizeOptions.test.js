@@ -1,4 +1,4 @@
-// Choosing a size. No code here differs between platforms, so one runs it.
+// The Resize tab's options and notices. No code here differs between platforms, so one runs it.
 import { file, photo, photos, quarters } from '../../support/pictures';
 import { install } from '../../support/user';
 
@@ -165,4 +165,36 @@ test('an output that grew says so', async () => {
     await app.addPhotos([await file('tiny.png', quarters(8, 8).png())]);
     await app.resize();
     await app.see(/\d+ B → \d+ KB, \d+% larger/);
+});
+
+test('a refusal names the file and its type, and goes at the next add or run', async () => {
+    const app = await install();
+    const scan = await file('scan.jpg', quarters(8, 8).tiff());
+    await app.addPhotos([scan, await photo('one.jpg')], 1);
+    await app.see('1 file left out\nscan.jpg\nNot a supported image (TIFF)');
+    await app.addPhotos([await photo('two.jpg')]);
+    await app.seeNo('left out');
+
+    await app.addPhotos([scan], 0);
+    await app.see('1 file left out');
+    await app.resize();
+    await app.done();
+    await app.see('Add images to start');
+    expect(await app.count('left-out')).toBe(0);
+});
+
+test('defaults from Settings apply at once and survive a restart', async () => {
+    const app = await install();
+    await app.tap('tab-settings');
+    await app.tap('default-format-webp');
+    await app.slide('default-quality', 40);
+    await app.toggle('default-keep-aspect');
+    await app.tap('tab-resize');
+    await app.see('Stretches to the exact size');
+
+    await app.eventually(async () => (await app.storage()).settings?.includes('"defaultKeepAspect":false'));
+    await app.launch();
+    await app.see('Stretches to the exact size');
+    await app.resizeAndFinish([await photo('one.jpg')]);
+    expect((await app.history())[0]).toMatchObject({ fileName: 'one_1080x1350.webp', quality: 40 });
 });
