@@ -80,9 +80,10 @@ describe('the gallery', () => {
         await app.addPhotos(await photos(2));
     });
 
-    onAndroid('a selection made while Android had ended the app arrives on the next start', async () => {
-        const picked = await photos(2);
-        const app = await install({}, ({ phone }) => (phone.interruptedPick = picked));
+    onAndroid('a selection made while Android had ended the Activity arrives in the next one', async () => {
+        const app = await install();
+        app.phone.interruptedPick = await photos(2);
+        await app.recreateActivity();
         await app.seeCount('queue-item', 2);
     });
 
@@ -131,7 +132,7 @@ describe('From files', () => {
     test('no copy outlives a kill', async () => {
         const app = await install();
         let copyCount = 0;
-        const stall = app.phone.stall((name) => name === 'File.copy' && ++copyCount === 2);
+        const stall = app.phone.stall((name) => name.endsWith('copyAsync') && ++copyCount === 2);
         await pickFiles(app, await photos(3));
         await app.eventually(() => stall.count === 1);
         expect(copiesOn(app)).not.toEqual([]);

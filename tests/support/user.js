@@ -37,6 +37,8 @@ function withUserSteps(device) {
             await app.pickPhotos(photos);
             await app.seeCount('queue-item', before + accepted);
             await until(async () => before + accepted === 0 || !(await app.isDisabled('resize-start')));
+            // Android's picker answers just before the app is back, with its timers still held.
+            await until(() => device.phone?.appState !== 'background');
         },
         async choosePreset(id) {
             await app.tap('size-open');
