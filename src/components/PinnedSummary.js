@@ -33,7 +33,7 @@ export default function PinnedSummary({ summary, location, onShowOptions, onChan
             </Tappable>
             <View className="flex-row flex-wrap items-center justify-end pl-2">
                 {location.warning ? (
-                    <Line role="alert" strong className="grow basis-48 py-1">
+                    <Line role="alert" strong className="grow basis-48 pt-2">
                         {location.warning}
                     </Line>
                 ) : (
@@ -42,10 +42,11 @@ export default function PinnedSummary({ summary, location, onShowOptions, onChan
                     </Line>
                 )}
                 <View className="shrink flex-row flex-wrap justify-end">
-                    {location.warning && location.chooseAgain && (
-                        <Link label="Choose again" onPress={() => location.chooseAgain()} />
+                    {location.chooseAgain ? (
+                        <Link label="Choose again" onPress={location.chooseAgain} />
+                    ) : (
+                        location.isTemporary && <Link label="Make default" onPress={location.makeDefault} />
                     )}
-                    {location.isTemporary && <Link label="Make default" onPress={location.makeDefault} />}
                     <Link
                         label="Change"
                         aria-label="Change save location"
