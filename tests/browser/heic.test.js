@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
 
+import { takeLoggedFaults } from '../support/appLog';
 import { lightToSrgb, look, meanDifference, openImage, srgbToLight } from '../support/decoding';
 import { aperture, codePoints, iccProfile, mirror, tiledHeic, turn } from '../support/heicFiles';
 import { opaqueKinds } from '../support/kinds';
@@ -116,6 +117,22 @@ test('a PQ or HLG picture keeps its colours, has a bright white, and still tells
         expect(twice).toBeGreaterThan(white);
         expect(fourTimes).toBeGreaterThan(twice);
     }
+});
+
+test('a fault in a worker is logged, and not blamed on the photo', async () => {
+    async function misspell(route) {
+        const response = await route.fetch();
+        await route.fulfill({
+            response,
+            body: (await response.text()).replaceAll('createImageBitmap', 'misspelt'),
+        });
+    }
+    const app = await install({}, ({ context }) => context.route(isDecoder, misspell));
+    await app.setOnline(true);
+    await app.addPhotos([{ name: 'tiled.heic', bytes: tiledHeic() }]);
+    await app.resize();
+    await app.see('Something went wrong');
+    expect(takeLoggedFaults()[0]).toContain('misspelt');
 });
 
 test('a decoder that could not be fetched is reported, and Retry works once it loads', async () => {

@@ -89,6 +89,12 @@ test('a JPEG header is found behind 300 KB of metadata, and its end across read 
     expect(await inspect(padded)).toMatchObject({ type: 'jpg', width: 1500, height: 1000 });
 });
 
+test('a fault while parsing is not taken for damage', async () => {
+    const bytes = await noise(8, 8).jpeg().toBuffer();
+    const faulty = { size: bytes.length, read: async () => new Uint8Array(-1) };
+    await expect(assertWhole(faulty, await inspect(bytes))).rejects.toMatchObject({ name: 'RangeError' });
+});
+
 test('broken EXIF costs only the orientation', async () => {
     const png = withPngChunk(
         await quarters(4, 2).png().toBuffer(),

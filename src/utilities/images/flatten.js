@@ -12,6 +12,7 @@ const LOW_BITS = 0x7f7f7f7f;
 // For each byte, the neighbour that is nearest to left + up − corner.
 function nearestNeighbours(left, up, corner) {
     if (left === corner) return up;
+    if (up === corner) return left;
     let nearest = 0;
     for (let shift = 0; shift < 32; shift += 8) {
         const a = (left >> shift) & 255;
@@ -43,14 +44,17 @@ function undoFilter(predict, row, above, pixelWords) {
     }
 }
 
-// Of a 16-bit channel only the first byte is read.
+// `rgba` begins with a blank pixel, and `rgb` with its filter byte. Of a 16-bit channel only the first byte is read.
 function blendOntoWhite(rgba, rgb, channelBytes) {
-    for (let from = 4 * channelBytes, to = 1, end = rgb.length; to < end; from += 4 * channelBytes) {
+    const pixelBytes = 4 * channelBytes;
+    rgb.fill(255, 1);
+    for (let from = pixelBytes, to = 1, end = rgb.length; to < end; from += pixelBytes, to += 3) {
         // Multiplying by this and shifting by 16 divides by 255.
         const alpha = rgba[from + 3 * channelBytes] * 257;
-        rgb[to++] = 255 - (((255 - rgba[from]) * alpha + 32896) >> 16);
-        rgb[to++] = 255 - (((255 - rgba[from + channelBytes]) * alpha + 32896) >> 16);
-        rgb[to++] = 255 - (((255 - rgba[from + 2 * channelBytes]) * alpha + 32896) >> 16);
+        if (alpha === 0) continue;
+        rgb[to] = 255 - (((255 - rgba[from]) * alpha + 32896) >> 16);
+        rgb[to + 1] = 255 - (((255 - rgba[from + channelBytes]) * alpha + 32896) >> 16);
+        rgb[to + 2] = 255 - (((255 - rgba[from + 2 * channelBytes]) * alpha + 32896) >> 16);
     }
 }
 

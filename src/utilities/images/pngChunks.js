@@ -5,7 +5,7 @@ import { bigEndian, damaged, tagAt, toBigEndian } from './bytes';
 
 export const PNG_SIGNATURE = '\x89PNG\r\n\x1a\n';
 // Deflate expands up to 1032 times, so small bites keep every step short.
-const BITE_BYTES = 512;
+const BITE_BYTES = 256;
 
 const CRC_TABLE = Int32Array.from({ length: 256 }, (_, byte) => {
     let crc = byte;
