@@ -10,9 +10,9 @@ import { readBytes, withReader } from './content';
 const GONE_ERRORS = ['NotFoundError', 'NotReadableError'];
 
 // The bundler recognises a worker only in exactly this form.
-const newStandardWorker = () => new Worker(new URL('./browser/standard.worker', window.location.href));
+const newCanvasWorker = () => new Worker(new URL('./browser/canvas.worker', window.location.href));
 
-const workers = [connectWorker(newStandardWorker), connectWorker(newStandardWorker)];
+const workers = [connectWorker(newCanvasWorker), connectWorker(newCanvasWorker)];
 // Runs and thumbnails hold one decoded source between them.
 const oneSourceAtATime = createLane();
 const oneThumbnailAtATime = createLane();
@@ -39,7 +39,7 @@ export async function loadSource(content, check) {
 
 async function drawHeic(worker, { source, ...job }) {
     const tiled = await decodeHeic({ source, ...job });
-    const images = tiled.parts.map(({ image }) => image);
+    const images = tiled.tiles.map(({ image }) => image);
     return worker.run('drawTiled', { ...job, tiled }, images);
 }
 

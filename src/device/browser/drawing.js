@@ -119,11 +119,11 @@ function draw(decoded, { header, plan, format }) {
     }, null);
 }
 
-// Puts the `parts` of a HEIC together, and frees them.
-export async function joinTiles({ header, tiled: { parts, size, factor } }) {
-    if (header.tileCount === 1) return { image: parts[0].image, size, factor };
+// Puts the `tiles` of a HEIC together, and frees them.
+export async function joinTiles({ header, tiled: { tiles, size, factor } }) {
+    if (header.tileCount === 1) return { image: tiles[0].image, size, factor };
     const context = newCanvas({ width: size.width / factor, height: size.height / factor }, { alpha: false });
-    for (const { image, x, y } of parts) {
+    for (const { image, x, y } of tiles) {
         context.drawImage(image, x, y);
         image.close();
     }

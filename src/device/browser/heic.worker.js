@@ -50,7 +50,7 @@ function shrink(pixels, factor) {
     return shrunk;
 }
 
-// Gives `parts`, placed in a picture that is `factor` times smaller than the upright `size`.
+// Gives `tiles`, placed in a picture that is `factor` times smaller than the upright `size`.
 async function decodeShare(picture, { header, plan, share, shareCount }) {
     const size = { width: picture.width, height: picture.height };
     const areas = header.tileCount > 1 ? tilesOf(picture.grid()) : [{ x: 0, y: 0, ...size }];
@@ -62,8 +62,8 @@ async function decodeShare(picture, { header, plan, share, shareCount }) {
     const images = await Promise.all(
         own.map(async ({ tile }) => toBitmap(shrink(picture.decode(tile), factor))),
     );
-    const parts = own.map(({ x, y }, index) => ({ image: images[index], x: x / factor, y: y / factor }));
-    return { output: { parts, size, factor }, transfer: images };
+    const tiles = own.map(({ x, y }, index) => ({ image: images[index], x: x / factor, y: y / factor }));
+    return { output: { tiles, size, factor }, transfer: images };
 }
 
 serve({ decode: (job) => withHeic(job.source, (picture) => decodeShare(picture, job)) });

@@ -25,15 +25,15 @@ const workers = Array.from({ length: WORKER_COUNT }, () =>
     connectWorker(async () => new Worker(await fetchHeicDecoder())),
 );
 
-// Resolves to `{ parts, size, factor }`: the tiles that the job's crop needs, as bitmaps.
+// Resolves to `{ tiles, size, factor }`: the tiles that the job's crop needs, as bitmaps.
 export async function decodeHeic(job) {
     const sharing = workers.slice(0, job.header.tileCount);
     const results = await Promise.allSettled(
         sharing.map((worker, share) => worker.run('decode', { ...job, share, shareCount: sharing.length })),
     );
-    const parts = results.flatMap(({ value }) => value?.parts ?? []);
+    const tiles = results.flatMap(({ value }) => value?.tiles ?? []);
     const failed = results.find(({ status }) => status === 'rejected');
-    if (!failed) return { ...results[0].value, parts };
-    parts.forEach(({ image }) => image.close());
+    if (!failed) return { ...results[0].value, tiles };
+    tiles.forEach(({ image }) => image.close());
     throw failed.reason;
 }

@@ -3,9 +3,8 @@ import { bigEndian, damaged, endsInZeros, tagAt } from './bytes';
 import { find, need, readItems } from './heifItems';
 
 const HEVC_BRANDS = ['heic', 'heix', 'heim', 'heis', 'hevc', 'hevx'];
-// HEVC data never holds three zeros in a row. The lengths between its units add up to four more.
+// HEVC data never holds three zeros in a row.
 const ZEROS_AT_END = 3;
-const ZEROS_INSIDE = 8;
 
 // Encoders pad odd sizes and declare the real picture as a clean aperture.
 function storedSize(properties) {
@@ -41,22 +40,6 @@ async function readHeader(scanner) {
     };
 }
 
-async function assertNoZeroFill(scanner, start, end) {
-    for (let position = start; position + ZEROS_INSIDE <= end;) {
-        const bytes = (await scanner.from(position, ZEROS_INSIDE)).subarray(0, end - position);
-        const last = bytes.length - ZEROS_INSIDE;
-        for (let at = bytes.indexOf(0); at !== -1 && at <= last; at = bytes.indexOf(0, at)) {
-            // Looking from the far end of a possible run skips all that lies before a byte that is not zero.
-            let byte = at + ZEROS_INSIDE - 1;
-            while (byte > at && bytes[byte] === 0) byte--;
-            if (byte === at) throw damaged();
-            at = byte;
-        }
-        position += last + 1;
-    }
-    if (await endsInZeros(scanner, end, ZEROS_AT_END)) throw damaged();
-}
-
 // Decoders refuse a file that lacks any item, so zeros stand in for those that were cut off.
 function paddingFor({ extents }, size) {
     const end = [...extents.values()]
@@ -70,8 +53,6 @@ function paddingFor({ extents }, size) {
 async function assertWhole(scanner) {
     const items = await readItems(scanner);
     const needed = new Set([items.primaryId, ...alphaIdsOf(items)]);
-    const checkedStarts = new Set();
-    let unchecked = scanner.size;
     for (const id of needed) {
         const isCoded = find(items.propertiesOf(id), 'hvcC');
         const parts = isCoded ? [] : partsOf(items, id);
@@ -81,11 +62,7 @@ async function assertWhole(scanner) {
             // A length of zero means the rest of the file.
             const end = length ? start + length : scanner.size;
             if (start >= end || end > scanner.size) throw damaged();
-            if (!isCoded || checkedStarts.has(start)) continue;
-            checkedStarts.add(start);
-            // Tiles may share their data, but ranges that overlap in any other way would never finish.
-            if ((unchecked -= end - start) < 0) throw damaged();
-            await assertNoZeroFill(scanner, start, end);
+            if (isCoded && (await endsInZeros(scanner, end, ZEROS_AT_END))) throw damaged();
         }
     }
     return paddingFor(items, scanner.size);
