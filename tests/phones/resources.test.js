@@ -49,6 +49,7 @@ test('a cancelled run keeps the screen awake while it lasts, and leaves only the
     await app.see(`${saved} of 20 processed · ${20 - saved} left in the queue`);
     expect(wasAwake).toBe(true);
     await app.done();
+    await app.eventually(() => app.phone.bitmaps.references === 0);
     await app.eventually(() => appFiles(app.phone).temporary.length === 20 - saved);
     await app.launch();
     await expectNothingLeft(app);

@@ -223,7 +223,7 @@ test('any stored size reads as a valid one', () =>
         fc.property(
             fc.record({ presetId: fc.jsonValue(), width: fc.jsonValue(), height: fc.jsonValue() }),
             (stored) => {
-                const { width, height } = readSize(stored);
+                const { width, height } = readSize(stored, true).sizing;
                 return [width, height].every((side) => Number.isInteger(side) && side >= 1 && side <= 10000);
             },
         ),
