@@ -5,7 +5,7 @@ import { explain } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { hasArrived, record, settle } from './attempts';
-import { examine, folderOf, locked, requireIntact } from './files';
+import { examine, folderOf, requireIntact } from './files';
 import { isReserved, listNameKeys } from './names';
 import { openRoute } from './routes';
 import { stage } from './staging';
