@@ -1,6 +1,5 @@
 import { DMSans_400Regular } from '@expo-google-fonts/dm-sans/400Regular';
 import { DMSans_700Bold } from '@expo-google-fonts/dm-sans/700Bold';
-import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { NavigationContainer } from '@react-navigation/native';
@@ -127,21 +126,19 @@ export default function App() {
     return (
         <>
             <GestureHandlerRootView style={ROOT_STYLE}>
-                <ActionSheetProvider>
-                    <SafeAreaProvider>
-                        <StatusBar style="light" />
-                        {isReady ? (
-                            <RenderGuard onRetry={() => rememberPages(null)}>
-                                <PickerQuestion>
-                                    <Screens />
-                                </PickerQuestion>
-                            </RenderGuard>
-                        ) : (
-                            <FailurePage error={failure} isBusy={!error} onRetry={startup.start} />
-                        )}
-                        <AppToast />
-                    </SafeAreaProvider>
-                </ActionSheetProvider>
+                <SafeAreaProvider>
+                    <StatusBar style="light" />
+                    {isReady ? (
+                        <RenderGuard onRetry={() => rememberPages(null)}>
+                            <PickerQuestion>
+                                <Screens />
+                            </PickerQuestion>
+                        </RenderGuard>
+                    ) : (
+                        <FailurePage error={failure} isBusy={!error} onRetry={startup.start} />
+                    )}
+                    <AppToast />
+                </SafeAreaProvider>
             </GestureHandlerRootView>
             <TapPatch />
         </>

@@ -1,5 +1,5 @@
 import keyValue from '../device/keyValue';
-import { orElse } from '../utilities/errors';
+import { assertExpected } from '../utilities/errors';
 import { createObservable } from '../utilities/observable';
 import { twice } from '../utilities/scheduling';
 
@@ -32,6 +32,7 @@ export async function readStored(key, salvage) {
         }
         return { ...salvaged, isWritable: true };
     } catch (error) {
-        return orElse({ value, isWhole: false, isWritable: false })(error);
+        assertExpected(error);
+        return { value, isWhole: false, isWritable: false };
     }
 }

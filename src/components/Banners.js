@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import AppText from './AppText';
 import Button from './Button';
 import IconButton from './IconButton';
+import useAnnouncement from './useAnnouncement';
 
 // Each notice is `{ message, action, otherAction, onDismiss }`, and stays until its cause is gone or it is dismissed.
 export default function Banners({ notices }) {
+    useAnnouncement(notices.map(({ message }) => message).join(' '));
     return notices.map(({ message, action, otherAction, onDismiss }) => (
         <View
             key={message}

@@ -27,7 +27,7 @@ function HistoryRow({
     const on = (action) => () => onAction(action, entry);
     const isSelecting = isSelected !== undefined;
     const shownProblem = problem ?? whyUnsaved(entry);
-    const repair =
+    const remedy =
         (problem === 'folderUnavailable' && {
             label: 'Reconnect',
             icon: 'folder-open',
@@ -88,9 +88,9 @@ function HistoryRow({
                     ),
                 ]}
                 action={
-                    repair &&
+                    remedy &&
                     !isSelecting && (
-                        <Button look="link" aria-label={`${repair.label} ${entry.fileName}`} {...repair} />
+                        <Button look="link" aria-label={`${remedy.label} ${entry.fileName}`} {...remedy} />
                     )
                 }
             />

@@ -3,9 +3,12 @@ import { View } from 'react-native';
 import { isUnsaved } from '../utilities/locations';
 import { describeSaved } from '../utilities/messages/outcomes';
 import AppText from './AppText';
+import useAnnouncement from './useAnnouncement';
 
 export default function ResultsSummary({ entries, failedCount, processedCount, totalCount }) {
     const saved = entries.filter((entry) => !isUnsaved(entry));
+    const headline = describeSaved(saved).join('\n') || 'Nothing saved';
+    useAnnouncement(headline);
     const notes = [
         [entries.length - saved.length, 'kept in the app until saved'],
         [failedCount, 'failed'],
@@ -15,7 +18,7 @@ export default function ResultsSummary({ entries, failedCount, processedCount, t
 
     return (
         <View aria-live="polite" testID="results-summary" className="px-4 py-2.5">
-            <AppText strong>{describeSaved(saved).join('\n') || 'Nothing saved'}</AppText>
+            <AppText strong>{headline}</AppText>
             <AppText size="small" tone="muted">
                 {[`${processedCount} of ${totalCount} processed`, ...notes].join(' · ')}
             </AppText>

@@ -54,7 +54,7 @@ export default function ScaledImage({ uri, alt = '', picture, width, height, lon
                     Without early resizing iOS decodes at full size, as Android does for "fill". */}
                 <Image
                     source={{ uri }}
-                    alt={alt}
+                    accessibilityLabel={alt}
                     autoplay={false}
                     cachePolicy="none"
                     contentFit="contain"

@@ -1,4 +1,4 @@
-import { useActionSheet } from '@expo/react-native-action-sheet';
+import { ActionSheetProvider } from '@expo/react-native-action-sheet';
 import { useNavigationState } from '@react-navigation/native';
 import { useDeferredValue, useEffect, useRef } from 'react';
 import { FlatList, View } from 'react-native';
@@ -30,6 +30,7 @@ const MENU = {
     options: ['Rename', 'Share', 'Delete', 'Cancel'],
     destructiveButtonIndex: 2,
     cancelButtonIndex: 3,
+    useModal: true,
     destructiveColor: colors.berry,
     textStyle: { fontFamily: fonts.body },
     titleTextStyle: { fontFamily: fonts.strong, color: colors.muted },
@@ -50,7 +51,7 @@ function History({ route }) {
     const actions = useEntryActions();
     const onRowShown = useFileCheck();
     const today = useToday();
-    const { showActionSheetWithOptions } = useActionSheet();
+    const menu = useRef(null);
     const { bottom } = useSafeAreaInsets();
 
     // A new output is at the top, so that is where the list opens.
@@ -70,7 +71,7 @@ function History({ route }) {
             () => actions.share([entry.id]),
             () => actions.remove([entry.id]),
         ];
-        showActionSheetWithOptions(
+        menu.current.showActionSheetWithOptions(
             {
                 ...MENU,
                 title: shortenName(entry.fileName),
@@ -193,6 +194,12 @@ function History({ route }) {
                     />
                 </ActionBar>
             )}
+            {/* Around the app, this would make Android move every view at each opening of the menu. */}
+            <View className="h-0">
+                <ActionSheetProvider ref={menu}>
+                    <View />
+                </ActionSheetProvider>
+            </View>
         </Page>
     );
 }

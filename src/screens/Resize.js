@@ -37,7 +37,7 @@ export default function Resize({ navigation }) {
     const location = useSaveLocation();
     const list = useRef(null);
 
-    const [start] = useAction(() => batch.run(options));
+    const [start, isStarting] = useAction(() => batch.run(options));
     // Also brings back a run's screens after Android has recreated them.
     const hasRun = phase !== 'idle';
     useEffect(() => {
@@ -157,7 +157,7 @@ export default function Resize({ navigation }) {
                     label={isAdding ? 'Adding…' : startLabel}
                     testID="resize-start"
                     className="flex-1"
-                    isBusy={isAdding}
+                    isBusy={isAdding || isStarting}
                     disabled={count === 0 || isSizeFormInvalid || isAdding}
                     onPress={start}
                 />

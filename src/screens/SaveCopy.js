@@ -7,7 +7,7 @@ import { countOf } from '../utilities/display';
 export default function SaveCopy({ route }) {
     const { ids } = route.params;
     const images = countOf(ids.length, 'image');
-    const list = useLocationList((where) => reportOutcome(outputs.copy(ids, where), 'copied'));
+    const list = useLocationList((destination) => reportOutcome(outputs.copy(ids, destination), 'copied'));
     return (
         <LocationSheet
             title="Save a copy to"

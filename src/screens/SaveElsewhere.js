@@ -8,7 +8,7 @@ import { countOf } from '../utilities/display';
 export default function SaveElsewhere({ route }) {
     const { ids } = route.params;
     const images = countOf(ids.length, 'image');
-    const list = useLocationList((where) => reportOutcome(outputs.retry(ids, where), 'saved'));
+    const list = useLocationList((destination) => reportOutcome(outputs.retry(ids, destination), 'saved'));
     return (
         <LocationSheet
             title="Save elsewhere"

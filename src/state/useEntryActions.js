@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { history } from '../api/history';
 import { outputs } from '../api/outputs';
-import { openSystemSettings } from '../api/system';
+import { openSystemSettings } from '../device/system';
 import { isOutOfReach } from '../utilities/locations';
 import { reportFound, showError } from './toast';
 import useAction from './useAction';

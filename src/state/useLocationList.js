@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 import { locations } from '../api/locations';
 import { outputs } from '../api/outputs';
-import { openSystemSettings } from '../api/system';
+import { openSystemSettings } from '../device/system';
 import { isDownload } from '../utilities/locations';
 import { messageFor } from '../utilities/messages';
 import { reportFound } from './toast';

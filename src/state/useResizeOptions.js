@@ -4,7 +4,6 @@ import { settings } from '../api/settings';
 import { createObservable } from '../utilities/observable';
 import { readSize } from '../utilities/presets';
 import useObservable from './useObservable';
-import useSettings from './useSettings';
 
 // Outside React, like the queue, so that a remount loses no choice. Keyed by the default they override.
 const overrides = createObservable({});
@@ -32,7 +31,7 @@ const SETTERS = {
 
 // `sizing` is the part of `options` that decides an output's size, and keeps its identity while that is unchanged.
 export default function useResizeOptions() {
-    const stored = useSettings();
+    const stored = useObservable(settings);
     const chosen = useObservable(overrides);
     const isSizeFormInvalid = useObservable(sizeFormInvalid);
     const valueOf = (name) => chosen[name]?.value ?? stored[name];

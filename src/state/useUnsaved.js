@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 
 import { locations } from '../api/locations';
 import { outputs } from '../api/outputs';
-import { openSystemSettings } from '../api/system';
+import { openSystemSettings } from '../device/system';
 import { isUnsaved } from '../utilities/locations';
 import { describeUnsaved } from '../utilities/messages/outcomes';
 import { reportOutcome } from './toast';

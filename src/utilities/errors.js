@@ -29,9 +29,14 @@ export function toAppError(error, refusalKind) {
     return new AppError(kind, { cause: error });
 }
 
-// For `.catch`: gives `value` after an expected failure, and passes a fault on.
-export const orElse = (value) => (error) => {
+// For a failure that the caller can do without. A fault is passed on.
+export function assertExpected(error) {
     const failure = toAppError(error, 'refused');
     if (failure.kind === 'unexpected') throw failure;
+}
+
+// For `.catch`: gives `value` after an expected failure.
+export const orElse = (value) => (error) => {
+    assertExpected(error);
     return value;
 };

@@ -1,3 +1,5 @@
+import { assertExpected } from './errors';
+
 const SLICE_MS = 12;
 
 // Not a timer: those stop while Android's Activity is paused, and crawl in a hidden browser tab.
@@ -29,5 +31,9 @@ export function createLane() {
     };
 }
 
-// For a read whose failure would cost much, and may be a passing one. A lasting failure is thrown again.
-export const twice = (read) => read().catch(() => read());
+// For a read whose failure would cost much, and may be a passing one.
+export const twice = (read) =>
+    read().catch((error) => {
+        assertExpected(error);
+        return read();
+    });

@@ -1,1 +1,0 @@
-export { openSystemSettings, readClipboard } from '../device/system';
