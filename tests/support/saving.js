@@ -20,6 +20,9 @@ export const installSmall = (options, prepare, settings) =>
         await prepare?.(device);
     });
 
+export const withStored = (entries) =>
+    installSmall({}, (device) => device.store('history', JSON.stringify(entries)));
+
 // The folder picker's answer from now on. With no name it accepts the folder that it opens at.
 export async function willPick(app, name) {
     if (IS_BROWSER) await app.page.evaluate((next) => (window.nextFolder = next), name);

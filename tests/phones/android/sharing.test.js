@@ -1,5 +1,5 @@
-import { photos } from '../support/pictures';
-import { installSmall, ONE, select, THREE, TWO, withOutputs } from '../support/saving';
+import { photos } from '../../support/pictures';
+import { installSmall, ONE, select, THREE, TWO, withOutputs } from '../../support/saving';
 
 const sharedNames = async (app) => (await app.shared()).map(({ name }) => name);
 
