@@ -111,7 +111,6 @@ function encode(image, { format, quality }) {
 // `encode()` gives a temporary file and frees the picture; call it exactly once.
 export async function drawImage(job) {
     const { source, header, plan, format } = job;
-    assertSupported(header);
     // iOS resizes wide colour to 16 bits a channel, which would double a PNG's size.
     const avoidsResizing = !isAndroid && format === 'png';
     const side = SHRINKS_WELL.includes(header.type) ? decodeSide(header, plan, avoidsResizing) : null;

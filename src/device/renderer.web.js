@@ -46,7 +46,6 @@ async function drawHeic(worker, { source, ...job }) {
 // The picture stays in its worker, which goes straight on to encode it while the other takes the next job.
 async function draw(job) {
     const { header, source, format, quality } = job;
-    assertSupported(header);
     const [worker] = workers.reverse();
     await (header.type === 'heic' ? drawHeic(worker, job) : worker.run('draw', job, [source.buffer]));
     const encoding = worker.run('encode', { format, quality });

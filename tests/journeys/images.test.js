@@ -296,12 +296,13 @@ describe('extreme shapes', () => {
 });
 
 describe('bad files', () => {
-    test("Apple's own variant of PNG is resized on iOS, and named as unsupported elsewhere", async () => {
+    test("Apple's own variant of PNG is resized on iOS, and refused as unsupported elsewhere", async () => {
         const app = await install();
-        await app.addPhotos([{ name: 'icon.png', bytes: await applePng(quarters(80, 100)) }]);
+        const icon = { name: 'icon.png', bytes: await applePng(quarters(80, 100)) };
+        await app.addPhotos([icon], PLATFORM === 'ios' ? 1 : 0);
+        if (PLATFORM !== 'ios') return app.see('Not a supported image (Apple PNG)');
         await app.resize();
-        if (PLATFORM === 'ios') expectQuarters(await app.saved('icon_1080x1350.jpg'));
-        else await app.see('Not a supported image (Apple PNG)');
+        expectQuarters(await app.saved('icon_1080x1350.jpg'));
     });
 
     exceptOnIos('other types are refused by name, and the rest of the selection is kept', async () => {
