@@ -1,4 +1,8 @@
 const JOURNEYS = '<rootDir>/tests/journeys/*.test.js';
+// A journey costs five times as much in Chromium, so those about rules that all platforms share wait for the long run.
+const BROWSER_JOURNEYS = process.env.LONG
+    ? JOURNEYS
+    : JOURNEYS.replace('*', '@(acceptance|corpus|crops|format1|format2|images|urlImport)');
 const APP_LOG = '<rootDir>/tests/support/appLog.js';
 const ENVIRONMENT = '<rootDir>/tests/jest/environment.js';
 
@@ -33,7 +37,7 @@ const nodeProject = (displayName, rest) => ({
 
 // The journeys run on all three platforms, through the `device` that each project maps in.
 module.exports = {
-    testTimeout: 240_000,
+    testTimeout: process.env.LONG ? 3_600_000 : 240_000,
     // Jest would leave a core free, but tests spend part of their time waiting.
     maxWorkers: Math.min(6, require('node:os').availableParallelism()),
     // A limit makes Jest use a worker even when asked to run in band.
@@ -43,7 +47,7 @@ module.exports = {
         phoneProject('android'),
         phoneProject('ios'),
         nodeProject('browser', {
-            testMatch: [JOURNEYS, '<rootDir>/tests/browser/*.test.js'],
+            testMatch: [BROWSER_JOURNEYS, '<rootDir>/tests/browser/*.test.js'],
             moduleNameMapper: { '/support/device$': '<rootDir>/tests/browser/device.js' },
             globals: { PLATFORM: 'browser' },
         }),

@@ -1,4 +1,4 @@
-// The whole test command. Arguments are passed on to Jest; `--long` runs only the long sweeps.
+// The whole test command. Arguments are passed on to Jest; `--long` runs everything at full depth.
 const { spawn } = require('node:child_process');
 
 const isLong = process.argv.includes('--long');
@@ -52,12 +52,11 @@ async function testOnPhones() {
     await jest('unit android ios');
 }
 
-// Hermes has no compiler for Linux on Arm; bundling alone catches imports that only the web accepts.
-const bytecode = process.arch === 'arm64' ? ' --no-bytecode' : '';
+// Bundling alone catches imports that only the web accepts. Hermes has no compiler for Linux on Arm.
+const shortcuts = isLong && process.arch !== 'arm64' ? '' : ' --no-bytecode --no-minify';
 const exportForPhones = () =>
-    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${bytecode}`);
+    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${shortcuts}`);
 
-const steps = isLong
-    ? [jest('android ios', '"sweep|model"', '--testTimeout=14400000')]
-    : [testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint')];
-Promise.all(steps).then(() => console.log(`\n${verdicts.join('\n')}`));
+Promise.all([testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint')]).then(() =>
+    console.log(`\n${verdicts.join('\n')}`),
+);

@@ -1,9 +1,11 @@
 import { CROP_SIZES, cropSources, expectCrop } from '../support/crops';
 import { install } from '../support/user';
 
-test('a moved crop is right in any orientation, at any scale, and across HEIC tiles', async () => {
-    // Each move goes through the screens, so only the long run takes every source.
-    const sources = (await cropSources()).filter((_, index) => process.env.LONG || index % 3 === 0);
+// Each move goes through the screens. journeys/crops has the quick version.
+const inLongRun = process.env.LONG ? test : test.skip;
+
+inLongRun('a moved crop is right in any orientation, at any scale, and across HEIC tiles', async () => {
+    const sources = await cropSources();
     const app = await install();
     await app.setOnline(true);
     await app.addPhotos(sources);

@@ -1,5 +1,5 @@
 // Jest's Node environment on an ordinary global object. On Jest's own, each use of `Math` or `Object`
-// goes through an interceptor, which makes pixel loops and React several times slower.
+// goes through an interceptor, which makes the phone suites a tenth slower.
 const vm = require('node:vm');
 const { TestEnvironment } = require('jest-environment-node');
 
@@ -9,5 +9,7 @@ module.exports = class extends TestEnvironment {
         vm.createContext = () => createContext(vm.constants.DONT_CONTEXTIFY);
         super(...args);
         vm.createContext = createContext;
+        // React takes a stack for each element, so Jest's 100 frames cost nearly as much again.
+        this.global.Error.stackTraceLimit = 10;
     }
 };

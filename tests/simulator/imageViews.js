@@ -8,12 +8,14 @@ const core = require('expo-modules-core');
 
 const requireView = core.requireNativeViewManager;
 const mounted = new WeakMap();
+// jest-expo searches the disk for each view that it is asked for.
+const stubs = {};
 
 export function installImageView(phone) {
     const views = new Set();
     mounted.set(phone, views);
     core.requireNativeViewManager = (name, ...rest) => {
-        const View = requireView(name, ...rest);
+        const View = (stubs[name] ??= requireView(name, ...rest));
         if (name !== 'ExpoImage') return View;
         return function ImageView(props) {
             useEffect(() => {
