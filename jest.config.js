@@ -1,15 +1,20 @@
 const JOURNEYS = '<rootDir>/tests/journeys/*.test.js';
-// A journey costs five times as much in Chromium, so those about rules that all platforms share wait for the long run.
-const BROWSER_JOURNEYS = process.env.LONG
-    ? JOURNEYS
-    : JOURNEYS.replace('*', '@(acceptance|corpus|crops|format1|format2|images|urlImport)');
 const APP_LOG = '<rootDir>/tests/support/appLog.js';
 const ENVIRONMENT = '<rootDir>/tests/jest/environment.js';
+
+// Only the long run plays a suite where it would mostly repeat Android's. In Chromium it costs five times as much.
+const REPEATS = {
+    android: [],
+    ios: ['journeys/(exactSizes|history|resizing)', 'phones/running'],
+    browser: ['journeys/(?!acceptance|corpus|crops|format|images|urlImport)', 'browser/cropPixels'],
+};
+const skippedOn = (platform) => ['/node_modules/', ...(process.env.LONG ? [] : REPEATS[platform])];
 
 const phoneProject = (os) => ({
     displayName: os,
     preset: `jest-expo/${os}`,
     testMatch: [JOURNEYS, '<rootDir>/tests/phones/*.test.js', `<rootDir>/tests/phones/${os}/*.test.js`],
+    testPathIgnorePatterns: skippedOn(os),
     globalSetup: '<rootDir>/tests/jest/compileStyles.js',
     runtime: '<rootDir>/tests/jest/runtime.js',
     testEnvironment: ENVIRONMENT,
@@ -47,7 +52,8 @@ module.exports = {
         phoneProject('android'),
         phoneProject('ios'),
         nodeProject('browser', {
-            testMatch: [BROWSER_JOURNEYS, '<rootDir>/tests/browser/*.test.js'],
+            testMatch: [JOURNEYS, '<rootDir>/tests/browser/*.test.js'],
+            testPathIgnorePatterns: skippedOn('browser'),
             moduleNameMapper: { '/support/device$': '<rootDir>/tests/browser/device.js' },
             globals: { PLATFORM: 'browser' },
         }),

@@ -52,10 +52,11 @@ async function testOnPhones() {
     await jest('unit android ios');
 }
 
-// Bundling alone catches imports that only the web accepts. Hermes has no compiler for Linux on Arm.
-const shortcuts = isLong && process.arch !== 'arm64' ? '' : ' --no-bytecode --no-minify';
+// Bundling catches imports that only the web accepts. Hermes has no compiler for Linux on Arm.
+const bundles = isLong ? '-p android -p ios' : '-p android --no-minify';
+const bytecode = isLong && process.arch !== 'arm64' ? '' : ' --no-bytecode';
 const exportForPhones = () =>
-    run(`npx expo export -p android -p ios --max-workers 1 --output-dir .tmp/native${shortcuts}`);
+    run(`npx expo export ${bundles}${bytecode} --max-workers 1 --output-dir .tmp/native`);
 
 Promise.all([testInBrowser(), testOnPhones(), exportForPhones(), run('npm run lint')]).then(() =>
     console.log(`\n${verdicts.join('\n')}`),

@@ -1,10 +1,7 @@
 import { CROP_SIZES, cropSources, expectCrop } from '../support/crops';
 import { install } from '../support/user';
 
-// Each move goes through the screens. journeys/crops has the quick version.
-const inLongRun = process.env.LONG ? test : test.skip;
-
-inLongRun('a moved crop is right in any orientation, at any scale, and across HEIC tiles', async () => {
+test('a moved crop is right in any orientation, at any scale, and across HEIC tiles', async () => {
     const sources = await cropSources();
     const app = await install();
     await app.setOnline(true);

@@ -6,7 +6,7 @@ import { decodedByViews } from '../simulator/imageViews';
 import { appFiles } from '../simulator/folders';
 import { takeLoggedFaults } from '../support/appLog';
 import { look } from '../support/decoding';
-import { withoutLast } from '../support/fileEdits';
+import { withJpegSize, withoutLast } from '../support/fileEdits';
 import { opaqueKinds, unfinishedKinds } from '../support/kinds';
 import { cutOut, file, noise, photo, quarters } from '../support/pictures';
 import { onlyOutput, start } from '../support/rendering';
@@ -16,14 +16,6 @@ const STORY = { presetId: 'story', keepAspect: true, width: 1080, height: 1920 }
 const PIXEL_RATIO = 3;
 const onAndroid = PLATFORM === 'android' ? test : () => {};
 const onIos = PLATFORM === 'ios' ? test : () => {};
-
-// Image views read only the header here, so a small photo can stand for a large one.
-function claiming({ name, bytes }, width, height) {
-    const copy = Buffer.from(bytes);
-    copy.writeUInt16BE(height, copy.indexOf('ffc00011', 0, 'hex') + 5);
-    copy.writeUInt16BE(width, copy.indexOf('ffc00011', 0, 'hex') + 7);
-    return { name, bytes: copy };
-}
 
 describe('image views', () => {
     beforeEach(() => jest.spyOn(require('react-native').PixelRatio, 'get').mockReturnValue(PIXEL_RATIO));
@@ -68,7 +60,7 @@ describe('image views', () => {
         [10000, 10000, 4000],
     ])('zooming into %i×%i has it %i wide', async (width, height, decodedWidth) => {
         const { phone, api } = await start();
-        const picture = claiming(await photo('output.jpg'), width, height);
+        const picture = withJpegSize(await photo('output.jpg'), width, height);
         const [{ content }] = await api.pick([picture]);
         phone.photos.set('ph://output', picture);
         for (const uri of phone.isAndroid ? [content] : [content, 'ph://output'])

@@ -162,9 +162,12 @@ const OPERATIONS = {
     }),
 };
 
+// These two take half the time, and mostly repeat the calls of a save.
+const isPlayed = (operation) => process.env.LONG || !/^a (copy|start)/.test(operation);
+
 describe.each(PHONES)('%s', (phone, options) => {
     describe.each(FOLDERS)('%s', (folder) => {
-        test.each(Object.keys(OPERATIONS))(
+        test.each(Object.keys(OPERATIONS).filter(isPlayed))(
             'survives any fault in: %s',
             (operation) => sweep(options, folder, OPERATIONS[operation](folder)),
             900_000,

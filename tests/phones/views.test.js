@@ -2,6 +2,7 @@
 import { AccessibilityInfo, I18nManager, PixelRatio, StyleSheet } from 'react-native';
 
 import { decodedByViews } from '../simulator/imageViews';
+import { withJpegSize } from '../support/fileEdits';
 import { stored } from '../support/kinds';
 import { photo, photos } from '../support/pictures';
 import { install } from '../support/user';
@@ -15,14 +16,6 @@ afterEach(() => {
     I18nManager.isRTL = false;
 });
 
-// Image views read only the header here, so a small photo can stand for a large one.
-function claiming({ name, bytes }, width, height) {
-    const copy = Buffer.from(bytes);
-    copy.writeUInt16BE(height, copy.indexOf('ffc00011', 0, 'hex') + 5);
-    copy.writeUInt16BE(width, copy.indexOf('ffc00011', 0, 'hex') + 7);
-    return { name, bytes: copy };
-}
-
 const decodesOnce = (app, isReady) =>
     app.eventually(async () => {
         const decodes = await decodedByViews(app.phone, PIXEL_RATIO);
@@ -34,7 +27,7 @@ const nativeView = (app, matches) =>
 
 test('100 queued 48 MP photos hold under 30 MB of thumbnails, and none is cached', async () => {
     const app = await install();
-    await app.addPhotos((await photos(100)).map((small) => claiming(small, 8064, 6048)));
+    await app.addPhotos((await photos(100)).map((small) => withJpegSize(small, 8064, 6048)));
     const atTop = await decodesOnce(app, ({ length }) => length >= 9);
     app.scrollQueue(3500);
     const below = await decodesOnce(
@@ -49,7 +42,7 @@ test('100 queued 48 MP photos hold under 30 MB of thumbnails, and none is cached
 
 test('a turned photo is decoded at just the size of its tile, which is marked if that fails', async () => {
     const app = await install();
-    await app.addPhotos([claiming(await stored(6, 'jpeg'), 4000, 3000)]);
+    await app.addPhotos([withJpegSize(await stored(6, 'jpeg'), 4000, 3000)]);
     expect(await decodesOnce(app, ({ length }) => length > 0)).toMatchObject([
         { width: 120 * PIXEL_RATIO, height: 160 * PIXEL_RATIO },
     ]);

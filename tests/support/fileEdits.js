@@ -63,4 +63,12 @@ const mended = (bytes, pieces) =>
           )
         : bytes;
 
-module.exports = { MAKER_TRAILER, applePng, mended, jpegWithRestarts, withoutLast, zeroedFrom };
+// Image views read only the header here, so a small photo can stand for a large one.
+function withJpegSize({ name, bytes }, width, height) {
+    const copy = Buffer.from(bytes);
+    copy.writeUInt16BE(height, copy.indexOf('ffc00011', 0, 'hex') + 5);
+    copy.writeUInt16BE(width, copy.indexOf('ffc00011', 0, 'hex') + 7);
+    return { name, bytes: copy };
+}
+
+module.exports = { MAKER_TRAILER, applePng, mended, jpegWithRestarts, withJpegSize, withoutLast, zeroedFrom };
