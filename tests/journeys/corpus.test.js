@@ -78,9 +78,14 @@ async function describeSource(name) {
         );
     });
 
-    test.each(['jpg', 'png', 'webp'])('to %s: size, orientation, colour and transparency', async (format) => {
+    test.each([
+        ['jpg', 'pictures'],
+        ['png', 'documents'],
+        ['webp', 'custom'],
+    ])('to %s in %s: size, orientation, colour and transparency', async (format, location) => {
         const app = await install();
         await app.setOnline(true);
+        await app.chooseLocation(location);
         await app.addPhotos(sources);
         const tiles = await app.texts('queue-item');
         await app.chooseSize(BOX, BOX);
@@ -94,7 +99,7 @@ async function describeSource(name) {
             const listed = manifest.find((item) => item.file === source.name);
             const { width, height } = listed ?? source.upright;
             const bytes = await app
-                .folder('pictures')
+                .folder(location)
                 .read(history.find((entry) => entry.sourceName === source.name).fileName);
             const output = await look(bytes);
             const pixels = await asRaw(sharp(bytes));
