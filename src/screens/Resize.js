@@ -18,7 +18,8 @@ import SwitchRow from '../components/SwitchRow';
 import useAction from '../state/useAction';
 import useAdding from '../state/useAdding';
 import useBatch from '../state/useBatch';
-import useResizeOptions from '../state/useResizeOptions';
+import useObservable from '../state/useObservable';
+import useResizeOptions, { chosenQuality } from '../state/useResizeOptions';
 import useSaveLocation from '../state/useSaveLocation';
 import { countOf, describeOutputs, describeOutputSize } from '../utilities/display';
 import { usesQuality } from '../utilities/formats';
@@ -29,15 +30,21 @@ import { findPreset } from '../utilities/presets';
 // More tiles than this are redrawn between frames, just behind the rest of the screen.
 const MAX_TILES_AT_ONCE = 12;
 
+const Quality = () => (
+    <QualitySlider label="Quality" value={useObservable(chosenQuality)} onChange={chosenQuality.set} />
+);
+
 export default function Resize({ navigation }) {
     const isFocused = useIsFocused();
     const { items, phase, isAdding, leftOut } = useBatch();
-    const { options, sizing, isSizeFormInvalid, setKeepAspect, setFormat, setQuality } = useResizeOptions();
+    const { sizing, format, isSizeFormInvalid, setKeepAspect, setFormat } = useResizeOptions();
     const adding = useAdding();
     const location = useSaveLocation();
     const list = useRef(null);
 
-    const [start, isStarting] = useAction(() => batch.run(options));
+    const [start, isStarting] = useAction(() =>
+        batch.run({ ...sizing, format, quality: chosenQuality.get() }),
+    );
     // Also brings back a run's screens after Android has recreated them.
     const hasRun = phase !== 'idle';
     useEffect(() => {
@@ -56,7 +63,7 @@ export default function Resize({ navigation }) {
         (id) => batch.get().items.some((item) => item.id === id) && navigation.navigate('Crop', { id }),
         [navigation],
     );
-    const sizeName = findPreset(options.presetId)?.name ?? 'Custom';
+    const sizeName = findPreset(sizing.presetId)?.name ?? 'Custom';
     const startLabel = count > 0 ? `Resize ${countOf(count, 'image')}` : 'Resize';
 
     const headerAction = isAdding
@@ -108,15 +115,13 @@ export default function Resize({ navigation }) {
             </SettingRow>
             <SwitchRow
                 label="Keep Aspect Ratio"
-                detail={FIT_DESCRIPTIONS[fitMode(options)]}
+                detail={FIT_DESCRIPTIONS[fitMode(sizing)]}
                 testID="keep-aspect"
-                value={options.keepAspect}
+                value={sizing.keepAspect}
                 onChange={setKeepAspect}
             />
-            <FormatPicker label="Format" value={options.format} onChange={setFormat} />
-            {usesQuality(options.format) && (
-                <QualitySlider label="Quality" value={options.quality} onChange={setQuality} />
-            )}
+            <FormatPicker label="Format" value={format} onChange={setFormat} />
+            {usesQuality(format) && <Quality />}
         </View>
     );
 
@@ -146,7 +151,7 @@ export default function Resize({ navigation }) {
             <ActionBar
                 above={
                     <PinnedSummary
-                        summary={describeOutputs(plan, options.format)}
+                        summary={describeOutputs(plan, format)}
                         location={location}
                         onShowOptions={() => list.current.showOptions()}
                         onChangeFolder={() => navigation.navigate('SaveLocation')}
