@@ -15,7 +15,7 @@ const WRITE_FAILURES = [
 ];
 
 // A full disk can show as a short file or as a message in the phone's language, so free space decides.
-export async function explain(error, refusalKind, bytesNeeded = 0) {
+export async function diagnose(error, refusalKind, bytesNeeded = 0) {
     const failure = toAppError(error, refusalKind);
     const isDiskFull =
         WRITE_FAILURES.includes(failure.kind) && !(await hasRoomFor(bytesNeeded).catch(orElse(true)));

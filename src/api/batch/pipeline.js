@@ -7,7 +7,7 @@ import { outputName } from '../../utilities/fileNames';
 import { planOutput } from '../../utilities/geometry';
 import { assertWhole } from '../../utilities/images/inspect';
 import { findPreset } from '../../utilities/presets';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { inspectWhole } from '../inspecting';
 
 const PREPARED_AHEAD = 2;
@@ -30,7 +30,7 @@ async function checkEncoded(content, { target }, format) {
     const { type, width, height } = await inspectWhole(content).catch(orElse({}));
     if (type === format && width === target.width && height === target.height) return { content, target };
     // Before the file is discarded, while a full disk is still full.
-    const failure = await explain(new AppError('encodeFailed'));
+    const failure = await diagnose(new AppError('encodeFailed'));
     await discard(content);
     throw failure;
 }
@@ -84,7 +84,7 @@ export async function runBatch(items, options, { save, onChange, isCancelled }) 
             await save(item, { content, details: detailsOf(item, target, options) });
             onChange(item.id, { status: 'done' });
         } catch (error) {
-            onChange(item.id, { status: 'failed', error: await explain(error, 'encodeFailed') });
+            onChange(item.id, { status: 'failed', error: await diagnose(error, 'encodeFailed') });
             await whenSettled(throwAway(prepared));
         }
     }

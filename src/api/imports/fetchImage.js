@@ -3,7 +3,7 @@ import { create } from 'axios';
 import { fetchAsStream, storeChunks } from '../../device/download';
 import { AppError } from '../../utilities/errors';
 import { DOWNLOAD_TIMEOUT_MS, MAX_SOURCE_BYTES } from '../../utilities/limits';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 
 const client = create({
     adapter: 'fetch',
@@ -66,7 +66,7 @@ export async function fetchImage(url, cancelSignal) {
         });
     } catch (error) {
         stop();
-        throw await explain(error, 'downloadFailed', received);
+        throw await diagnose(error, 'downloadFailed', received);
     } finally {
         clearTimeout(timer);
         cancelSignal.removeEventListener('abort', stop);

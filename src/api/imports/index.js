@@ -9,13 +9,13 @@ import { AppError } from '../../utilities/errors';
 import { MAX_SOURCE_BYTES } from '../../utilities/limits';
 import { nameFromLink } from '../../utilities/links';
 import { createPacer } from '../../utilities/scheduling';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { fetchImage } from './fetchImage';
 import { toQueueItem } from './queueItem';
 
 async function fromPicker(pick, origin, room, failureKind) {
     const files = await pick().catch(async (error) => {
-        throw await explain(error, failureKind);
+        throw await diagnose(error, failureKind);
     });
     const outcome = { items: [], refusals: [], overLimitCount: 0 };
     const pace = createPacer();
@@ -32,7 +32,7 @@ async function fromPicker(pick, origin, room, failureKind) {
             try {
                 outcome.items.push(await toQueueItem(await file.take(), { name, origin }));
             } catch (error) {
-                refuse(await explain(error, 'unreadable'));
+                refuse(await diagnose(error, 'unreadable'));
             }
         }
         await pace();

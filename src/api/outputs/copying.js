@@ -2,7 +2,7 @@
 import { newId } from '../../device/ids';
 import { AppError } from '../../utilities/errors';
 import { isDownload, isUnsaved } from '../../utilities/locations';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { settle } from './attempts';
@@ -75,7 +75,7 @@ export async function copy(ids, destination) {
             if (saved) outcome.saved.push(history.find(saved));
             if (already) outcome.already.push(history.find(already));
         } catch (error) {
-            outcome.failures.push({ error: await explain(error, 'saveFailed', bytes) });
+            outcome.failures.push({ error: await diagnose(error, 'saveFailed', bytes) });
         }
     }
     return outcome;

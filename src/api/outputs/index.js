@@ -7,7 +7,7 @@ import { shareFile } from '../../device/sharing';
 import { AppError, orElse } from '../../utilities/errors';
 import { mimeOf } from '../../utilities/formats';
 import { isUnsaved } from '../../utilities/locations';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { settle } from './attempts';
@@ -75,7 +75,7 @@ export const outputs = {
         const { content, problem } = await inspect(entry, { mayFetch: true });
         if (!content) throw new AppError(problem ?? 'fileOffloaded');
         return shareFile(content, entry.fileName, mimeOf(entry.format)).catch(async (error) => {
-            throw await explain(error, 'shareFailed', entry.bytes);
+            throw await diagnose(error, 'shareFailed', entry.bytes);
         });
     },
 };

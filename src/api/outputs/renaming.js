@@ -1,7 +1,7 @@
 import { AppError, orElse, toAppError } from '../../utilities/errors';
 import { freeName, nameKey, renamedFile } from '../../utilities/fileNames';
 import { isUnsaved } from '../../utilities/locations';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { hasArrived, record, settle } from './attempts';
@@ -78,6 +78,6 @@ export async function rename(id, typed) {
     try {
         await locked(() => renameEntry(id, fileName));
     } catch (error) {
-        throw await explain(error, 'renameFailed', bytes);
+        throw await diagnose(error, 'renameFailed', bytes);
     }
 }

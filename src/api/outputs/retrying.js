@@ -1,6 +1,6 @@
 // Retry and "Save elsewhere", for outputs that wait in the app.
 import { isUnsaved } from '../../utilities/locations';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { settle } from './attempts';
@@ -31,7 +31,7 @@ async function settleFirst(id, destination) {
     try {
         await settle(id);
     } catch (error) {
-        const failure = await explain(error, 'saveFailed');
+        const failure = await diagnose(error, 'saveFailed');
         if (isSameFolder(attempt, destination) || (await locations.status(attempt)) === 'ready')
             throw failure;
     }
@@ -45,7 +45,7 @@ export async function retry(ids, elsewhere) {
         const error = await locked(async () => {
             if (isWaiting(id) && !route.failure) await settleFirst(id, route.destination);
             return isWaiting(id) && (elsewhere ? save(route, id) : saveAsMeant(route, id));
-        }).catch((cause) => explain(cause, 'saveFailed'));
+        }).catch((cause) => diagnose(cause, 'saveFailed'));
 
         if (error) outcome.failures.push({ error });
         else if (history.find(id)) outcome.saved.push(history.find(id));

@@ -1,7 +1,7 @@
 import { AppError, orElse } from '../../utilities/errors';
 import { freeName, nameKey } from '../../utilities/fileNames';
 import { isUnsaved } from '../../utilities/locations';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { history } from '../history';
 import { locations } from '../locations';
 import { hasArrived, record, settle } from './attempts';
@@ -49,7 +49,7 @@ export async function save(route, id, output) {
             await record(id, attempt);
             return null;
         } catch (error) {
-            const failure = await explain(error, 'saveFailed', entry.bytes);
+            const failure = await diagnose(error, 'saveFailed', entry.bytes);
             if (!(await recover(route, id, attempt, failure)))
                 return isUnsaved(history.find(id)) ? failure : null;
         }

@@ -5,7 +5,7 @@ import { keptCopies } from '../../device/locations';
 import { orElse } from '../../utilities/errors';
 import { freeName } from '../../utilities/fileNames';
 import { isUnsaved, UNSAVED } from '../../utilities/locations';
-import { explain } from '../failures';
+import { diagnose } from '../failures';
 import { history } from '../history';
 import { inspectWhole } from '../inspecting';
 import { folderOf, inGroups, stagedContent, stagingFor } from './files';
@@ -34,7 +34,7 @@ export async function stage(id, { content, details }, meantFor) {
         await addUnsaved(id, { ...details, ...(await fingerprint(content)), fileName, meantFor });
         return await stagingFor(id)[details.copyOf ? 'put' : 'take'](content, fileName);
     } catch (error) {
-        const failure = await explain(error, 'saveFailed', history.find(id)?.bytes);
+        const failure = await diagnose(error, 'saveFailed', history.find(id)?.bytes);
         await history.remove([id]);
         throw failure;
     }
