@@ -57,6 +57,18 @@ test('Save all, tapped twice, and Retry at once save each output once', async ()
     expect(app.folder('pictures').names()).toEqual([ONE, TWO]);
 });
 
+test('a refused Retry calls no folder unavailable when one of its outputs was deleted meanwhile', async () => {
+    const app = await withRefusedOutputs();
+    await app.done();
+    await app.openHistory(2);
+    const looking = app.phone.stall(/getPermissions/);
+    await app.tap('retry-all');
+    await app.remove(0);
+    looking.release();
+    await app.see('1 not saved. Save failed: permission denied');
+    expect(await app.screenText()).not.toContain('is unavailable');
+});
+
 test('Clear history removes the copies that it warned of', async () => {
     const app = await withRefusedOutputs();
     await app.done();

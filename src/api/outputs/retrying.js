@@ -49,7 +49,8 @@ export async function retry(ids, elsewhere) {
 
         if (error) outcome.failures.push({ error });
         else if (history.find(id)) outcome.saved.push(history.find(id));
-        if (!error && route.destination !== route.wanted) outcome.lost = locations.labelOf(route.wanted);
+        const fellBack = !error && !route.failure && route.destination !== route.wanted;
+        if (fellBack) outcome.lost = locations.labelOf(route.wanted);
     }
     return outcome;
 }
