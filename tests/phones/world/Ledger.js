@@ -1,6 +1,7 @@
 // Who made each file in the user's folders, judged from the disk alone, and what the app may do to it.
 import { createHash } from 'node:crypto';
 
+import { rowAt } from '../../simulator/access';
 import { appFiles } from '../../simulator/folders';
 
 export const PHOTOS = 'photos';
@@ -153,15 +154,10 @@ export class Ledger {
                 other.location !== 'app' && this.pathOf(other) === path && !api.outputs.problemOf(other);
             if (problem === 'fileMissing' && entries.some(isOwner)) continue;
             const file = this.files.get(path);
-            // From Android 11 the gallery hides other apps' pictures.
-            if (
-                phone.isAndroid &&
-                phone.apiLevel >= 30 &&
-                entry.location === 'pictures' &&
-                !file?.isApps &&
-                problem === 'fileMissing'
-            )
-                continue;
+            // From Android 11 the gallery hides other apps' pictures, and outputs that came by a folder grant.
+            const isScoped = phone.isAndroid && phone.apiLevel >= 30 && entry.location === 'pictures';
+            const isHidden = !file?.isApps || (file.digest !== entry.digest && !rowAt(phone, path)?.isOwn);
+            if (isScoped && isHidden && problem === 'fileMissing') continue;
             const truth = file ? (file.digest === entry.digest ? null : 'fileChanged') : 'fileMissing';
             if (problem !== truth) fault(`History says ${problem} of ${path}, and the disk says ${truth}`);
         }
