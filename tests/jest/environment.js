@@ -1,5 +1,5 @@
 // Jest's Node environment on an ordinary global object. On Jest's own, each use of `Math` or `Object`
-// goes through an interceptor, which makes the phone suites a tenth slower.
+// goes through an interceptor, which makes the phone suites about a third slower.
 const vm = require('node:vm');
 const { TestEnvironment } = require('jest-environment-node');
 
