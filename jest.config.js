@@ -5,7 +5,7 @@ const ENVIRONMENT = '<rootDir>/tests/jest/environment.js';
 // Only the long run plays a suite where it would mostly repeat Android's. In Chromium it costs five times as much.
 const REPEATS = {
     android: [],
-    ios: ['journeys/(exactSizes|history|resizing)', 'phones/running'],
+    ios: ['journeys/(exactSizes|history|resizing|urlImport)', 'phones/(lifecycle|running|storage)'],
     browser: ['journeys/(?!acceptance|corpus|crops|format|images|urlImport)', 'browser/cropPixels'],
 };
 const skippedOn = (platform) => ['/node_modules/', ...(process.env.LONG ? [] : REPEATS[platform])];
