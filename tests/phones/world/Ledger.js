@@ -83,6 +83,10 @@ export class Ledger {
         return !phone.isAndroid && [paths.work, paths.card].some((folder) => path.startsWith(folder));
     }
 
+    #mark(entry, marks) {
+        Object.assign(this.files.get(this.pathOf(entry)) ?? {}, marks);
+    }
+
     close({ plan, renamed, mishap, entries }, { error, wasKilled }) {
         const now = this.#read();
         const confirmed = new Map(plan?.files.map((entry) => [this.pathOf(entry), entry.digest]));
@@ -118,15 +122,23 @@ export class Ledger {
         // The message has told the user of a rename's old file.
         if (renamed && (wasKilled || error?.kind === 'renameLeftOld')) {
             const fileName = wasKilled ? renamed.fileName : error.detail;
-            Object.assign(this.files.get(this.pathOf({ ...renamed, fileName })) ?? {}, { mayStay: true });
+            this.#mark({ ...renamed, fileName }, { mayStay: true });
+        }
+
+        // A kill ends access to a folder picked on iOS, so Save elsewhere cannot know what had reached it.
+        for (const { id, attempt } of entries.filter((entry) => entry.attempt)) {
+            const { api, phone, paths } = this.world;
+            const folder = this.world.pathOf(attempt.folderUri);
+            const isPicked = !phone.isAndroid && [paths.work, paths.card].includes(folder);
+            if (isPicked && !phone.app.pickedFolders.has(folder) && !api.history.find(id)?.attempt)
+                this.#mark(attempt, { mayStay: true });
         }
 
         const left = new Set(this.world.api.entries().map(({ id }) => id));
         const removed = entries.filter(({ id }) => !left.has(id));
         for (const entry of removed) {
             if (!plan?.entries.some(({ id }) => id === entry.id)) fault(`History lost ${entry.fileName}`);
-            for (const file of [entry, entry.attempt ?? entry])
-                Object.assign(this.files.get(this.pathOf(file)) ?? {}, { isReleased: true });
+            for (const file of [entry, entry.attempt ?? entry]) this.#mark(file, { isReleased: true });
         }
     }
 
