@@ -38,7 +38,7 @@ const Row = memo(function Row({ row, firstNumber, ...tileProps }) {
 });
 
 // The scrolling part of the Resize tab: `header`, the queue, `footer` and `options`. The other props go to each tile.
-export default function QueueList({ ref, header, items, footer, options, ...tileProps }) {
+function QueueList({ ref, header, items, footer, options, isCovered, ...tileProps }) {
     const list = useRef(null);
     const width = Math.min(useWindowDimensions().width, MAX_PAGE_WIDTH);
     const [narrowestTile, setNarrowestTile] = useState(0);
@@ -121,3 +121,6 @@ export default function QueueList({ ref, header, items, footer, options, ...tile
         />
     );
 }
+
+// A run covers the list, and redrawing it unseen would hold up Progress and Results.
+export default memo(QueueList, (before, now) => now.isCovered);

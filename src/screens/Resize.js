@@ -57,6 +57,8 @@ export default function Resize({ navigation }) {
     const queue = useMemo(() => ({ items, sizing: queueSizing }), [items, queueSizing]);
     const laterQueue = useDeferredValue(queue);
     const tiles = Math.max(count, laterQueue.items.length) > MAX_TILES_AT_ONCE ? laterQueue : queue;
+    // After a run, the list likewise catches up between frames.
+    const hadRun = useDeferredValue(hasRun);
     const hasCrops = items.some((item) => item.width > 0 && cropAxis(item, planOutput(item, queueSizing)));
     // A tile may outlast its photo by a few frames.
     const openCrop = useCallback(
@@ -141,6 +143,7 @@ export default function Resize({ navigation }) {
                 sizing={tiles.sizing}
                 footer={footer}
                 options={optionRows}
+                isCovered={hasRun || hadRun}
                 loadPreview={batch.preview}
                 onCrop={openCrop}
                 onRemove={batch.remove}
